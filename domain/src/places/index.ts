@@ -1,0 +1,5 @@
+export * from './cities';
+export * from './credits';
+export * from './distanceBands';
+export * from './locateCity';
+export * from './position';

@@ -1,0 +1,24 @@
+import { distanceBetween } from 'geofire-common';
+import { z } from 'zod/v3';
+
+export const positionSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+});
+export type Position = z.infer<typeof positionSchema>;
+
+/** A hundredth of a degree is 1.1 km from north to south, and about 0.85 km across Turkey. */
+const GRID_CELLS_PER_DEGREE = 100;
+
+/** The straight-line distance. */
+export const distanceKm = (a: Position, b: Position): number =>
+  distanceBetween([a.lat, a.lng], [b.lat, b.lng]);
+
+const snap = (degrees: number) =>
+  Math.round(degrees * GRID_CELLS_PER_DEGREE) / GRID_CELLS_PER_DEGREE;
+
+/** The centre of the position's grid cell: all that is ever stored of where a member is. */
+export const snapToGrid = ({ lat, lng }: Position): Position => ({
+  lat: snap(lat),
+  lng: snap(lng),
+});
