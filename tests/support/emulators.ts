@@ -1,0 +1,14 @@
+import { startStack, type Stack } from '../../dev/stack/launcher';
+
+let stack: Stack | undefined;
+
+/** Vitest's global setup. The projects of one run share the first stack that it starts. */
+export async function setup() {
+  if (process.env.BAHANE_TEST_STACK === String(process.pid)) return;
+  stack = await startStack({ emulators: ['auth', 'firestore'] });
+  Object.assign(process.env, stack.env, { BAHANE_TEST_STACK: String(process.pid) });
+}
+
+export async function teardown() {
+  await stack?.stop();
+}

@@ -1,0 +1,32 @@
+import { defineConfig } from 'vitest/config';
+
+const againstEmulators = {
+  globalSetup: 'tests/support/emulators.ts',
+  testTimeout: 120_000,
+  hookTimeout: 120_000,
+  expect: { poll: { timeout: 20_000 } },
+};
+
+export default defineConfig({
+  test: {
+    maxWorkers: 2,
+    teardownTimeout: 30_000,
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: ['{domain,functions,app,dev,ops,bench}/**/*.test.ts'],
+          testTimeout: 60_000,
+        },
+      },
+      {
+        test: {
+          name: 'server',
+          include: ['tests/{server,store}/**/*.test.ts'],
+          ...againstEmulators,
+        },
+      },
+      { test: { name: 'rules', include: ['tests/rules/**/*.test.ts'], ...againstEmulators } },
+    ],
+  },
+});
