@@ -1,0 +1,27 @@
+import { accountOperations as operations, type InputOf } from '@bahane/domain';
+import { api, calling, running } from '../runtime';
+import { ownProfile } from './ownProfile';
+
+export const accountApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    requestCode: build.mutation(calling(operations.requestCode)),
+    signInWithCode: build.mutation(
+      running(async (input: InputOf<typeof operations.verifyCode>, { server, identity }) => {
+        const { token } = await server.call(operations.verifyCode, input);
+        await identity.signIn(token);
+      }),
+    ),
+    createProfile: build.mutation(
+      running(async (input: InputOf<typeof operations.createProfile>, { server }, { dispatch }) => {
+        dispatch(ownProfile.put(await server.call(operations.createProfile, input)));
+      }),
+    ),
+    editProfile: build.mutation(calling(operations.editProfile)),
+    setMood: build.mutation(calling(operations.setMood)),
+    checkIn: build.mutation(
+      running(async (input: InputOf<typeof operations.checkIn>, { server, clock }) => {
+        clock.setTo((await server.call(operations.checkIn, input)).serverTime);
+      }),
+    ),
+  }),
+});

@@ -1,0 +1,21 @@
+import type { Stop } from '../runtime';
+
+export interface Identity {
+  /** Reports who is signed in once the saved session has been read, then each change. */
+  watch(onChange: (memberId: string | null) => void): Stop;
+  signIn(token: string): Promise<void>;
+  signOut(): Promise<void>;
+  email(): string | null;
+}
+
+export interface PhotoPicker {
+  /** A photo from the library, resized, as base64 JPEG. Null if the member backs out. */
+  pick(): Promise<string | null>;
+}
+
+declare module '../runtime/ports' {
+  interface Ports {
+    identity: Identity;
+    photoPicker: PhotoPicker;
+  }
+}

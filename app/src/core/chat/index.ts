@@ -1,0 +1,3 @@
+import type { CoreContext } from '../runtime';
+
+export const chatCore: CoreContext = {};

@@ -1,0 +1,19 @@
+import { createAction } from '@reduxjs/toolkit';
+import { createApi, fakeBaseQuery, type CombinedState } from '@reduxjs/toolkit/query/react';
+import type { Problem } from './problem';
+
+export type ApiState = CombinedState<Record<never, never>, never, 'api'>;
+
+export const apiRestored = createAction<ApiState>('cache/apiRestored');
+
+/** Server state. Screens paint from what it holds, however old, and then refresh. */
+export const api = createApi({
+  baseQuery: fakeBaseQuery<Problem>(),
+  endpoints: () => ({}),
+  keepUnusedDataFor: Infinity,
+  refetchOnMountOrArgChange: true,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+  extractRehydrationInfo: (action): ApiState | undefined =>
+    apiRestored.match(action) ? action.payload : undefined,
+});

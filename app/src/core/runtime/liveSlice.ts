@@ -1,0 +1,27 @@
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import type { Problem } from './problem';
+
+export interface LiveEntry<Data = unknown> {
+  /** Undefined until the server has answered, in this run of the app or an earlier one. */
+  data?: Data;
+  receivedAt?: number;
+  problem?: Problem;
+}
+
+export type LiveState = Record<string, LiveEntry>;
+
+export const liveSlice = createSlice({
+  name: 'live',
+  initialState: (): LiveState => ({}),
+  reducers: {
+    received(state, { payload }: PayloadAction<{ key: string; data: unknown; at: number }>) {
+      // Unchanged rows keep their identity, so lists redraw only what changed.
+      const data = copyWithStructuralSharing(original(state)?.[payload.key]?.data, payload.data);
+      state[payload.key] = { data, receivedAt: payload.at };
+    },
+    problemChanged(state, { payload }: PayloadAction<{ key: string; problem?: Problem }>) {
+      (state[payload.key] ??= {}).problem = payload.problem;
+    },
+  },
+});

@@ -1,0 +1,14 @@
+import { onAuthStateChanged, signInWithCustomToken, signOut, type Auth } from 'firebase/auth';
+import type { Identity } from '../../core/account';
+import { promptly } from './errors';
+
+export function firebaseIdentity(auth: Auth): Identity {
+  return {
+    watch: (onChange) => onAuthStateChanged(auth, (user) => onChange(user?.uid ?? null)),
+    async signIn(token) {
+      await promptly(signInWithCustomToken(auth, token));
+    },
+    signOut: () => signOut(auth),
+    email: () => auth.currentUser?.email ?? null,
+  };
+}

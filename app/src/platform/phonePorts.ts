@@ -1,0 +1,16 @@
+import { serverClock } from '../core/runtime';
+import { expoDevice } from './device/expoDevice';
+import { expoHaptics } from './device/expoHaptics';
+import { expoPhotoPicker } from './photos/expoPhotoPicker';
+import { mmkvStorage } from './storage/mmkvStorage';
+
+/** The ports that the phone itself serves. */
+export function phonePorts() {
+  return {
+    clock: serverClock(Date),
+    device: expoDevice(),
+    haptics: expoHaptics,
+    storage: mmkvStorage(),
+    photoPicker: expoPhotoPicker,
+  };
+}

@@ -1,0 +1,26 @@
+import { readSettings, REGION } from '@bahane/domain';
+import { z } from 'zod/v3';
+import type { Ports } from '../core/runtime';
+import { sentryReporter } from './crashes/sentryReporter';
+import { connectFirebase } from './firebase/connect';
+import { firebasePorts } from './firebase/firebasePorts';
+import { keychainPersistence } from './firebase/keychainPersistence';
+import { phonePorts } from './phonePorts';
+
+const settingsSchema = z.object({
+  BAHANE_FIREBASE_PROJECT_ID: z.string().min(1),
+  BAHANE_FIREBASE_API_KEY: z.string().min(1),
+  BAHANE_SENTRY_DSN: z.string().url(),
+});
+
+export function productionPorts(configuration: unknown): Ports {
+  const settings = readSettings(settingsSchema, configuration ?? {});
+  const projectId = settings.BAHANE_FIREBASE_PROJECT_ID;
+  const crashes = sentryReporter(settings.BAHANE_SENTRY_DSN);
+  const firebase = connectFirebase({
+    options: { projectId, apiKey: settings.BAHANE_FIREBASE_API_KEY },
+    functionsUrl: `https://${REGION}-${projectId}.cloudfunctions.net`,
+    persistence: keychainPersistence,
+  });
+  return { ...firebasePorts(firebase), ...phonePorts(), crashes };
+}

@@ -1,0 +1,7 @@
+export * from './age';
+export * from './cell';
+export * from './operations';
+export * from './photo';
+export * from './profile';
+export * from './signIn';
+export * from './taste';

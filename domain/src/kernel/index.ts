@@ -1,0 +1,5 @@
+export * from './fields';
+export * from './operation';
+export * from './settings';
+export * from './text';
+export * from './time';

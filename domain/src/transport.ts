@@ -1,0 +1,16 @@
+import { SECOND, type Operation } from './kernel';
+
+export const REGION = 'europe-west3';
+export const APP_ID = 'app.bahane';
+export const LINK_PREFIX = 'bahane://';
+
+/** After this long the app stops waiting and offers a retry. */
+export const CALL_TIMEOUT = 15 * SECOND;
+
+/**
+ * Operations for signed-in callers share the callable `api`, so that one warm instance serves
+ * them all. Those open to anyone have a callable each, and cannot crowd the members out.
+ */
+export function callableFor(operation: Pick<Operation, 'name' | 'access'>): string {
+  return operation.access === 'anyone' ? operation.name : 'api';
+}

@@ -1,0 +1,27 @@
+import { PHOTO_EDGES, PHOTO_MAX_PIXELS, Refusal } from '@bahane/domain';
+import type { EncodedPhoto } from './collections';
+
+const PHOTO_FORMATS = ['jpeg', 'png', 'webp'];
+const WEBP_QUALITY = 72;
+
+/** Re-encodes an upload in each size, which also drops its metadata, GPS position included. */
+export async function encodePhoto(base64: string): Promise<EncodedPhoto> {
+  // Loaded on first use: most calls, and so most cold starts, have no photo.
+  const { default: sharp } = await import('sharp');
+  try {
+    const image = sharp(Buffer.from(base64, 'base64'), { limitInputPixels: PHOTO_MAX_PIXELS });
+    if (!PHOTO_FORMATS.includes((await image.metadata()).format)) throw new Error('Not a photo');
+    const encode = (edge: number) =>
+      image
+        .clone()
+        .autoOrient()
+        .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
+        .webp({ quality: WEBP_QUALITY })
+        .flatten()
+        .toBuffer();
+    const [full, thumb] = await Promise.all([encode(PHOTO_EDGES.full), encode(PHOTO_EDGES.thumb)]);
+    return { full, thumb };
+  } catch {
+    throw new Refusal('not-a-photo');
+  }
+}

@@ -1,0 +1,41 @@
+import { deleteAll, profiles, type ReportTarget, type Steps } from '../runtime';
+import { changeProfile } from './changeProfile';
+import { photos } from './collections';
+
+const NEUTRAL_NAMES = { tr: 'Kahvesever', en: 'Coffee lover' };
+
+const member: ReportTarget = {
+  async capture({ db }, memberId) {
+    const profile = (await profiles(db).doc(memberId).get()).data();
+    if (!profile || profile.status === 'deleted') return null;
+    return { authorId: memberId, text: profile.displayName, photoId: profile.photoId };
+  },
+  remove: (backend, memberId) =>
+    changeProfile(backend, memberId, ({ language }) => ({
+      displayName: NEUTRAL_NAMES[language],
+      photoId: null,
+    })),
+};
+
+export const steps: Steps = {
+  profileChanged({ db }, change, { before, after }) {
+    if (before?.photoId && before.photoId !== after.photoId) {
+      change.delete(photos(db).doc(before.photoId));
+    }
+  },
+
+  async erase({ db, auth }, memberId) {
+    await auth.deleteUsers([memberId]);
+    await deleteAll(photos(db).where('ownerId', '==', memberId));
+    await profiles(db).doc(memberId).delete();
+  },
+
+  async exportData({ db, auth }, memberId) {
+    const profile = (await profiles(db).doc(memberId).get()).data();
+    const photo = profile?.photoId ? (await photos(db).doc(profile.photoId).get()).data() : null;
+    const { email } = await auth.getUser(memberId);
+    return { email, profile, photoWebpBase64: photo?.full.toString('base64') ?? null };
+  },
+
+  reportTargets: { member },
+};

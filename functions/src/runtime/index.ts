@@ -1,0 +1,10 @@
+export type { Backend, ProfileChange, ReportTarget, Steps } from './backend';
+export { profiles, type Credentials } from './caller';
+export type { Change } from './change';
+export { collection, declaredCollections, purgedAt, type Purgeable } from './collection';
+export { commitIfUnchanged } from './commitIfUnchanged';
+export type { ServerContext } from './context';
+export { fingerprint } from './fingerprint';
+export { CADENCES, runAll, type Cadence, type Job } from './jobs';
+export { operation } from './operation';
+export { deleteAll, pagesOf, readAll } from './pages';

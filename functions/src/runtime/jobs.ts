@@ -1,0 +1,16 @@
+import type { Backend } from './backend';
+
+export const CADENCES = { everyMinute: '* * * * *', everyHour: '0 * * * *' } as const;
+export type Cadence = keyof typeof CADENCES;
+
+/** Scheduled work. Runs can overlap, repeat or be missed, so a job looks at what is due. */
+export type Job = (backend: Backend) => Promise<void>;
+
+/** One job's failure stops no other, and is still reported. */
+export async function runAll(backend: Backend, jobs: Job[]): Promise<void> {
+  const outcomes = await Promise.allSettled(jobs.map((job) => job(backend)));
+  const errors = outcomes.flatMap((outcome): unknown[] =>
+    outcome.status === 'rejected' ? [outcome.reason] : [],
+  );
+  if (errors.length > 0) throw new AggregateError(errors, `A job failed: ${errors.join('; ')}`);
+}

@@ -1,0 +1,18 @@
+import type { Clock } from '@bahane/domain';
+import type { Auth } from 'firebase-admin/auth';
+import type { Firestore } from 'firebase-admin/firestore';
+import type { Mailer } from './mail/mailer';
+import type { Random } from './random';
+import type { Stores } from './stores/stores';
+
+/** Everything outside the server's own logic. An entry point hands these in. */
+export interface Services {
+  db: Firestore;
+  auth: Auth;
+  clock: Clock;
+  random: Random;
+  mail: Mailer;
+  stores: Stores;
+  /** Keys the stored hashes of sign-in codes, e-mail addresses and IP addresses. */
+  hashSecret: string;
+}
