@@ -3,3 +3,4 @@ export * from './credits';
 export * from './distanceBands';
 export * from './locateCity';
 export * from './position';
+export * from './searchPlaces';
