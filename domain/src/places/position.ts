@@ -1,5 +1,6 @@
 import { distanceBetween } from 'geofire-common';
 import { z } from 'zod/v3';
+import { SECOND } from '../kernel';
 
 export const positionSchema = z.object({
   lat: z.number().min(-90).max(90),
@@ -22,3 +23,6 @@ export const snapToGrid = ({ lat, lng }: Position): Position => ({
   lat: snap(lat),
   lng: snap(lng),
 });
+
+/** How long the device gets to find itself before the member is offered the city list. */
+export const POSITION_FIX_TIMEOUT = 8 * SECOND;
