@@ -1,4 +1,5 @@
 export * from './fields';
+export * from './formatTime';
 export * from './operation';
 export * from './settings';
 export * from './text';

@@ -1,0 +1,60 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StatusBar } from 'expo-status-bar';
+import type { ComponentType } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { colors, CrashScreen, DesignProvider } from '../design';
+import { useIsOnline, usePorts, type Standing } from '../runtime';
+import { linksFor } from './links';
+import { screensFor } from './screens';
+import { TabsScreen } from './TabsScreen';
+import { useProfileLanguage, useStanding } from './useStanding';
+
+const Stack = createNativeStackNavigator();
+const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.backdrop } };
+
+const isInside = (standing: string): standing is 'member' | 'admin' =>
+  standing === 'member' || standing === 'admin';
+
+export function Root() {
+  const { haptics, crashes } = usePorts();
+  const standing = useStanding();
+  const isOnline = useIsOnline();
+  useProfileLanguage();
+
+  // A new container reads the link that opened the app, so that link outlives sign-in.
+  return (
+    <NavigationContainer
+      key={isInside(standing) ? 'inside' : standing}
+      linking={isInside(standing) ? linksFor(standing) : undefined}
+      theme={THEME}
+      documentTitle={{ enabled: false }}
+    >
+      <StatusBar style="light" />
+      <DesignProvider haptics={haptics} offline={!isOnline}>
+        <ErrorBoundary
+          onError={(error) => crashes.report(error)}
+          fallbackRender={({ resetErrorBoundary }) => <CrashScreen onRetry={resetErrorBoundary} />}
+        >
+          {standing === 'unknown' ? null : <Screens standing={standing} />}
+        </ErrorBoundary>
+      </DesignProvider>
+    </NavigationContainer>
+  );
+}
+
+function Screens({ standing }: { standing: Standing }) {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {isInside(standing) && <Stack.Screen name="Tabs" component={TabsScreen} />}
+      {screensFor(standing).map(({ name, component, options }) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={component as ComponentType}
+          options={options}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}

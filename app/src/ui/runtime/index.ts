@@ -1,0 +1,8 @@
+export * from './routes';
+export { PortsContext, useAppDispatch, useAppSelector, useIsOnline, usePorts } from './store';
+export { useLanguage } from './useLanguage';
+export { useLive } from './useLive';
+export { useNow } from './useNow';
+export { usePhotoUrl } from './usePhotoUrl';
+export { useProblemText } from './useProblemText';
+export { useTimeText } from './useTimeText';

@@ -1,0 +1,37 @@
+export const en = {
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  yesterday: 'Yesterday',
+  tab: {
+    Discover: 'Discover',
+    Chats: 'Chats',
+    Events: 'Events',
+    Spots: 'Spots',
+    Profile: 'Profile',
+  },
+  failure: {
+    offline: 'You’re offline. Connect and try again.',
+    slow: 'This is taking too long. Try again.',
+    unavailable: 'We couldn’t reach Bahane. Check your connection and try again.',
+  },
+  field: {
+    required: 'Fill this in.',
+    invalid: 'Check this value.',
+    tooShort: 'Use at least {{limit}} characters.',
+    tooLong: 'Use at most {{limit}} characters.',
+    tooFew: 'Choose at least {{limit}}.',
+    tooMany: 'Choose at most {{limit}}.',
+    tooSmall: 'Enter {{limit}} or more.',
+    tooBig: 'Enter {{limit}} or less.',
+  },
+  problems: { abusive: 'Some of these words aren’t welcome here. Try putting it another way.' },
+  refusals: {
+    'signed-out': 'You’ve been signed out. Sign in again to go on.',
+    'no-profile': 'Finish your profile first.',
+    suspended: 'Your account is suspended.',
+    forbidden: 'Your account can’t do that.',
+    'invalid-input': 'Something you entered isn’t valid. Check it and try again.',
+    'rate-limited': 'That’s a lot in a short time. Take a coffee break and try again later.',
+    'not-found': 'This is no longer available.',
+  },
+};

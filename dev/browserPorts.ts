@@ -1,0 +1,24 @@
+import { serverClock, type Ports } from '@bahane/app/src/core/runtime';
+import { expoDevice } from '@bahane/app/src/platform/device/expoDevice';
+import { expoPhotoPicker } from '@bahane/app/src/platform/photos/expoPhotoPicker';
+import { noop } from 'es-toolkit';
+import { browserSessionPersistence } from 'firebase/auth';
+import { withAirplaneMode } from './standIns/airplaneMode';
+import { emulatedFirebase } from './standIns/emulatedFirebase';
+import { withLinkLogin } from './standIns/linkLogin';
+import { tabStorage } from './standIns/tabStorage';
+
+/** The real adapters wherever a browser can run them, and stand-ins for the rest. */
+export function browserPorts(): Ports {
+  const { connection, ports } = emulatedFirebase(browserSessionPersistence);
+  return {
+    ...ports,
+    identity: withLinkLogin(ports.identity),
+    clock: serverClock(Date),
+    device: withAirplaneMode(expoDevice(), connection.firestore),
+    haptics: { play: noop },
+    storage: tabStorage,
+    crashes: { report: (error) => reportError(error) },
+    photoPicker: expoPhotoPicker,
+  };
+}

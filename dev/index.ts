@@ -1,0 +1,6 @@
+import './standIns/sheetInputFix';
+import { createApp } from '@bahane/app/src/createApp';
+import { registerRootComponent } from 'expo';
+import { browserPorts } from './browserPorts';
+
+registerRootComponent(createApp(browserPorts()));

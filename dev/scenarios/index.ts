@@ -1,0 +1,13 @@
+import { accountScenarios } from './account';
+import { catalogueScenarios } from './catalogue';
+import { chatScenarios } from './chat';
+import { eventsScenarios } from './events';
+import { matchingScenarios } from './matching';
+
+export const SCENARIOS = [
+  ...accountScenarios,
+  ...matchingScenarios,
+  ...catalogueScenarios,
+  ...chatScenarios,
+  ...eventsScenarios,
+].sort((a, b) => a.check - b.check);

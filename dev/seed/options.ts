@@ -1,0 +1,5 @@
+export interface SeedOptions {
+  /** A CSV of survey answers to take the members' tastes from. */
+  tastes?: string;
+  members?: number;
+}

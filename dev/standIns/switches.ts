@@ -1,0 +1,53 @@
+import type { Position } from '@bahane/domain';
+
+/** `undetermined` is granted when the app asks; `denied` stays denied. */
+export type Permission = 'undetermined' | 'granted' | 'denied';
+
+/** What the dev console and the journeys can change about the pretend phone. */
+export interface Switches {
+  offline: boolean;
+  /** Null is a phone that never gets a fix. */
+  position: Position | null;
+  permissions: Record<'location' | 'camera' | 'notifications', Permission>;
+  /** How the next purchase turns out. */
+  billing: 'success' | 'cancel' | 'failure' | 'delay' | 'pending';
+}
+
+const KEY = 'bahane.switches';
+const CHANGED = 'bahane:switches';
+
+const DEFAULTS: Switches = {
+  offline: false,
+  position: { lat: 40.9869, lng: 29.0264 },
+  permissions: { location: 'granted', camera: 'granted', notifications: 'granted' },
+  billing: 'success',
+};
+
+// The console and the phone frame are two windows of one tab: they share its session storage, and
+// meet in the top window to hear of changes.
+const tab = () => window.top ?? window;
+
+export function readSwitches(): Switches {
+  return { ...DEFAULTS, ...(JSON.parse(sessionStorage.getItem(KEY) ?? '{}') as Partial<Switches>) };
+}
+
+export function setSwitches(changes: Partial<Switches>): void {
+  sessionStorage.setItem(KEY, JSON.stringify({ ...readSwitches(), ...changes }));
+  tab().dispatchEvent(new Event(CHANGED));
+}
+
+export function watchSwitches(onChange: (switches: Switches) => void): () => void {
+  const notify = () => onChange(readSwitches());
+  tab().addEventListener(CHANGED, notify);
+  return () => tab().removeEventListener(CHANGED, notify);
+}
+
+export function setPermission(name: keyof Switches['permissions'], state: Permission): void {
+  setSwitches({ permissions: { ...readSwitches().permissions, [name]: state } });
+}
+
+/** The system's permission dialog, answered "allow" unless it was refused before. */
+export function askPermission(name: keyof Switches['permissions']): Permission {
+  if (readSwitches().permissions[name] === 'undetermined') setPermission(name, 'granted');
+  return readSwitches().permissions[name];
+}
