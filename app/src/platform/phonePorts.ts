@@ -1,6 +1,7 @@
 import { serverClock } from '../core/runtime';
 import { expoDevice } from './device/expoDevice';
 import { expoHaptics } from './device/expoHaptics';
+import { expoLocator } from './location/expoLocator';
 import { expoPhotoPicker } from './photos/expoPhotoPicker';
 import { mmkvStorage } from './storage/mmkvStorage';
 
@@ -11,6 +12,7 @@ export function phonePorts() {
     device: expoDevice(),
     haptics: expoHaptics,
     storage: mmkvStorage(),
+    locator: expoLocator,
     photoPicker: expoPhotoPicker,
   };
 }

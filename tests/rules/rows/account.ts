@@ -1,0 +1,12 @@
+import { OWNER, serverOnly, type Row } from '../row';
+
+export const rows: Row[] = [
+  {
+    collection: 'profiles',
+    data: { id: OWNER, status: 'active', role: 'admin', cell: { lat: 41, lng: 29 } },
+    allow: { get: ['owner'] },
+  },
+  serverOnly('photos'),
+  serverOnly('signInCodes'),
+  serverOnly('rateWindows'),
+];
