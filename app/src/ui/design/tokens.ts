@@ -24,6 +24,16 @@ export const noteColors = {
   bold: '#80AFE0',
 } as const;
 
+const tonesOnDark = {
+  primary: colors.text,
+  secondary: colors.textSecondary,
+  inverse: colors.ink,
+  accent: '#E58B57',
+  success: colors.success,
+  danger: '#F0806F',
+  gold: colors.gold,
+} as const;
+
 /** What a component draws with on each ground. Every tone keeps 4.5:1 on all three fills. */
 export const surfaces = {
   dark: {
@@ -32,15 +42,16 @@ export const surfaces = {
     control: colors.control,
     hairline: colors.hairline,
     outline: '#76655A',
-    tones: {
-      primary: colors.text,
-      secondary: colors.textSecondary,
-      inverse: colors.ink,
-      accent: '#E58B57',
-      success: colors.success,
-      danger: '#F0806F',
-      gold: colors.gold,
-    },
+    tones: tonesOnDark,
+  },
+  /** A sheet: one step lighter, so that cards and controls still stand out on it. */
+  raised: {
+    ground: colors.panel,
+    panel: colors.control,
+    control: '#29201A',
+    hairline: '#3A2E25',
+    outline: '#807064',
+    tones: tonesOnDark,
   },
   cream: {
     ground: colors.cream,

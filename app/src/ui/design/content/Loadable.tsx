@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOffline } from '../foundation/environment';
+import { EmptyState } from './EmptyState';
+import { DetailSkeleton } from './Skeleton';
+
+interface PendingProps {
+  failed?: boolean;
+  onRetry: () => unknown;
+  skeleton?: ReactNode;
+}
+
+/** What stands in for data that has not come: a skeleton, or the reason and a retry. */
+export function Pending({ failed, onRetry, skeleton = <DetailSkeleton /> }: PendingProps) {
+  const { t } = useTranslation('design');
+  const offline = useOffline();
+  if (!offline && !failed) return skeleton;
+
+  const reason = offline ? 'offline' : 'failure';
+  return (
+    <EmptyState
+      scene={offline ? 'offline' : 'error'}
+      title={t(`${reason}.title`)}
+      message={t(`${reason}.message`)}
+      action={{ label: t('retry'), icon: 'refresh-cw', onPress: onRetry }}
+    />
+  );
+}
+
+interface LoadableProps<Data> extends PendingProps {
+  data: Data | undefined;
+  children: (data: Data) => ReactNode;
+}
+
+/** Draws data as soon as there is any, saved or fresh. */
+export function Loadable<Data>({ data, children, ...pending }: LoadableProps<Data>) {
+  return data === undefined ? <Pending {...pending} /> : children(data);
+}

@@ -1,0 +1,106 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import Animated, {
+  interpolate,
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOffline } from '../foundation/environment';
+import { Stack } from '../foundation/Stack';
+import { colors, space } from '../tokens';
+import { useBottomClearance } from './clearance';
+import { Header, type HeaderProps } from './Header';
+import { OfflineBanner } from './OfflineBanner';
+import { useRefreshControl } from './useRefreshControl';
+
+/** The stretch of scrolling over which the header above a hero turns solid. */
+const HERO_FADE = [60, 160];
+
+interface ScreenProps extends HeaderProps {
+  children: ReactNode;
+  /** Off for a list, a map or a camera, which then fills the screen and sets its own margins. */
+  scroll?: boolean;
+  /** Stays under the header, from edge to edge: a ChipBar. */
+  toolbar?: ReactNode;
+  /** Stays at the bottom, above the keyboard: the main action. */
+  footer?: ReactNode;
+  /** A picture that reaches under the status bar and the header, and scrolls away. */
+  hero?: ReactNode;
+  onRefresh?: () => unknown;
+}
+
+export function Screen({
+  children,
+  scroll = true,
+  toolbar,
+  footer,
+  hero,
+  onRefresh,
+  ...header
+}: ScreenProps) {
+  const top = Math.max(useSafeAreaInsets().top, space.xs);
+  const clearance = useBottomClearance();
+  const refreshControl = useRefreshControl(onRefresh);
+  const underStatusBar = !useOffline() && Boolean(hero);
+  const scrolled = useSharedValue(0);
+  const onScroll = useAnimatedScrollHandler((event) => scrolled.set(event.contentOffset.y));
+  const solid = useAnimatedStyle(() => ({
+    opacity: interpolate(scrolled.get(), HERO_FADE, [0, 1], 'clamp'),
+  }));
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, !underStatusBar && { paddingTop: top }]}
+    >
+      <OfflineBanner />
+      <Stack flex>
+        <View style={[Boolean(hero) && styles.floating, underStatusBar && { paddingTop: top }]}>
+          {hero ? (
+            <Animated.View style={[StyleSheet.absoluteFill, styles.headerFill, solid]} />
+          ) : null}
+          <Header {...header} />
+        </View>
+        {toolbar}
+        {scroll ? (
+          <Animated.ScrollView
+            onScroll={onScroll}
+            scrollEventThrottle={16}
+            refreshControl={refreshControl}
+            keyboardShouldPersistTaps="handled"
+            showsVerticalScrollIndicator={false}
+            contentContainerStyle={styles.grow}
+          >
+            {hero}
+            <View style={[styles.content, { paddingBottom: footer ? space.md : clearance }]}>
+              {children}
+            </View>
+          </Animated.ScrollView>
+        ) : (
+          <Stack flex>{children}</Stack>
+        )}
+        {footer ? (
+          <View style={[styles.footer, { paddingBottom: clearance }]}>{footer}</View>
+        ) : null}
+      </Stack>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.backdrop },
+  floating: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    pointerEvents: 'box-none',
+  },
+  headerFill: { backgroundColor: colors.backdrop, pointerEvents: 'none' },
+  grow: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: space.lg, paddingHorizontal: space.md, paddingTop: space.xs },
+  footer: { gap: space.xs, paddingHorizontal: space.md, paddingTop: space.sm },
+});

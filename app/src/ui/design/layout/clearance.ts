@@ -1,0 +1,29 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, useSyncExternalStore } from 'react';
+import { Keyboard } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { size, space } from '../tokens';
+
+function watchKeyboard(onChange: () => void) {
+  const listeners = [
+    Keyboard.addListener('keyboardDidShow', onChange),
+    Keyboard.addListener('keyboardDidHide', onChange),
+  ];
+  return () => listeners.forEach((listener) => listener.remove());
+}
+
+export const useKeyboardOpen = () =>
+  useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
+
+export const useInsideTabs = () => use(BottomTabBarHeightContext) !== undefined;
+
+/** The gap under whatever floats lowest, clear of the home bar. */
+export const useBottomEdge = () => Math.max(useSafeAreaInsets().bottom, space.md);
+
+/** The room that content leaves at the bottom for the home bar and, on a tab, the tab bar. */
+export function useBottomClearance(): number {
+  const edge = useBottomEdge();
+  const insideTabs = useInsideTabs();
+  if (useKeyboardOpen()) return space.sm;
+  return insideTabs ? edge + size.tabBar + space.sm : edge;
+}

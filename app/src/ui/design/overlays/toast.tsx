@@ -1,0 +1,66 @@
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { noticeLooks, type NoticeTone } from '../content/Notice';
+import { Button, type Action } from '../controls/Button';
+import { Icon } from '../foundation/Icon';
+import { Row } from '../foundation/Stack';
+import { Surface } from '../foundation/Surface';
+import { Text } from '../foundation/Text';
+import { colors, radius, size, space, withAlpha } from '../tokens';
+
+const SHOWN_MS = 4000;
+
+interface ToastOptions {
+  tone?: NoticeTone;
+  action?: Pick<Action, 'label' | 'onPress'>;
+}
+
+export function showToast(message: string, options: ToastOptions = {}): void {
+  Toast.show({ text1: message, props: options });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+function renderToast({ text1, isVisible, hide, props }: ToastConfigParams<ToastOptions>) {
+  if (!isVisible) return null;
+  const { tone = 'info', action } = props;
+  const act = () => {
+    hide();
+    action?.onPress();
+  };
+  return (
+    <Surface name="cream">
+      <Row style={[styles.toast, !action && styles.untouchable]}>
+        <Row flex gap="sm" padding="sm">
+          <Icon name={noticeLooks[tone].icon} tone={noticeLooks[tone].tone} />
+          <Text role="alert" variant="label" flex>
+            {text1}
+          </Text>
+        </Row>
+        {action && <Button label={action.label} onPress={act} variant="text" compact />}
+      </Row>
+    </Surface>
+  );
+}
+
+const config = { bahane: renderToast };
+
+export function ToastHost() {
+  const { top } = useSafeAreaInsets();
+  return (
+    <Toast type="bahane" config={config} topOffset={top + space.sm} visibilityTime={SHOWN_MS} />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    alignSelf: 'stretch',
+    minHeight: size.control,
+    marginHorizontal: space.md,
+    paddingLeft: space.xxs,
+    borderRadius: radius.md,
+    backgroundColor: colors.cream,
+    boxShadow: `0 8px 24px ${withAlpha(colors.backdrop, 0.45)}`,
+  },
+  untouchable: { pointerEvents: 'none' },
+});
