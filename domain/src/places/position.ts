@@ -1,3 +1,4 @@
+import { round } from 'es-toolkit';
 import { distanceBetween } from 'geofire-common';
 import { z } from 'zod/v3';
 import { SECOND } from '../kernel';
@@ -26,3 +27,10 @@ export const snapToGrid = ({ lat, lng }: Position): Position => ({
 
 /** How long the device gets to find itself before the member is offered the city list. */
 export const POSITION_FIX_TIMEOUT = 8 * SECOND;
+
+/** A distance as people say it: 350 m, 1.4 km, 12 km. */
+export function roundedDistance(km: number): { value: number; unit: 'metres' | 'kilometres' } {
+  const metres = Math.max(10, Math.round(km * 100) * 10);
+  if (metres < 1000) return { value: metres, unit: 'metres' };
+  return { value: round(km, km < 10 ? 1 : 0), unit: 'kilometres' };
+}

@@ -1,6 +1,6 @@
-import { once, sortBy } from 'es-toolkit';
+import { once, union } from 'es-toolkit';
 import { foldForSearch } from '../kernel';
-import { CITIES, districtsOf } from './cities';
+import { CITIES, cityById, districtsOf } from './cities';
 import type { Position } from './position';
 
 export interface Place {
@@ -35,17 +35,16 @@ const indexed = (place: Place) => {
 };
 type Entry = ReturnType<typeof indexed>;
 
-/** Provinces come before districts, and large provinces first: the order among equal matches. */
+const LARGEST_CITIES = ['34', '06', '35', '16', '07'].map(cityById);
+
+/** Every province: the five largest, then the rest in alphabetical order. */
+export const CITY_PLACES: readonly Place[] = union(LARGEST_CITIES, CITIES).map(
+  ({ id, name, centre }) => ({ kind: 'city', name, cityId: id, cityName: name, position: centre }),
+);
+
+/** Their order here is their order among equal matches. */
 const entries = once(() => {
-  const cities = sortBy(CITIES, [({ id }) => -districtsOf(id).length]);
-  const provinces = cities.map(({ id, name, centre }): Place => ({
-    kind: 'city',
-    name,
-    cityId: id,
-    cityName: name,
-    position: centre,
-  }));
-  const districts = provinces.flatMap((province) =>
+  const districts = CITY_PLACES.flatMap((province) =>
     districtsOf(province.cityId).map(({ name, position }): Place => ({
       ...province,
       kind: 'district',
@@ -53,7 +52,7 @@ const entries = once(() => {
       position,
     })),
   );
-  return [...provinces, ...districts].map(indexed);
+  return [...CITY_PLACES, ...districts].map(indexed);
 });
 
 const begins = (candidates: string[], typed: string) =>

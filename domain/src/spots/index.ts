@@ -1,1 +1,5 @@
+export * from './openingHours';
 export * from './operations';
+export * from './recommendation';
+export * from './venue';
+export * from './venueNames';

@@ -1,3 +1,25 @@
 import type { ServerContext } from '../runtime';
+import { addVenue } from './addVenue';
+import { listMyRecommendations } from './listMyRecommendations';
+import { listVenues } from './listVenues';
+import { mapVenues } from './mapVenues';
+import { recommendVenue } from './recommendVenue';
+import { steps } from './steps';
+import { withdrawRecommendation } from './withdrawRecommendation';
 
-export const spotsContext: ServerContext = { operations: [] };
+export { recommendations, venues } from './collections';
+export { decideVenue, listPendingVenues } from './pendingVenues';
+export { likelyDuplicatesOf, nearestVenues, readApprovedVenue } from './readVenues';
+export { writeVenues } from './writeVenues';
+
+export const spotsContext: ServerContext = {
+  operations: [
+    listVenues,
+    mapVenues,
+    addVenue,
+    recommendVenue,
+    withdrawRecommendation,
+    listMyRecommendations,
+  ],
+  steps,
+};
