@@ -21,5 +21,18 @@ service cloud.firestore {
     match /entitlements/{memberId} {
       allow get: if isOwner(memberId);
     }
+
+    match /venues/{venueId} {
+      allow get: if request.auth != null && resource.data.status == 'approved';
+    }
+
+    match /venueSubmissions/{venueId} {
+      allow read: if isOwner(resource.data.authorId);
+    }
+
+    // Judged by id, so that a member can also watch a recommendation that they have not made yet.
+    match /recommendations/{venueAndMember} {
+      allow get: if isOwner(venueAndMember.split('_')[1]);
+    }
   }
 }
