@@ -27,6 +27,7 @@ export default defineConfig({
         },
       },
       { test: { name: 'rules', include: ['tests/rules/**/*.test.ts'], ...againstEmulators } },
+      { test: { name: 'release', include: ['tests/release/*.test.ts'], hookTimeout: 900_000 } },
     ],
   },
 });

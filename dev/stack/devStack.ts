@@ -46,5 +46,3 @@ export async function withDevData<T>(work: () => Promise<T>) {
     await started?.stop();
   }
 }
-
-export const forgetDevData = () => rm(DATA_FOLDER, { recursive: true, force: true });

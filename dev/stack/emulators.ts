@@ -1,7 +1,7 @@
 import { symlink, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import production from '../../firebase.json';
-import { PROJECT_ID } from './loopback';
+import { DEV_PROJECT } from '../addresses';
 import { ROOT } from './paths';
 import { LOOPBACK, type Ports } from './ports';
 import { requireProgram } from './prerequisites';
@@ -21,11 +21,10 @@ export interface EmulatorOptions {
   emulators: Emulator[];
   /** `large` is for tens of thousands of documents. */
   heap?: keyof typeof JVM_OPTIONS;
-  /** The address that a phone's emulators listen on. */
+  /** Where Auth, Firestore and Functions listen: loopback, unless a phone has to reach them. */
   host?: string;
   /** Data is loaded from this folder at the start, and saved to it at the end. */
   dataFolder?: string;
-  onLine?: (line: string) => void;
 }
 
 function configFor({ emulators, host = LOOPBACK }: EmulatorOptions, ports: Ports) {
@@ -49,6 +48,15 @@ function configFor({ emulators, host = LOOPBACK }: EmulatorOptions, ports: Ports
   };
 }
 
+// The functions' own output follows a ">", and the CLI's warnings a "⚠".
+const NEWS = /^[>⚠⬢]/;
+const ROUTINE =
+  /verification passed|Debugger listening|nodejs\.org|not currently authenticated|"node" version|debug mode|Java version|Import\/Export metadata|Unable to fetch project Admin SDK/;
+
+function showIfNews(line: string) {
+  if (NEWS.test(line) && !ROUTINE.test(line)) console.log(line);
+}
+
 interface Surroundings {
   folder: string;
   ports: Ports;
@@ -60,7 +68,7 @@ export async function startEmulators(
   options: EmulatorOptions,
   { folder, ports, env }: Surroundings,
 ) {
-  const { emulators, heap = 'small', dataFolder, onLine } = options;
+  const { emulators, heap = 'small', dataFolder } = options;
   const firebase = requireProgram('firebase');
   requireProgram('java');
 
@@ -72,7 +80,9 @@ export async function startEmulators(
     name: 'The Firebase emulators',
     command: [
       ...[firebase, 'emulators:start', '--config', CONFIG_FILE],
-      ...['--project', PROJECT_ID, '--only', emulators.join(',')],
+      ...['--project', DEV_PROJECT, '--only', emulators.join(',')],
+      // All functions in one process, in turn. Otherwise each overlapping call starts another.
+      ...['--inspect-functions', String(ports.inspector)],
       ...(dataFolder ? ['--import', dataFolder, '--export-on-exit'] : []),
     ],
     cwd: folder,
@@ -86,6 +96,6 @@ export async function startEmulators(
     },
     ready: /All emulators ready/,
     broken: /Failed to load function definition/,
-    onLine,
+    onLine: showIfNews,
   });
 }

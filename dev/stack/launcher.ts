@@ -43,7 +43,7 @@ export async function startStack(options: StackOptions) {
       .use(routes)
       .get('/inbox', (_, response) => response.json(inbox.messages))
       .delete('/inbox', (_, response) => response.json(inbox.messages.splice(0)));
-    cleanUps.push(await serve(consoleServer, ports.console, options.host));
+    cleanUps.push(await serve(consoleServer, ports.console));
 
     if (options.emulators.includes('functions')) {
       const { watch = false } = options;

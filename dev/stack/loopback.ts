@@ -1,10 +1,9 @@
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { homedir, tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { DEV_PROJECT } from '../addresses';
 import { LOOPBACK } from './ports';
 import { serve } from './serve';
-
-export const PROJECT_ID = 'demo-bahane';
 
 const EMULATOR_DOWNLOADS =
   process.env.FIREBASE_EMULATORS_PATH ?? join(homedir(), '.cache/firebase/emulators');
@@ -29,7 +28,7 @@ export async function confineToLoopback(deadEndPort: number) {
       HOME: home,
       XDG_CONFIG_HOME: configHome,
       FIREBASE_EMULATORS_PATH: EMULATOR_DOWNLOADS,
-      GCLOUD_PROJECT: PROJECT_ID,
+      GCLOUD_PROJECT: DEV_PROJECT,
       METADATA_SERVER_DETECTION: 'none',
       GCE_METADATA_HOST: `${LOOPBACK}:${deadEndPort}`,
       GCE_METADATA_IP: `${LOOPBACK}:${deadEndPort}`,

@@ -10,6 +10,7 @@ async function assignPorts(next: () => Promise<number>) {
     auth: await next(),
     firestore: await next(),
     functions: await next(),
+    inspector: await next(),
     smtp: await next(),
     deadEnd: await next(),
     // The Firebase CLI opens these five whether or not anything uses them.

@@ -3,8 +3,8 @@ import { createServer, type RequestListener } from 'node:http';
 import { LOOPBACK } from './ports';
 
 /** Serves HTTP until the returned function is called. */
-export async function serve(listener: RequestListener, port: number, host = LOOPBACK) {
-  const server = createServer(listener).listen(port, host);
+export async function serve(listener: RequestListener, port: number) {
+  const server = createServer(listener).listen(port, LOOPBACK);
   await once(server, 'listening');
   return async () => {
     server.close().closeAllConnections();

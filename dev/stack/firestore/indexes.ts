@@ -1,3 +1,4 @@
+import type { DocumentQuery } from '@bahane/app/src/core/runtime';
 import declared from '../../../firestore.indexes.json';
 import { missingIndex, type Condition, type QueryShape } from './indexPlanner';
 
@@ -5,12 +6,6 @@ import { missingIndex, type Condition, type QueryShape } from './indexPlanner';
 export function indexComplaint(query: QueryShape) {
   const missing = missingIndex(declared, query);
   return missing && `Missing from firestore.indexes.json: ${JSON.stringify(missing)}`;
-}
-
-interface AppQuery {
-  path: string;
-  where?: readonly (readonly [field: string, operator: string, value: unknown])[];
-  orderBy?: readonly (readonly [field: string, direction?: 'asc' | 'desc'])[];
 }
 
 const KINDS: Record<string, Condition['kind']> = {
@@ -21,7 +16,7 @@ const KINDS: Record<string, Condition['kind']> = {
 };
 
 /** Throws if production would refuse one of the app's direct queries. */
-export function requireIndexFor({ path, where = [], orderBy = [] }: AppQuery) {
+export function requireIndexFor({ path, where = [], orderBy = [] }: DocumentQuery) {
   const complaint = indexComplaint({
     collectionGroup: path.slice(path.lastIndexOf('/') + 1),
     queryScope: 'COLLECTION',

@@ -1,0 +1,15 @@
+import { createRoot } from 'react-dom/client';
+import { Console } from './Console';
+import { takeSwitchesFromLink } from './links';
+
+takeSwitchesFromLink();
+
+// Inside public/console.html's phone frame, the console is drawn into the page around it.
+const place = window.parent.document.getElementById('console');
+if (place) {
+  const container = place.ownerDocument.createElement('div');
+  place.replaceChildren(container);
+  const root = createRoot(container);
+  root.render(<Console />);
+  window.addEventListener('pagehide', () => root.unmount());
+}

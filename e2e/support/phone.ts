@@ -1,0 +1,91 @@
+import type { Browser, BrowserContext, Page } from '@playwright/test';
+import { devStack } from '../../dev/addresses';
+import { LOOPBACK } from '../../dev/stack/ports';
+import type { Switches } from '../../dev/standIns/switches';
+
+type SwitchChanges = Partial<Omit<Switches, 'permissions'>> & {
+  permissions?: Partial<Switches['permissions']>;
+};
+
+interface PhoneOptions extends SwitchChanges {
+  /** The deep link to open, such as `/events`. */
+  path?: string;
+  /** The phone's language. A Profile's own language wins over it. */
+  locale?: string;
+  timezoneId?: string;
+  width?: number;
+  /** Phones have Reduce Motion on unless this is set, which spares the wait for animations. */
+  motion?: boolean;
+}
+
+export type OpenPhone = (member?: { id: string } | null, options?: PhoneOptions) => Promise<Page>;
+
+export const viewportFor = (width: number) => ({ width, height: width < 360 ? 640 : 844 });
+
+/** Runs in the page, so it can use nothing from outside itself. */
+function applySwitches({
+  changes,
+  isFirstStart,
+}: {
+  changes: SwitchChanges;
+  isFirstStart: boolean;
+}) {
+  if (!location.host) return;
+  const saved = sessionStorage.getItem('bahane.switches');
+  if (saved && isFirstStart) return;
+  const before = JSON.parse(saved ?? '{}') as Partial<Switches>;
+  const granted = { location: 'granted', camera: 'granted', notifications: 'granted' };
+  const permissions = { ...granted, ...before.permissions, ...changes.permissions };
+  sessionStorage.setItem('bahane.switches', JSON.stringify({ ...before, ...changes, permissions }));
+  dispatchEvent(new Event('bahane:switches'));
+}
+
+/** Changes a running phone, as in `{ offline: true }`. The change outlasts `page.reload()`. */
+export const setSwitches = (page: Page, changes: SwitchChanges) =>
+  page.evaluate(applySwitches, { changes, isFirstStart: false });
+
+/** Opens phones, each with storage of its own, and notes what goes wrong on any of them. */
+export function phonesIn(browser: Browser) {
+  const contexts: BrowserContext[] = [];
+  const faults: string[] = [];
+  const noteIfOutside = (connection: { url(): string }) => {
+    const { hostname } = new URL(connection.url());
+    if (hostname && hostname !== LOOPBACK)
+      faults.push(`A request left loopback: ${connection.url()}`);
+  };
+
+  const open: OpenPhone = async (member, options = {}) => {
+    const {
+      path = '/',
+      locale = 'en-GB',
+      timezoneId = 'Europe/Istanbul',
+      width = 390,
+      motion,
+      ...changes
+    } = options;
+    const stack = devStack();
+    const address = new URL(path, `http://${stack.host}:${stack.console}`);
+    if (member) address.searchParams.set('as', member.id);
+
+    const context = await browser.newContext({
+      baseURL: address.origin,
+      viewport: viewportFor(width),
+      locale,
+      timezoneId,
+      reducedMotion: motion ? 'no-preference' : 'reduce',
+    });
+    contexts.push(context);
+    await context.addInitScript(`globalThis.BAHANE_DEV_STACK = ${JSON.stringify(stack)}`);
+    await context.addInitScript(applySwitches, { changes, isFirstStart: true });
+
+    const page = await context.newPage();
+    page.on('request', noteIfOutside).on('websocket', noteIfOutside);
+    page.on('pageerror', (error) =>
+      faults.push((error.stack ?? error.message).split('\n', 4).join('\n')),
+    );
+    await page.goto(address.href);
+    return page;
+  };
+
+  return { open, faults, close: () => Promise.all(contexts.map((context) => context.close())) };
+}

@@ -1,0 +1,38 @@
+// Packages that reach a phone as ES modules, Flow or TypeScript, by the start of their name.
+const UNCOMPILED = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@gorhom',
+  '@rnmapbox',
+  '@sentry/react-native',
+  '@shopify',
+  '@reduxjs',
+  'react-redux',
+  'react-error-boundary',
+  'immer',
+  '@?firebase',
+  'marked',
+  'supercluster',
+  'kdbush',
+];
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/tests/native'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/tests/native/support/nativeModules.ts',
+  ],
+  transform: {
+    '\\.m?[jt]sx?$': [
+      'babel-jest',
+      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
+});
+
+export default { projects: ['ios', 'android'].map(project), maxWorkers: 2, testTimeout: 120_000 };
