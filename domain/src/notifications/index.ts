@@ -1,1 +1,4 @@
+export * from './device';
+export * from './excerpt';
+export * from './notice';
 export * from './operations';
