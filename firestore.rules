@@ -22,6 +22,14 @@ service cloud.firestore {
       allow get: if isOwner(memberId);
     }
 
+    match /blockLists/{memberId} {
+      allow get: if isOwner(memberId);
+    }
+
+    match /noticeChoices/{memberId} {
+      allow get: if isOwner(memberId);
+    }
+
     match /venues/{venueId} {
       allow get: if request.auth != null && resource.data.status == 'approved';
     }
@@ -33,6 +41,10 @@ service cloud.firestore {
     // Judged by id, so that a member can also watch a recommendation that they have not made yet.
     match /recommendations/{venueAndMember} {
       allow get: if isOwner(venueAndMember.split('_')[1]);
+    }
+
+    match /conductRecords/{memberId} {
+      allow get: if isOwner(memberId);
     }
   }
 }
