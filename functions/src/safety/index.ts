@@ -1,3 +1,13 @@
 import type { ServerContext } from '../runtime';
+import { blockMember } from './blockMember';
+import { report } from './report';
+import { steps } from './steps';
+import { unblockMember } from './unblockMember';
 
-export const safetyContext: ServerContext = { operations: [] };
+export { blockedIdsOf, isBlocked } from './blocks';
+export { reportPhotos, reports } from './collections';
+
+export const safetyContext: ServerContext = {
+  operations: [blockMember, unblockMember, report],
+  steps,
+};

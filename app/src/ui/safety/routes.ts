@@ -1,3 +1,12 @@
 import type { ContextRoutes } from '../runtime';
+import { BlockedMembersScreen } from './BlockedMembersScreen';
 
-export const safetyRoutes: ContextRoutes = {};
+declare module '../runtime/routes' {
+  interface Routes {
+    BlockedMembers: undefined;
+  }
+}
+
+export const safetyRoutes: ContextRoutes = {
+  screens: { BlockedMembers: { component: BlockedMembersScreen, path: 'blocked' } },
+};

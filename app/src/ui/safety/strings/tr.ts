@@ -1,3 +1,62 @@
 import type { en } from './en';
 
-export const tr: typeof en = { problems: {}, refusals: {} };
+export const tr: typeof en = {
+  menu: 'Seçenekler',
+  block: {
+    action: 'Engelle',
+    title: '{{name}} engellensin mi?',
+    message:
+      'Bahane’de birbirinizi hiçbir yerde görmezsiniz, varsa sohbetiniz de kapanır. Ona haber vermeyiz.',
+    done: '{{name}} engellendi.',
+    failed: '{{name}} engellenemedi.',
+  },
+  unblock: {
+    action: 'Engeli kaldır',
+    label: 'Engeli kaldır: {{name}}',
+    title: '{{name}} için engel kaldırılsın mı?',
+    message: 'Yeniden karşılaşabilirsiniz. Kapanan sohbet geri gelmez.',
+    done: '{{name}} için engel kaldırıldı.',
+  },
+  blocked: {
+    title: 'Engellediklerin',
+    intro: 'Bu üyelerle birbirinizi görmüyorsunuz. Engellediğinden haberleri yok.',
+    emptyTitle: 'Kimseyi engellemedin',
+    emptyMessage: 'Biri seni rahatsız ederse kartındaki ya da sohbetteki menüden Engelle’yi seç.',
+  },
+  report: {
+    action: {
+      member: 'Üyeyi şikâyet et',
+      invite: 'Daveti şikâyet et',
+      message: 'Mesajı şikâyet et',
+      event: 'Etkinliği şikâyet et',
+      tip: 'İpucunu şikâyet et',
+      venue: 'Mekânı şikâyet et',
+      coffee: 'Kahveyi şikâyet et',
+      brand: 'Markayı şikâyet et',
+    },
+    intro: 'Her şikâyeti bir moderatör okur. Kimin gönderdiğini diğer üyeler öğrenmez.',
+    reason: 'Sorun ne?',
+    reasonMissing: 'Bir neden seç.',
+    detail: 'Ayrıntı',
+    optionalDetail: 'Ayrıntı (isteğe bağlı)',
+    emergency: 'Sen ya da bir başkası şu an tehlikedeyse önce 112’yi ara.',
+    blockToo: '{{name}} adlı üyeyi de engelle',
+    send: 'Şikâyeti gönder',
+    done: 'Teşekkürler. Bir moderatör inceleyecek.',
+    doneAndBlocked: 'Şikâyetin bize ulaştı, {{name}} engellendi.',
+  },
+  reason: {
+    harassment: 'Taciz',
+    hate: 'Nefret söylemi',
+    sexual: 'Cinsel içerik',
+    danger: 'Tehdit veya tehlike',
+    spam: 'Spam, dolandırıcılık',
+    fake: 'Sahte profil',
+    underAge: '18 yaşından küçük',
+    wrongInfo: 'Yanlış ya da eski bilgi',
+    offensive: 'Uygunsuz içerik',
+    other: 'Başka bir şey',
+  },
+  problems: { 'report-detail': 'Ne olduğunu kısaca anlat.' },
+  refusals: { 'too-many-blocks': 'Engel listen doldu. Yer açmak için birinin engelini kaldır.' },
+};

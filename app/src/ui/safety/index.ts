@@ -1,0 +1,2 @@
+export { SafetyMenu } from './SafetyMenu';
+export { useUnblocked } from './useUnblocked';
