@@ -15,7 +15,25 @@ export const NOTICE_KINDS = [
 ] as const;
 export type NoticeKind = (typeof NOTICE_KINDS)[number];
 
-/** How long a notice is worth delivering, unless its sender says otherwise. */
+export const NOTICE_GROUPS = ['people', 'meetups', 'contributions'] as const;
+export type NoticeGroup = (typeof NOTICE_GROUPS)[number];
+
+/** A group is a section of the settings, and a channel on Android. */
+export const NOTICE_GROUP_OF: Record<NoticeKind, NoticeGroup> = {
+  invite: 'people',
+  match: 'people',
+  message: 'people',
+  newcomer: 'people',
+  coffeeNow: 'meetups',
+  eventInvite: 'meetups',
+  reminder: 'meetups',
+  eventChange: 'meetups',
+  seatOpen: 'meetups',
+  review: 'contributions',
+  moderation: 'contributions',
+};
+
+/** How long a notice is worth delivering, at most. */
 export const NOTICE_LIFETIME = DAY;
 
 export const COFFEE_NOW_ALERT_RADIUS_KM = 5;

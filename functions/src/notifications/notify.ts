@@ -30,7 +30,8 @@ export function queueNotice(
   memberIds: string[],
   notice: Notice,
 ): void {
-  const { kind, path, senderId = null, staleAt = backend.clock.now() + NOTICE_LIFETIME } = notice;
+  const { kind, path, senderId = null } = notice;
+  const staleAt = Math.min(notice.staleAt ?? Infinity, backend.clock.now() + NOTICE_LIFETIME);
   const wordedIn = (language: Language) => mapValues(notice.text(language), excerptOf);
   const text = { tr: wordedIn('tr'), en: wordedIn('en') };
   for (const group of chunk(uniq(memberIds), MEMBERS_PER_NOTICE)) {
