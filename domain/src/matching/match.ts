@@ -1,0 +1,30 @@
+import type { MemberSummary } from '../account';
+import type { Compatibility } from './score';
+
+export const MATCHES_LISTED = 1000;
+
+/** `matches/{id}`: its members read it, and only the server writes it. */
+export interface Match {
+  id: string;
+  /** Both members. One who deletes their account leaves it, and `members`, at once. */
+  memberIds: string[];
+  members: Record<string, MemberSummary>;
+  /**
+   * Who still has the chat: both while it is active, nobody after an unmatch or a block, and the
+   * one who is left after a deletion.
+   */
+  listedFor: string[];
+  status: 'active' | 'ended';
+  chatChannelId: string;
+  /** Their compatibility when they matched. */
+  score: Compatibility;
+  createdAt: number;
+}
+
+/** Null when the other member has deleted their account. */
+export function partnerIn(
+  { members }: Pick<Match, 'members'>,
+  memberId: string,
+): MemberSummary | null {
+  return Object.values(members).find(({ id }) => id !== memberId) ?? null;
+}
