@@ -1,0 +1,57 @@
+import { range, sortBy, uniq } from 'es-toolkit';
+import { foldForSearch } from '../kernel';
+
+const TERM_LENGTH = { min: 2, max: 8 };
+const MAX_QUERY_TERMS = 6;
+
+/** With the index of origins, a search reads at most 25 documents. */
+export const CATALOGUE_SEARCH_LIMITS = { coffees: 19, brands: 5 };
+
+/**
+ * Every beginning of every word, as the keys of a map. Firestore can require any number of map
+ * keys at once, where an array would allow one, so a search for several words stays exact.
+ */
+export type SearchTerms = Record<string, true>;
+
+export function searchWordsOf(text: string): string[] {
+  return foldForSearch(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+export function searchTermsOf(texts: string[]): SearchTerms {
+  const beginnings = searchWordsOf(texts.join(' ')).flatMap((word) =>
+    range(TERM_LENGTH.min, Math.min(word.length, TERM_LENGTH.max) + 1).map((end) =>
+      word.slice(0, end),
+    ),
+  );
+  return Object.fromEntries(beginnings.map((term) => [term, true]));
+}
+
+/** The terms that a result must all have. None while the text is too short to search. */
+export function queryTermsOf(text: string): string[] {
+  const words = searchWordsOf(text).filter((word) => word.length >= TERM_LENGTH.min);
+  return uniq(words.map((word) => word.slice(0, TERM_LENGTH.max))).slice(0, MAX_QUERY_TERMS);
+}
+
+export function hasAllTerms(texts: string[], terms: string[]): boolean {
+  const words = searchWordsOf(texts.join(' '));
+  return terms.every((term) => words.some((word) => word.startsWith(term)));
+}
+
+/** Those that match by their own name come before those that match by roaster, origin or note. */
+export function namedMatchesFirst<Item extends { name: string }>(
+  items: Item[],
+  terms: string[],
+): Item[] {
+  return sortBy(items, [
+    ({ name }) => Number(!hasAllTerms([name], terms)),
+    ({ name }) => sortKeyOf(name),
+  ]);
+}
+
+const AFTER_THEIR_PLAIN_LETTER = /[çğiöşü]/g;
+
+/** Firestore orders by code point; this key makes that the order of the Turkish alphabet. */
+export function sortKeyOf(name: string): string {
+  const lower = name.replace(/İ/g, 'i').replace(/I/g, 'ı').toLowerCase();
+  return foldForSearch(lower.replace(AFTER_THEIR_PLAIN_LETTER, '$&~'));
+}
