@@ -30,6 +30,31 @@ service cloud.firestore {
       allow get: if isOwner(memberId);
     }
 
+    // The catalogue holds nothing personal, so reading it needs no look-up of the Profile.
+    match /coffees/{coffeeId} {
+      allow read: if request.auth != null && resource.data.status == 'approved';
+    }
+
+    match /brands/{brandId} {
+      allow read: if request.auth != null && resource.data.status == 'approved';
+    }
+
+    match /origins/{originId} {
+      allow get: if request.auth != null;
+    }
+
+    match /originIndex/{indexId} {
+      allow get: if request.auth != null;
+    }
+
+    match /shelfItems/{itemId} {
+      allow read: if isOwner(resource.data.memberId);
+    }
+
+    match /suggestions/{suggestionId} {
+      allow read: if isOwner(resource.data.authorId);
+    }
+
     match /venues/{venueId} {
       allow get: if request.auth != null && resource.data.status == 'approved';
     }
