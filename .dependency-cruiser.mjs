@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 const CONTEXTS = [
   'places',
   'account',
@@ -19,7 +21,8 @@ const LAYER = anyOf(['domain/src', 'functions/src', 'app/src/core', 'app/src/ui'
 const CONTEXT = anyOf(CONTEXTS);
 const TEST = '\\.test\\.tsx?$';
 const packages = (...names) => `node_modules/${anyOf(names)}/`;
-const PURE = packages('zod', 'date-fns', '@date-fns', 'es-toolkit', 'geofire-common');
+const domain = JSON.parse(readFileSync('domain/package.json', 'utf8'));
+const PURE = packages(...Object.keys(domain.dependencies));
 
 const forbid = (name, from, to) => ({ name, severity: 'error', from, to });
 const mayImportOnly = (name, folder, allowed) =>

@@ -51,7 +51,7 @@ function configFor({ emulators, host = LOOPBACK }: EmulatorOptions, ports: Ports
 // The functions' own output follows a ">", and the CLI's warnings a "⚠".
 const NEWS = /^[>⚠⬢]/;
 const ROUTINE =
-  /verification passed|Debugger listening|nodejs\.org|not currently authenticated|"node" version|debug mode|Java version|Import\/Export metadata|Unable to fetch project Admin SDK/;
+  /verification passed|Debugger listening|nodejs\.org|not currently authenticated|"node" version|debug mode|Java version|Import\/Export metadata|Env variable override|Emulator UI/;
 
 function showIfNews(line: string) {
   if (NEWS.test(line) && !ROUTINE.test(line)) console.log(line);
