@@ -4,8 +4,12 @@ import { expoPhotoPicker } from '@bahane/app/src/platform/photos/expoPhotoPicker
 import { noop } from 'es-toolkit';
 import { browserSessionPersistence } from 'firebase/auth';
 import { withAirplaneMode } from './standIns/airplaneMode';
+import { browserSystem } from './standIns/browserSystem';
 import { emulatedFirebase } from './standIns/emulatedFirebase';
+import { fakeBilling } from './standIns/fakeBilling';
 import { withLinkLogin } from './standIns/linkLogin';
+import { DEV_PUBLISHER } from './standIns/publisher';
+import { switchedLocator } from './standIns/switchedLocator';
 import { tabStorage } from './standIns/tabStorage';
 
 /** The real adapters wherever a browser can run them, and stand-ins for the rest. */
@@ -15,10 +19,13 @@ export function browserPorts(): Ports {
     ...ports,
     identity: withLinkLogin(ports.identity),
     clock: serverClock(Date),
-    device: withAirplaneMode(expoDevice(), connection.firestore),
+    device: withAirplaneMode({ ...expoDevice(), ...browserSystem }, connection.firestore),
     haptics: { play: noop },
     storage: tabStorage,
     crashes: { report: (error) => reportError(error) },
+    publisher: DEV_PUBLISHER,
+    locator: switchedLocator,
+    billing: fakeBilling,
     photoPicker: expoPhotoPicker,
   };
 }

@@ -1,4 +1,5 @@
 import './standIns/sheetInputFix';
+import './console';
 import { createApp } from '@bahane/app/src/createApp';
 import { registerRootComponent } from 'expo';
 import { browserPorts } from './browserPorts';

@@ -7,6 +7,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { DEV_PROJECT } from '../addresses';
 import { tapFirestore } from '../stack/firestore/tap';
+import { fakePushService } from './fakePushService';
 import { fakeStore } from './fakeStore';
 
 /** The server's services on the emulators and the local inbox. */
@@ -25,6 +26,7 @@ export function devServices(projectId = DEV_PROJECT) {
     clock: Date,
     random: cryptoRandom,
     mail: smtpMailer({ url: `smtp://127.0.0.1:${SMTP_PORT}`, from: 'Bahane <kod@bahane.test>' }),
+    push: fakePushService(db),
     stores: { apple: fakeStore },
     hashSecret: 'known-to-every-developer',
   };

@@ -13,10 +13,10 @@ export interface Switches {
   billing: 'success' | 'cancel' | 'failure' | 'delay' | 'pending';
 }
 
-const KEY = 'bahane.switches';
-const CHANGED = 'bahane:switches';
+export const SWITCHES_KEY = 'bahane.switches';
+export const SWITCHES_CHANGED = 'bahane:switches';
 
-const DEFAULTS: Switches = {
+export const DEFAULT_SWITCHES: Switches = {
   offline: false,
   position: { lat: 40.9869, lng: 29.0264 },
   permissions: { location: 'granted', camera: 'granted', notifications: 'granted' },
@@ -28,18 +28,21 @@ const DEFAULTS: Switches = {
 const tab = () => window.top ?? window;
 
 export function readSwitches(): Switches {
-  return { ...DEFAULTS, ...(JSON.parse(sessionStorage.getItem(KEY) ?? '{}') as Partial<Switches>) };
+  return {
+    ...DEFAULT_SWITCHES,
+    ...(JSON.parse(sessionStorage.getItem(SWITCHES_KEY) ?? '{}') as Partial<Switches>),
+  };
 }
 
 export function setSwitches(changes: Partial<Switches>): void {
-  sessionStorage.setItem(KEY, JSON.stringify({ ...readSwitches(), ...changes }));
-  tab().dispatchEvent(new Event(CHANGED));
+  sessionStorage.setItem(SWITCHES_KEY, JSON.stringify({ ...readSwitches(), ...changes }));
+  tab().dispatchEvent(new Event(SWITCHES_CHANGED));
 }
 
 export function watchSwitches(onChange: (switches: Switches) => void): () => void {
   const notify = () => onChange(readSwitches());
-  tab().addEventListener(CHANGED, notify);
-  return () => tab().removeEventListener(CHANGED, notify);
+  tab().addEventListener(SWITCHES_CHANGED, notify);
+  return () => tab().removeEventListener(SWITCHES_CHANGED, notify);
 }
 
 export function setPermission(name: keyof Switches['permissions'], state: Permission): void {

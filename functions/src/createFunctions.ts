@@ -1,11 +1,12 @@
 import { callableFor, REGION } from '@bahane/domain';
 import { mapValues, once, uniq } from 'es-toolkit';
 import { onInit } from 'firebase-functions/core';
+import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onCall, onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { servePhoto } from './account';
 import { answerCall } from './answerCall';
-import { createServer, OPERATIONS } from './createServer';
+import { createServer, OPERATIONS, TRIGGERS } from './createServer';
 import { CADENCES } from './runtime';
 import type { Services } from './services';
 
@@ -20,9 +21,16 @@ export function createFunctions(connect: () => Services, secrets: string[] = [])
   const callables = uniq(OPERATIONS.map(({ contract }) => callableFor(contract))).map(
     (name) => [name, onCall<unknown>(options, (request) => answerCall(server(), request))] as const,
   );
+  const triggers = TRIGGERS.map(([name, { document, run }]) => {
+    const trigger = onDocumentCreated({ ...options, document, retry: true }, ({ params }) =>
+      run(server().backend, params),
+    );
+    return [name, trigger] as const;
+  });
 
   return {
     ...Object.fromEntries(callables),
+    ...Object.fromEntries(triggers),
     photo: onRequest({ ...options, cors: true }, (request, response) =>
       servePhoto(server().backend, request, response),
     ),

@@ -26,6 +26,7 @@ const CONTEXTS = [
 ];
 
 export const OPERATIONS = CONTEXTS.flatMap(({ operations }) => operations);
+export const TRIGGERS = CONTEXTS.flatMap(({ onCreated }) => Object.entries(onCreated ?? {}));
 
 export type Server = ReturnType<typeof createServer>;
 

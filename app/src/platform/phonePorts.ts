@@ -1,4 +1,5 @@
 import { serverClock } from '../core/runtime';
+import { storeBilling } from './billing/storeBilling';
 import { expoDevice } from './device/expoDevice';
 import { expoHaptics } from './device/expoHaptics';
 import { expoLocator } from './location/expoLocator';
@@ -13,6 +14,7 @@ export function phonePorts() {
     haptics: expoHaptics,
     storage: mmkvStorage(),
     locator: expoLocator,
+    billing: storeBilling(),
     photoPicker: expoPhotoPicker,
   };
 }

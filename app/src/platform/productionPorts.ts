@@ -11,6 +11,8 @@ const settingsSchema = z.object({
   BAHANE_FIREBASE_PROJECT_ID: z.string().min(1),
   BAHANE_FIREBASE_API_KEY: z.string().min(1),
   BAHANE_SENTRY_DSN: z.string().url(),
+  BAHANE_PUBLISHER: z.string().min(1),
+  BAHANE_CONTACT_EMAIL: z.string().email(),
 });
 
 export function productionPorts(configuration: unknown): Ports {
@@ -22,5 +24,6 @@ export function productionPorts(configuration: unknown): Ports {
     functionsUrl: `https://${REGION}-${projectId}.cloudfunctions.net`,
     persistence: keychainPersistence,
   });
-  return { ...firebasePorts(firebase), ...phonePorts(), crashes };
+  const publisher = { name: settings.BAHANE_PUBLISHER, email: settings.BAHANE_CONTACT_EMAIL };
+  return { ...firebasePorts(firebase), ...phonePorts(), crashes, publisher };
 }

@@ -1,5 +1,6 @@
 export * from './age';
 export * from './cell';
+export * from './legal';
 export * from './operations';
 export * from './photo';
 export * from './profile';

@@ -8,6 +8,7 @@ import { steps } from './steps';
 import { verifyCode } from './verifyCode';
 
 export { changeProfile, writeProfile } from './changeProfile';
+export { photos } from './collections';
 export { newProfile } from './createProfile';
 export { readProfiles } from './readProfiles';
 export { servePhoto } from './servePhoto';

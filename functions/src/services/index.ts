@@ -2,6 +2,7 @@ import type { Clock } from '@bahane/domain';
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Mailer } from './mail/mailer';
+import type { PushSender } from './push/pushSender';
 import type { Random } from './random';
 import type { Stores } from './stores/stores';
 
@@ -12,6 +13,7 @@ export interface Services {
   clock: Clock;
   random: Random;
   mail: Mailer;
+  push: PushSender;
   stores: Stores;
   /** Keys the stored hashes of sign-in codes, e-mail addresses and IP addresses. */
   hashSecret: string;

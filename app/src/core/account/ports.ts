@@ -1,3 +1,4 @@
+import type { Publisher } from '@bahane/domain';
 import type { Stop } from '../runtime';
 
 export interface Identity {
@@ -6,6 +7,8 @@ export interface Identity {
   signIn(token: string): Promise<void>;
   signOut(): Promise<void>;
   email(): string | null;
+  /** Fetches a new token, with whatever claims the account has now. */
+  refreshClaims(): Promise<void>;
 }
 
 export interface PhotoPicker {
@@ -16,6 +19,7 @@ export interface PhotoPicker {
 declare module '../runtime/ports' {
   interface Ports {
     identity: Identity;
+    publisher: Publisher;
     photoPicker: PhotoPicker;
   }
 }

@@ -50,6 +50,11 @@ export interface Device {
   watchForeground(onChange: (isInFront: boolean) => void): Stop;
   /** A random id for something that the member creates, so that a retry cannot double it. */
   newId(): string;
+  share(text: string): Promise<void>;
+  /** Hands a text file to the share sheet, from where it can be saved or opened. */
+  shareFile(file: { name: string; mimeType: string; text: string }): Promise<void>;
+  /** Opens this app's page in the system's settings, where a refused permission can be given. */
+  openSettings(): Promise<void>;
 }
 
 export interface Haptics {

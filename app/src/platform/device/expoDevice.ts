@@ -1,6 +1,8 @@
 import { addEventListener, configure } from '@react-native-community/netinfo';
 import { randomUUID } from 'expo-crypto';
-import { AppState } from 'react-native';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { AppState, Linking, Share } from 'react-native';
 import type { Device } from '../../core/runtime';
 
 export function expoDevice(): Device {
@@ -8,11 +10,24 @@ export function expoDevice(): Device {
   // A network that leads nowhere shows up as a failed request instead.
   configure({ reachabilityShouldRun: () => false });
   return {
-    watchConnection: (onChange) => addEventListener(({ isConnected }) => onChange(isConnected !== false)),
+    watchConnection: (onChange) =>
+      addEventListener(({ isConnected }) => onChange(isConnected !== false)),
     watchForeground(onChange) {
-      const subscription = AppState.addEventListener('change', (state) => onChange(state === 'active'));
+      const subscription = AppState.addEventListener('change', (state) =>
+        onChange(state === 'active'),
+      );
       return () => subscription.remove();
     },
     newId: randomUUID,
+    async share(message) {
+      await Share.share({ message });
+    },
+    async shareFile({ name, mimeType, text }) {
+      const file = new File(Paths.cache, name);
+      file.create({ overwrite: true });
+      file.write(text);
+      await shareAsync(file.uri, { mimeType });
+    },
+    openSettings: () => Linking.openSettings(),
   };
 }

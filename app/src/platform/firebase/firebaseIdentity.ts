@@ -9,6 +9,9 @@ export function firebaseIdentity(auth: Auth): Identity {
       await promptly(signInWithCustomToken(auth, token));
     },
     signOut: () => signOut(auth),
+    async refreshClaims() {
+      await auth.currentUser?.getIdToken(true);
+    },
     email: () => auth.currentUser?.email ?? null,
   };
 }

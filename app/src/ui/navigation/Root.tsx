@@ -6,6 +6,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { colors, CrashScreen, DesignProvider } from '../design';
 import { useIsOnline, usePorts, type Standing } from '../runtime';
 import { linksFor } from './links';
+import { OpeningScreen } from './OpeningScreen';
 import { screensFor } from './screens';
 import { TabsScreen } from './TabsScreen';
 import { useProfileLanguage, useStanding } from './useStanding';
@@ -32,11 +33,8 @@ export function Root() {
     >
       <StatusBar style="light" />
       <DesignProvider haptics={haptics} offline={!isOnline}>
-        <ErrorBoundary
-          onError={(error) => crashes.report(error)}
-          fallbackRender={({ resetErrorBoundary }) => <CrashScreen onRetry={resetErrorBoundary} />}
-        >
-          {standing === 'unknown' ? null : <Screens standing={standing} />}
+        <ErrorBoundary onError={(error) => crashes.report(error)} FallbackComponent={CrashScreen}>
+          {standing === 'unknown' ? <OpeningScreen /> : <Screens standing={standing} />}
         </ErrorBoundary>
       </DesignProvider>
     </NavigationContainer>

@@ -4,10 +4,10 @@ import { CONTEXTS } from './screens';
 
 const TAB_ORDER: [TabName, IconName][] = [
   ['Discover', 'cup'],
-  ['Chats', 'chat'],
+  ['Chats', 'message-square'],
   ['Events', 'calendar'],
-  ['Spots', 'pin'],
-  ['Profile', 'person'],
+  ['Spots', 'map-pin'],
+  ['Profile', 'user'],
 ];
 
 export const TABS = TAB_ORDER.flatMap(([name, icon]) =>

@@ -1,5 +1,6 @@
 export * from './routes';
 export { PortsContext, useAppDispatch, useAppSelector, useIsOnline, usePorts } from './store';
+export { useAttempt } from './useAttempt';
 export { useLanguage } from './useLanguage';
 export { useLive } from './useLive';
 export { useNow } from './useNow';

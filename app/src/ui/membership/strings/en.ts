@@ -1,1 +1,50 @@
-export const en = { problems: {}, refusals: {} };
+export const en = {
+  title: 'Membership',
+  tier: { free: 'Free', premium: 'Premium', business: 'Business' },
+  reason: {
+    none: 'More coffee, more company.',
+    invites: 'You’ve sent today’s {{invites}} invites.',
+    profiles: 'You’ve seen today’s {{profiles}} profiles.',
+    filters: 'Find exactly your kind of coffee people.',
+    earlyAccess: 'Take your seat before everyone else.',
+    photos: 'Show them what’s in your cup.',
+    ads: 'Just coffee, no ads.',
+    eventTypes: 'Host cuppings, workshops and festivals.',
+    business: 'Bring coffee people to your door.',
+  },
+  perks: {
+    free: [
+      '{{invites}} invites and {{profiles}} profiles a day',
+      'Events, origins and venues',
+      'Text messages',
+      'With ads',
+    ],
+    premium: [
+      'Unlimited invites and matches',
+      'Filters for score, method and distance',
+      'Early access to events',
+      'Photo messages',
+      'No ads',
+    ],
+    business: [
+      'Everything in Premium',
+      'A panel for your venues and brands',
+      'Cuppings, workshops and festivals',
+      'Analytics and customer insights',
+      'The featured badge',
+    ],
+  },
+  monthly: '{{price}} a month',
+  current: 'Your plan',
+  buy: 'Get {{tier}}',
+  welcome: 'Welcome to {{tier}}.',
+  pending: 'The store is waiting for approval. Your plan starts when it comes.',
+  restore: 'Restore purchase',
+  restored: 'Your purchase is restored.',
+  nothingToRestore: 'This store account has no active subscription.',
+  storeClosed: 'The store has no plans to offer right now.',
+  refusals: {
+    'purchase-not-valid': 'The store couldn’t confirm an active subscription.',
+    'purchase-of-another-member': 'This subscription belongs to another Bahane account.',
+  },
+};

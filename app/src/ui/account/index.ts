@@ -1,0 +1,3 @@
+export { MemberAvatar } from './MemberAvatar';
+export { MoodSheet } from './MoodSheet';
+export { useOwnProfile } from './useOwnProfile';

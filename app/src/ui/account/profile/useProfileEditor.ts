@@ -1,0 +1,40 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { pick } from 'es-toolkit';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { accountApi, checkIn } from '../../../core/account';
+import { showToast } from '../../design';
+import { useAppDispatch, useAppNavigation, useProblemText } from '../../runtime';
+import { profileFormSchema } from '../fields/profileForm';
+import { useOwnProfile } from '../useOwnProfile';
+
+const resolver = zodResolver(profileFormSchema);
+
+export function useProfileEditor() {
+  const { t } = useTranslation('account');
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const problemText = useProblemText();
+  const profile = useOwnProfile();
+  const [editProfile, { error }] = accountApi.useEditProfileMutation();
+  const form = useForm({
+    resolver,
+    defaultValues: {
+      ...pick(profile, ['displayName', 'isBarista', 'methods', 'tasteNotes']),
+      home: pick(profile, ['cityId', 'district']),
+    },
+  });
+
+  const save = form.handleSubmit(
+    async (fields) => {
+      if ((await editProfile(fields)).error) return;
+      // The member may have just allowed location.
+      void dispatch(checkIn({ ask: false }));
+      showToast(t('profile.saved'), { tone: 'success' });
+      navigation.goBack();
+    },
+    () => showToast(t('profile.fixFirst'), { tone: 'danger' }),
+  );
+
+  return { profile, form, save, problem: error && problemText(error) };
+}

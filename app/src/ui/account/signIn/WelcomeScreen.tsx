@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { Button, Chip, Icon, Logo, Row, Screen, Stack, Text, WelcomeHero } from '../../design';
+import { useAppNavigation, useLanguage } from '../../runtime';
+import { LANGUAGE_NAMES } from '../languageNames';
+
+const HERO_SHARE = 0.38;
+
+const PROMISES = [
+  ['match', 'cup'],
+  ['meet', 'zap'],
+  ['scan', 'scan'],
+] as const;
+
+export function WelcomeScreen() {
+  const { t, i18n } = useTranslation('account');
+  const navigation = useAppNavigation();
+  const { height } = useWindowDimensions();
+  const otherLanguage = useLanguage() === 'tr' ? 'en' : 'tr';
+
+  return (
+    <Screen
+      hero={<WelcomeHero style={{ height: height * HERO_SHARE }} />}
+      actions={
+        <Chip
+          icon="globe"
+          label={LANGUAGE_NAMES[otherLanguage]}
+          onPress={() => i18n.changeLanguage(otherLanguage)}
+        />
+      }
+      footer={
+        <Button
+          icon="mail"
+          label={t('welcome.email')}
+          onPress={() => navigation.navigate('SignIn')}
+        />
+      }
+    >
+      <Stack gap="xs">
+        <Logo size={36} />
+        <Text role="heading" variant="display">
+          {t('welcome.motto')}
+        </Text>
+        <Text variant="reading" tone="secondary">
+          {t('welcome.lead')}
+        </Text>
+      </Stack>
+      <Stack gap="sm">
+        {PROMISES.map(([promise, icon]) => (
+          <Row key={promise} gap="sm">
+            <Icon name={icon} tone="accent" />
+            <Text variant="reading" flex>
+              {t(`welcome.${promise}`)}
+            </Text>
+          </Row>
+        ))}
+      </Stack>
+    </Screen>
+  );
+}

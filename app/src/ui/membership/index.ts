@@ -1,0 +1,1 @@
+export { useTier } from './useTier';

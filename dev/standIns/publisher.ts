@@ -1,0 +1,6 @@
+import type { Publisher } from '@bahane/domain';
+
+export const DEV_PUBLISHER: Publisher = {
+  name: 'Örnek Kahve Teknolojileri A.Ş.',
+  email: 'destek@bahane.test',
+};
