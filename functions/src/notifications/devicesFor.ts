@@ -2,6 +2,7 @@ import { wantsNotice } from '@bahane/domain';
 import { chunk, uniq } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import { readAll } from '../runtime';
+import { blockedIdsOf } from '../safety';
 import { deviceTokens, noticeChoices, type DeviceToken, type QueuedNotice } from './collections';
 
 const MAX_DISJUNCTIONS = 30;
@@ -16,10 +17,11 @@ export async function devicesFor(db: Firestore, notice: QueuedNotice): Promise<D
   if (devices.length === 0) return [];
 
   const ownerIds = uniq(devices.map(({ userId }) => userId));
-  const [choices] = await Promise.all([
+  const [choices, blockedIds] = await Promise.all([
     db.getAll(...ownerIds.map((id) => noticeChoices(db).doc(id))),
+    notice.senderId ? blockedIdsOf(db, notice.senderId) : null,
   ]);
   const willing = choices.filter((chosen) => wantsNotice(chosen.data(), notice.kind));
   const willingIds = new Set(willing.map(({ id }) => id));
-  return devices.filter(({ userId }) => willingIds.has(userId));
+  return devices.filter(({ userId }) => willingIds.has(userId) && !blockedIds?.has(userId));
 }
