@@ -38,20 +38,17 @@ export function hasAllTerms(texts: string[], terms: string[]): boolean {
 }
 
 /** Those that match by their own name come before those that match by roaster, origin or note. */
-export function namedMatchesFirst<Item extends { name: string }>(
+export function namedMatchesFirst<Item extends { name: string; sortKey: string }>(
   items: Item[],
   terms: string[],
 ): Item[] {
-  return sortBy(items, [
-    ({ name }) => Number(!hasAllTerms([name], terms)),
-    ({ name }) => sortKeyOf(name),
-  ]);
+  return sortBy(items, [({ name }) => Number(!hasAllTerms([name], terms)), 'sortKey']);
 }
 
 const AFTER_THEIR_PLAIN_LETTER = /[çğiöşü]/g;
 
-/** Firestore orders by code point; this key makes that the order of the Turkish alphabet. */
-export function sortKeyOf(name: string): string {
+/** Firestore orders by code point. This key makes that the Turkish alphabet, and then the id. */
+export function sortKeyOf(name: string, id: string): string {
   const lower = name.replace(/İ/g, 'i').replace(/I/g, 'ı').toLowerCase();
-  return foldForSearch(lower.replace(AFTER_THEIR_PLAIN_LETTER, '$&~'));
+  return `${foldForSearch(lower.replace(AFTER_THEIR_PLAIN_LETTER, '$&~'))}  ${id}`;
 }
