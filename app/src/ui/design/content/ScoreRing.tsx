@@ -61,6 +61,8 @@ interface ScoreRingProps {
   parts?: readonly Part[];
   /** Read out in place of "83% match". */
   label?: string;
+  /** Keeps the ring empty until it is time to fill. */
+  waiting?: boolean;
 }
 
 export function ScoreRing({
@@ -69,11 +71,12 @@ export function ScoreRing({
   color = colors.accent,
   parts = [{ value, color }],
   label,
+  waiting,
 }: ScoreRingProps) {
   const { t } = useTranslation('design');
   const { hairline, panel } = useSurface();
   const filled = useSharedValue(0);
-  useEffect(() => filled.set(withTiming(value, FILL)), [filled, value]);
+  useEffect(() => filled.set(withTiming(waiting ? 0 : value, FILL)), [filled, value, waiting]);
   const arcs = parts.filter((part) => part.value > 0);
   const fontSize = size * (value < 100 ? 0.26 : 0.22);
 

@@ -21,9 +21,11 @@ export interface ChipProps {
   /** Shows a padlock; the press is still reported, so that it can open the paywall. */
   locked?: boolean;
   disabled?: boolean;
+  /** Leaves the label to screen readers. */
+  iconOnly?: boolean;
 }
 
-function Pill({ label, icon, color, selected, locked, onPress }: ChipProps) {
+function Pill({ label, icon, color, selected, locked, iconOnly, onPress }: ChipProps) {
   const surface = useSurface();
   const { tones } = surface;
   const onDark = surface !== surfaces.cream;
@@ -39,9 +41,11 @@ function Pill({ label, icon, color, selected, locked, onPress }: ChipProps) {
   return (
     <Row style={[styles.pill, onPress && styles.roomy, { backgroundColor: fill }]}>
       {glyph && <Icon name={glyph} size={16} color={ink} />}
-      <Text color={ink} style={styles.label}>
-        {label}
-      </Text>
+      {!iconOnly && (
+        <Text color={ink} style={styles.label}>
+          {label}
+        </Text>
+      )}
     </Row>
   );
 }

@@ -1,0 +1,55 @@
+import type { MemberCard } from '@bahane/domain';
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gradient, Row, space, Stack, TasteBackdrop, Text } from '../../design';
+import { usePhotoUrl } from '../../runtime';
+import { useCardText } from './useCardText';
+
+interface PortraitProps {
+  card: MemberCard;
+  /** The colour that the picture fades into. */
+  ground: string;
+  minHeight: number;
+  score: ReactNode;
+}
+
+/** A member's photo, or their taste drawn in its place, above their name and score. */
+export function Portrait({ card, ground, minHeight, score }: PortraitProps) {
+  const { title, facts } = useCardText(card);
+  const photoUrl = usePhotoUrl(card.photoId, 'full');
+  return (
+    <View style={styles.grow}>
+      <View style={[styles.picture, { minHeight }]}>
+        <TasteBackdrop methods={card.methods} tasteNotes={card.tasteNotes} seed={card.id} />
+        {photoUrl && (
+          <Image
+            source={photoUrl}
+            accessibilityLabel=""
+            contentPosition="top"
+            transition={150}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        <Gradient to={ground} style={styles.scrim} />
+      </View>
+      <Row gap="sm" align="flex-start" style={styles.caption}>
+        <Stack flex>
+          <Text variant="title" role="heading" aria-level={2} maxFontSizeMultiplier={1.5}>
+            {title}
+          </Text>
+          <Text tone="secondary">{facts}</Text>
+        </Stack>
+        <View style={styles.score}>{score}</View>
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+  picture: { flexGrow: 1, marginBottom: -space.md, pointerEvents: 'none' },
+  scrim: { top: '66%', bottom: -1 },
+  caption: { paddingHorizontal: space.md },
+  score: { marginTop: -space.lg },
+});

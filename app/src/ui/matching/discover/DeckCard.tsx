@@ -1,0 +1,83 @@
+import type { MemberCard } from '@bahane/domain';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  colors,
+  radius,
+  ScoreRing,
+  Sheet,
+  size,
+  space,
+  Stack,
+  Tappable,
+  Text,
+  useSheet,
+} from '../../design';
+import { CardFlags } from '../card/CardFlags';
+import { Portrait } from '../card/Portrait';
+import { ScoreBreakdown } from '../card/ScoreBreakdown';
+import { scoreParts } from '../card/scoreParts';
+import { TasteChips } from '../card/TasteChips';
+import { useCardText } from '../card/useCardText';
+
+export interface DeckCardProps {
+  card: MemberCard;
+  invitedYou: boolean;
+  /** Under another card. Its ring fills once it comes to the top. */
+  covered: boolean;
+}
+
+function ExplainedScore({ card: { score }, covered }: Omit<DeckCardProps, 'invitedYou'>) {
+  const { t } = useTranslation('matching');
+  const explanation = useSheet();
+  const value = score.total;
+  return (
+    <>
+      <Tappable
+        aria-label={t('card.explain', { value })}
+        focusable={!covered}
+        tabIndex={covered ? -1 : 0}
+        onPress={explanation.show}
+      >
+        <ScoreRing value={value} parts={scoreParts(score)} size={80} waiting={covered} />
+      </Tappable>
+      <Sheet {...explanation} title={t('score.title', { value })}>
+        <ScoreBreakdown score={score} />
+      </Sheet>
+    </>
+  );
+}
+
+/** It scrolls when a small phone or large text leaves too little room. */
+export const DeckCard = memo(function DeckCard({ card, invitedYou, covered }: DeckCardProps) {
+  const { commonGround } = useCardText(card);
+  return (
+    <ScrollView bounces={false} style={styles.card} contentContainerStyle={styles.grow}>
+      {/* Taking the touch first leaves upright drags to the scroll view; the swiper takes sideways ones. */}
+      <View style={styles.grow} onStartShouldSetResponder={() => true}>
+        <Portrait
+          card={card}
+          ground={colors.panel}
+          minHeight={180}
+          score={<ExplainedScore card={card} covered={covered} />}
+        />
+        <Stack gap="sm" style={styles.details}>
+          <TasteChips taste={card} shared={card.score.shared} />
+          <Text tone="secondary">{commonGround}</Text>
+        </Stack>
+        <View style={styles.flags}>
+          <CardFlags card={card} invitedYou={invitedYou} />
+        </View>
+      </View>
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flex: 1, borderRadius: radius.lg, backgroundColor: colors.panel, userSelect: 'none' },
+  grow: { flexGrow: 1 },
+  details: { padding: space.md, paddingTop: space.sm },
+  // Clear of the two buttons in the other corner.
+  flags: { position: 'absolute', top: space.md, left: space.sm, right: 2 * size.target + space.lg },
+});
