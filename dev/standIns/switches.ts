@@ -9,6 +9,8 @@ export interface Switches {
   /** Null is a phone that never gets a fix. */
   position: Position | null;
   permissions: Record<'location' | 'camera' | 'notifications', Permission>;
+  /** Pushes come as the phone's banners, as they do while the tab is hidden. */
+  pushBanners: boolean;
   /** How the next purchase turns out. */
   billing: 'success' | 'cancel' | 'failure' | 'delay' | 'pending';
 }
@@ -20,6 +22,7 @@ export const DEFAULT_SWITCHES: Switches = {
   offline: false,
   position: { lat: 40.9869, lng: 29.0264 },
   permissions: { location: 'granted', camera: 'granted', notifications: 'granted' },
+  pushBanners: false,
   billing: 'success',
 };
 

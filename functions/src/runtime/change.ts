@@ -4,6 +4,7 @@ import {
   type DocumentReference,
   type DocumentSnapshot,
   type Firestore,
+  type PartialWithFieldValue,
   type UpdateData,
   type WriteBatch,
 } from 'firebase-admin/firestore';
@@ -50,6 +51,12 @@ export class Change {
   update<Doc extends object>(ref: Ref<Doc>, fields: NoInfer<UpdateData<Doc>>): void {
     const seen = this.beginWrite(ref);
     this.batch.update(ref, fields, seen ? unchanged(seen) : { exists: true });
+  }
+
+  /** Adds to a document, or creates it, whatever it holds by then. It never loses a race. */
+  merge<Doc extends object>(ref: Ref<Doc>, fields: NoInfer<PartialWithFieldValue<Doc>>): void {
+    this.hasWrites = true;
+    this.batch.set(ref, fields, { merge: true });
   }
 
   delete(ref: DocumentReference): void {
