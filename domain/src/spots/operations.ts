@@ -60,8 +60,8 @@ export const spotsOperations = defineOperations({
   },
   listTips: {
     access: 'member',
-    input: z.object({ venueId, after: newestFirstCursor.nullish() }),
-    output: returns<{ tips: Tip[]; next: RecommendationCursor | null }>(),
+    input: z.object({ venueId, before: z.number().nullish() }),
+    output: returns<{ tips: Tip[]; next: number | null }>(),
   },
   listMyRecommendations: {
     access: 'member',

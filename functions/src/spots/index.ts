@@ -1,6 +1,7 @@
 import type { ServerContext } from '../runtime';
 import { addVenue } from './addVenue';
 import { listMyRecommendations } from './listMyRecommendations';
+import { listTips } from './listTips';
 import { listVenues } from './listVenues';
 import { mapVenues } from './mapVenues';
 import { recommendVenue } from './recommendVenue';
@@ -8,8 +9,8 @@ import { steps } from './steps';
 import { withdrawRecommendation } from './withdrawRecommendation';
 
 export { recommendations, venues } from './collections';
-export { decideVenue, listPendingVenues } from './pendingVenues';
-export { likelyDuplicatesOf, nearestVenues, readApprovedVenue } from './readVenues';
+export { decideVenue, pendingVenues } from './pendingVenues';
+export { likelyDuplicatesOf, nearestVenues, readApprovedVenue, venueOf } from './readVenues';
 export { writeVenues } from './writeVenues';
 
 export const spotsContext: ServerContext = {
@@ -19,6 +20,7 @@ export const spotsContext: ServerContext = {
     addVenue,
     recommendVenue,
     withdrawRecommendation,
+    listTips,
     listMyRecommendations,
   ],
   steps,

@@ -1,6 +1,6 @@
 import { areaOf, type Venue, type VenueFields } from '@bahane/domain';
 import type { Firestore } from 'firebase-admin/firestore';
-import { readAll, type Change } from '../runtime';
+import type { Change } from '../runtime';
 import { venues, venueSubmissions } from './collections';
 import { venueOf } from './readVenues';
 import { writeVenues } from './writeVenues';
@@ -9,11 +9,7 @@ type Verdict =
   | { status: 'approved'; corrections?: Partial<VenueFields> }
   | { status: 'rejected'; reason: string | null };
 
-/** Oldest first. */
-export async function listPendingVenues(db: Firestore, limit: number): Promise<Venue[]> {
-  const pending = venues(db).where('status', '==', 'pending').orderBy('createdAt').limit(limit);
-  return (await readAll(pending)).map(venueOf);
-}
+export const pendingVenues = (db: Firestore) => venues(db).where('status', '==', 'pending');
 
 /** Gives a venue its verdict, which its author can then read. */
 export async function judgeVenue(change: Change, before: Venue, verdict: Verdict) {

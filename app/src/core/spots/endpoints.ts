@@ -7,6 +7,7 @@ import {
 } from '@bahane/domain';
 import { selectViewpoint } from '../account';
 import { api, calling, running } from '../runtime';
+import { PEOPLE_TAG } from '../safety';
 
 /** The position is no part of it: it is neither saved with the reply nor a reason to miss it. */
 export type VenueQuery = Omit<InputOf<typeof operations.listVenues>, 'position' | 'offset'>;
@@ -19,11 +20,11 @@ interface Page<Arg, Param> {
 type Cursor = RecommendationCursor | null;
 const byCursor = {
   initialPageParam: null,
-  getNextPageParam: ({ next }: { next: Cursor }) => next,
+  getNextPageParam: <Next>({ next }: { next: Next }) => next,
 };
 
 export const spotsApi = api
-  .enhanceEndpoints({ addTagTypes: ['NearbyVenues', 'Recommendations'] })
+  .enhanceEndpoints<string>({ addTagTypes: ['NearbyVenues', 'Recommendations'] })
   .injectEndpoints({
     endpoints: (build) => ({
       nearbyVenues: build.infiniteQuery<OutputOf<typeof operations.listVenues>, VenueQuery, number>(
@@ -47,12 +48,13 @@ export const spotsApi = api
         },
       ),
       venuePins: build.query({ ...calling(operations.mapVenues), keepUnusedDataFor: 0 }),
-      venueTips: build.infiniteQuery<OutputOf<typeof operations.listTips>, string, Cursor>({
-        ...running(({ queryArg: venueId, pageParam: after }: Page<string, Cursor>, { server }) =>
-          server.call(operations.listTips, { venueId, after }),
+      venueTips: build.infiniteQuery<OutputOf<typeof operations.listTips>, string, number | null>({
+        ...running(
+          ({ queryArg: venueId, pageParam: before }: Page<string, number | null>, { server }) =>
+            server.call(operations.listTips, { venueId, before }),
         ),
         infiniteQueryOptions: byCursor,
-        providesTags: ['Recommendations'],
+        providesTags: ['Recommendations', PEOPLE_TAG],
       }),
       myRecommendations: build.infiniteQuery<
         OutputOf<typeof operations.listMyRecommendations>,

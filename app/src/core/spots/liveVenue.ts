@@ -34,10 +34,8 @@ export const ownVenueSubmissions = liveQuery<VenueSubmission[]>(
 );
 
 /** A venue as some cached list holds it, so that its page opens at once, and offline. */
-export function selectListedVenue(root: State, venueId: string): Venue | undefined {
+export function selectListedVenue(state: State, venueId: string): Venue | undefined {
   const { endpoints, util } = spotsApi;
-  // The store's type knows nothing of the tags that contexts add.
-  const state = root as { api: ReturnType<typeof spotsApi.reducer> };
   const nearby = util
     .selectCachedArgsForQuery(state, 'nearbyVenues')
     .flatMap((query) => endpoints.nearbyVenues.select(query)(state).data?.pages ?? [])
