@@ -68,6 +68,11 @@ service cloud.firestore {
       allow get: if isOwner(venueAndMember.split('_')[1]);
     }
 
+    // The id is a secret that comes only with an event that the member may see, so nobody lists these.
+    match /eventSeats/{seatsKey} {
+      allow get: if isActiveMember();
+    }
+
     match /conductRecords/{memberId} {
       allow get: if isOwner(memberId);
     }
