@@ -1,3 +1,4 @@
+import { uniqBy } from 'es-toolkit';
 import {
   FieldValue,
   type DocumentData,
@@ -33,6 +34,16 @@ export class Change {
     const reading = this.reads.get(ref.path) ?? this.fetch(ref);
     this.reads.set(ref.path, reading);
     return (await reading).data() as Doc | undefined;
+  }
+
+  /** Fetches many documents in one round trip, for the reads that follow. */
+  async preload(refs: DocumentReference[]): Promise<void> {
+    const unread = uniqBy(refs, ({ path }) => path).filter(({ path }) => !this.reads.has(path));
+    if (unread.length === 0) return;
+    for (const snapshot of await this.db.getAll(...unread)) {
+      this.unguarded.set(snapshot.ref.path, snapshot);
+      this.reads.set(snapshot.ref.path, Promise.resolve(snapshot));
+    }
   }
 
   /** Reads a document that must stay as it is, whether or not it is written. Costs one write. */
