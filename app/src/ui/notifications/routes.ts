@@ -1,3 +1,16 @@
 import type { ContextRoutes } from '../runtime';
+import { NotificationSettingsScreen } from './NotificationSettingsScreen';
+import { PushWatcher } from './PushWatcher';
 
-export const notificationsRoutes: ContextRoutes = {};
+declare module '../runtime/routes' {
+  interface Routes {
+    NotificationSettings: undefined;
+  }
+}
+
+export const notificationsRoutes: ContextRoutes = {
+  screens: {
+    NotificationSettings: { component: NotificationSettingsScreen, path: 'settings/notifications' },
+  },
+  watchers: [PushWatcher],
+};

@@ -1,3 +1,43 @@
 import type { en } from './en';
 
-export const tr: typeof en = { problems: {}, refusals: {} };
+export const tr: typeof en = {
+  title: 'Bildirimler',
+  open: 'Aç',
+  permission: {
+    title: 'Bu telefonda bildirimler kapalı',
+    message: 'İzin vermediğin sürece burada seçtiklerin sana ulaşmaz.',
+    turnOn: 'Bana haber ver',
+    openSettings: 'Ayarları aç',
+    notNow: 'Şimdi değil',
+  },
+  location: {
+    needed:
+      'Yakınında ne olduğunu bilmemiz için yaklaşık konumun gerekiyor. Konumunu kimse görmez.',
+    share: 'Konumumu kullan',
+  },
+  group: { people: 'İnsanlar', meetups: 'Buluşmalar', contributions: 'Topluluk' },
+  kind: {
+    invite: { label: 'Kahve davetleri', hint: 'Biri seni kahveye çağırdığında' },
+    match: { label: 'Eşleşmeler', hint: 'Davetin kabul edildiğinde' },
+    message: { label: 'Mesajlar', hint: 'Eşleştiğin biri yazdığında' },
+    newcomer: { label: 'Yeni gelenler', hint: 'Haber istediysen, şehrinden biri katıldığında' },
+    coffeeNow: {
+      label: 'Şimdi kahve',
+      hint: 'Yakınında, damağı sana uyan biri kahveye çıktığında. Gece rahatsız etmeyiz.',
+    },
+    eventInvite: {
+      label: 'Buluşma davetleri',
+      hint: 'Eşleştiğin biri seni buluşmaya çağırdığında',
+    },
+    reminder: { label: 'Hatırlatmalar', hint: 'Katıldığın etkinlik yaklaştığında' },
+    eventChange: {
+      label: 'Plan değişiklikleri',
+      hint: 'Saat ya da yer değiştiğinde, etkinlik iptal olduğunda',
+    },
+    seatOpen: { label: 'Boşalan yerler', hint: 'Beklediğin etkinlikte yer açıldığında' },
+    review: { label: 'Önerilerin', hint: 'Önerdiğin kahve ya da mekân incelendiğinde' },
+    moderation: { label: 'Moderasyon kuyruğu', hint: 'İncelenecek bir şey olduğunda' },
+  },
+  problems: {},
+  refusals: {},
+};

@@ -1,0 +1,3 @@
+export { PushPrompt } from './PushPrompt';
+export { useNotice } from './useNotice';
+export { useSilencedPushes } from './useSilencedPushes';
