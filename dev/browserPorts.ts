@@ -8,7 +8,9 @@ import { browserSystem } from './standIns/browserSystem';
 import { emulatedFirebase } from './standIns/emulatedFirebase';
 import { fakeBilling } from './standIns/fakeBilling';
 import { withLinkLogin } from './standIns/linkLogin';
+import { LibreMapView } from './standIns/map/LibreMapView';
 import { DEV_PUBLISHER } from './standIns/publisher';
+import { browserPush } from './standIns/push/browserPush';
 import { switchedLocator } from './standIns/switchedLocator';
 import { tabStorage } from './standIns/tabStorage';
 
@@ -26,6 +28,8 @@ export function browserPorts(): Ports {
     publisher: DEV_PUBLISHER,
     locator: switchedLocator,
     billing: fakeBilling,
+    push: browserPush(),
+    MapView: LibreMapView,
     photoPicker: expoPhotoPicker,
   };
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { asyncNoop, noop } from 'es-toolkit';
 
 function signal(initial) {
   const listeners = new Set<(value) => void>();
@@ -35,6 +36,14 @@ export function fakeHardware({ position }) {
       newId: randomUUID,
     },
     locator: { permission, ask: permission, position: async () => position },
+    push: {
+      register: async () => ({ permission: 'denied' }),
+      unregister: asyncNoop,
+      onMessage: () => noop,
+      onOpen: () => noop,
+      dismiss: asyncNoop,
+      nameChannels: asyncNoop,
+    },
     billing: { currentEntitlement: async () => null },
   };
   return { disk, connection, foreground, ports };

@@ -4,6 +4,7 @@ import { expoDevice } from './device/expoDevice';
 import { expoHaptics } from './device/expoHaptics';
 import { expoLocator } from './location/expoLocator';
 import { expoPhotoPicker } from './photos/expoPhotoPicker';
+import { expoPush } from './push/expoPush';
 import { mmkvStorage } from './storage/mmkvStorage';
 
 /** The ports that the phone itself serves. */
@@ -15,6 +16,7 @@ export function phonePorts() {
     storage: mmkvStorage(),
     locator: expoLocator,
     billing: storeBilling(),
+    push: expoPush,
     photoPicker: expoPhotoPicker,
   };
 }

@@ -5,11 +5,13 @@ import { sentryReporter } from './crashes/sentryReporter';
 import { connectFirebase } from './firebase/connect';
 import { firebasePorts } from './firebase/firebasePorts';
 import { keychainPersistence } from './firebase/keychainPersistence';
+import { mapboxView } from './map/mapboxView';
 import { phonePorts } from './phonePorts';
 
 const settingsSchema = z.object({
   BAHANE_FIREBASE_PROJECT_ID: z.string().min(1),
   BAHANE_FIREBASE_API_KEY: z.string().min(1),
+  BAHANE_MAPBOX_TOKEN: z.string().startsWith('pk.'),
   BAHANE_SENTRY_DSN: z.string().url(),
   BAHANE_PUBLISHER: z.string().min(1),
   BAHANE_CONTACT_EMAIL: z.string().email(),
@@ -25,5 +27,11 @@ export function productionPorts(configuration: unknown): Ports {
     persistence: keychainPersistence,
   });
   const publisher = { name: settings.BAHANE_PUBLISHER, email: settings.BAHANE_CONTACT_EMAIL };
-  return { ...firebasePorts(firebase), ...phonePorts(), crashes, publisher };
+  return {
+    ...firebasePorts(firebase),
+    ...phonePorts(),
+    crashes,
+    publisher,
+    MapView: mapboxView(settings.BAHANE_MAPBOX_TOKEN),
+  };
 }
