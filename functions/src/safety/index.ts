@@ -6,6 +6,7 @@ import { unblockMember } from './unblockMember';
 
 export { blockedIdsOf, isBlocked } from './blocks';
 export { reportPhotos, reports } from './collections';
+export { reportTargetFor } from './reportTargets';
 
 export const safetyContext: ServerContext = {
   operations: [blockMember, unblockMember, report],

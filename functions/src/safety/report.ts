@@ -1,14 +1,18 @@
 import { istanbulDay, Refusal, safetyOperations } from '@bahane/domain';
+import { photos } from '../account';
 import { commitIfUnchanged, fingerprint, operation } from '../runtime';
-import { reports } from './collections';
+import { reportPhotos, reports } from './collections';
+import { reportTargetFor } from './reportTargets';
 
 export const report = operation(safetyOperations.report, async (backend, caller, complaint) => {
-  const { db, clock, steps } = backend;
-  const [target] = steps.flatMap(
-    ({ reportTargets }) => reportTargets?.[complaint.targetType] ?? [],
+  const { db, clock } = backend;
+  const content = await reportTargetFor(backend, complaint.targetType).capture(
+    backend,
+    complaint.targetId,
+    caller,
   );
-  const content = await target?.capture(backend, complaint.targetId, caller);
   if (!content) throw new Refusal('not-found');
+  const photo = content.photoId ? (await photos(db).doc(content.photoId).get()).data() : undefined;
 
   // The same complaint twice in a day is one report.
   const id = fingerprint(backend, caller.id, istanbulDay(clock.now()), JSON.stringify(complaint));
@@ -19,9 +23,10 @@ export const report = operation(safetyOperations.report, async (backend, caller,
       id,
       reporterId: caller.id,
       authorId: content.authorId,
-      copy: { text: content.text, hasPhoto: false },
+      copy: { text: content.text, hasPhoto: photo !== undefined },
       status: 'open',
       createdAt: clock.now(),
     });
+    if (photo) change.set(reportPhotos(db).doc(id), { webp: photo.full });
   });
 });

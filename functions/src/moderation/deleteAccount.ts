@@ -1,0 +1,20 @@
+import { moderationOperations } from '@bahane/domain';
+import { writeProfile } from '../account';
+import { commitIfUnchanged, operation, profiles } from '../runtime';
+
+/** Hides the member and ends their sign-in. `eraseDeletedMembers` removes the rest. */
+export const deleteAccount = operation(
+  moderationOperations.deleteAccount,
+  async (backend, { id }) => {
+    const { db, auth, clock } = backend;
+    await commitIfUnchanged(db, async (change) => {
+      const before = await change.read(profiles(db).doc(id));
+      if (!before || before.status === 'deleted') return;
+      await writeProfile(backend, change, {
+        before,
+        after: { ...before, status: 'deleted', deletedAt: clock.now(), photoId: null, cell: null },
+      });
+    });
+    await auth.deleteUsers([id]);
+  },
+);

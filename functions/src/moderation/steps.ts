@@ -1,0 +1,21 @@
+import { pagesOf, type Steps } from '../runtime';
+import { auditLog, conductRecords } from './collections';
+
+export const steps: Steps = {
+  async erase({ db }, memberId) {
+    const blanks = {
+      subjectId: { subjectId: null, label: '', reason: '' },
+      moderatorId: { moderatorId: null },
+    };
+    for (const [field, blank] of Object.entries(blanks)) {
+      for await (const page of pagesOf(auditLog(db).where(field, '==', memberId))) {
+        await Promise.all(page.map(({ ref }) => ref.update(blank)));
+      }
+    }
+    await conductRecords(db).doc(memberId).delete();
+  },
+
+  exportData: async ({ db }, memberId) => ({
+    moderatorDecisions: (await conductRecords(db).doc(memberId).get()).data()?.sanctions ?? [],
+  }),
+};
