@@ -14,6 +14,8 @@ export const COFFEE_LIMITS = {
   barcodes: 20,
 };
 
+export const CATALOGUE_PAGE_SIZE = 20;
+
 export type CatalogueStatus = 'pending' | 'approved' | 'rejected';
 
 export const BRAND_TYPES = ['roaster', 'brand'] as const;

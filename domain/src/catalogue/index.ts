@@ -7,3 +7,4 @@ export * from './origin';
 export * from './process';
 export * from './search';
 export * from './shelf';
+export * from './sightings';

@@ -25,3 +25,9 @@ export interface CoffeeSuggestion {
   reason: string | null;
   createdAt: number;
 }
+
+export const MAX_LISTED_SUGGESTIONS = 100;
+/** Scans that the phone holds while they wait for a connection or for their coffee. */
+export const MAX_KEPT_SCANS = 200;
+/** The phone remembers this many coffees that were opened, and as many that were only listed. */
+export const SEEN_COFFEES_KEPT = 200;

@@ -1,0 +1,40 @@
+import { SYMBOLOGIES } from '@bahane/domain';
+import { Camera as Permissions, CameraView, type PermissionResponse } from 'expo-camera';
+import { useLayoutEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Camera, CameraPermission, PreviewProps } from '../../core/catalogue';
+
+const RETAIL_CODES = { barcodeTypes: [...SYMBOLOGIES] };
+
+function Preview({ torch, onReady, onCode, onFailure }: PreviewProps) {
+  // In a browser the scanner keeps calling the first callback that it was given.
+  const latestOnCode = useRef(onCode);
+  useLayoutEffect(() => {
+    latestOnCode.current = onCode;
+  });
+
+  return (
+    <CameraView
+      style={StyleSheet.absoluteFill}
+      facing="back"
+      enableTorch={torch}
+      barcodeScannerSettings={RETAIL_CODES}
+      onBarcodeScanned={({ data, type }) =>
+        latestOnCode.current(
+          data,
+          SYMBOLOGIES.find((known) => known === type),
+        )
+      }
+      onCameraReady={onReady}
+      onMountError={onFailure}
+    />
+  );
+}
+
+const statusOf = ({ status }: PermissionResponse): CameraPermission => status;
+
+export const expoCamera: Camera = {
+  permission: () => Permissions.getCameraPermissionsAsync().then(statusOf),
+  ask: () => Permissions.requestCameraPermissionsAsync().then(statusOf),
+  Preview,
+};
