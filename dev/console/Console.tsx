@@ -16,9 +16,9 @@ export function Console() {
       <div className="sections">
         <SignInPanel />
         <InboxPanel />
+        <ChecksPanel />
         <PhonePanel />
         <MembershipPanel />
-        <ChecksPanel />
         <NotificationsPanel />
         <CataloguePanel />
       </div>

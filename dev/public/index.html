@@ -12,6 +12,27 @@
       }
     </script>
     <style>
+      /* Linux has neither phone's system font. Inter, if it is installed, is nearer than Arial. */
+      @font-face {
+        font-family: Roboto;
+        font-weight: 400;
+        src: local('Inter-Regular'), local('Roboto-Regular');
+      }
+      @font-face {
+        font-family: Roboto;
+        font-weight: 500;
+        src: local('Inter-Medium'), local('Roboto-Medium');
+      }
+      @font-face {
+        font-family: Roboto;
+        font-weight: 600;
+        src: local('Inter-SemiBold'), local('Roboto-Medium');
+      }
+      @font-face {
+        font-family: Roboto;
+        font-weight: 700;
+        src: local('Inter-Bold'), local('Roboto-Bold');
+      }
       html,
       body,
       #root {

@@ -31,8 +31,7 @@ export async function expoExport(
   });
 }
 
-const ROUTINE =
-  /^$|^(Starting|Waiting on|Logs for|Networking has been disabled|Skipping dependency)|[▓░]/;
+const ROUTINE = /^$|^(Starting|Waiting on|Logs for|Networking has been disabled|Skipping)|[▓░]/;
 
 interface ExpoServerOptions {
   port: number;

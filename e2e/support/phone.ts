@@ -1,7 +1,12 @@
 import type { Browser, BrowserContext, Page } from '@playwright/test';
 import { devStack } from '../../dev/addresses';
 import { LOOPBACK } from '../../dev/stack/ports';
-import type { Switches } from '../../dev/standIns/switches';
+import {
+  DEFAULT_SWITCHES,
+  SWITCHES_CHANGED,
+  SWITCHES_KEY,
+  type Switches,
+} from '../../dev/standIns/switches';
 
 type SwitchChanges = Partial<Omit<Switches, 'permissions'>> & {
   permissions?: Partial<Switches['permissions']>;
@@ -22,27 +27,23 @@ export type OpenPhone = (member?: { id: string } | null, options?: PhoneOptions)
 
 export const viewportFor = (width: number) => ({ width, height: width < 360 ? 640 : 844 });
 
-/** Runs in the page, so it can use nothing from outside itself. */
-function applySwitches({
-  changes,
-  isFirstStart,
-}: {
-  changes: SwitchChanges;
-  isFirstStart: boolean;
-}) {
+const STAND_IN = { key: SWITCHES_KEY, event: SWITCHES_CHANGED, defaults: DEFAULT_SWITCHES };
+
+/** Runs in the page, so it can use nothing but its argument. */
+function applySwitches(order: typeof STAND_IN & { changes: SwitchChanges; onlyOnce?: boolean }) {
+  const { key, event, defaults, changes, onlyOnce } = order;
   if (!location.host) return;
-  const saved = sessionStorage.getItem('bahane.switches');
-  if (saved && isFirstStart) return;
-  const before = JSON.parse(saved ?? '{}') as Partial<Switches>;
-  const granted = { location: 'granted', camera: 'granted', notifications: 'granted' };
-  const permissions = { ...granted, ...before.permissions, ...changes.permissions };
-  sessionStorage.setItem('bahane.switches', JSON.stringify({ ...before, ...changes, permissions }));
-  dispatchEvent(new Event('bahane:switches'));
+  const saved = sessionStorage.getItem(key);
+  if (saved && onlyOnce) return;
+  const before = saved ? (JSON.parse(saved) as Switches) : defaults;
+  const permissions = { ...before.permissions, ...changes.permissions };
+  sessionStorage.setItem(key, JSON.stringify({ ...before, ...changes, permissions }));
+  dispatchEvent(new Event(event));
 }
 
 /** Changes a running phone, as in `{ offline: true }`. The change outlasts `page.reload()`. */
 export const setSwitches = (page: Page, changes: SwitchChanges) =>
-  page.evaluate(applySwitches, { changes, isFirstStart: false });
+  page.evaluate(applySwitches, { ...STAND_IN, changes });
 
 /** Opens phones, each with storage of its own, and notes what goes wrong on any of them. */
 export function phonesIn(browser: Browser) {
@@ -76,7 +77,7 @@ export function phonesIn(browser: Browser) {
     });
     contexts.push(context);
     await context.addInitScript(`globalThis.BAHANE_DEV_STACK = ${JSON.stringify(stack)}`);
-    await context.addInitScript(applySwitches, { changes, isFirstStart: true });
+    await context.addInitScript(applySwitches, { ...STAND_IN, changes, onlyOnce: true });
 
     const page = await context.newPage();
     page.on('request', noteIfOutside).on('websocket', noteIfOutside);

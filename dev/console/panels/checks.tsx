@@ -1,5 +1,6 @@
 import { mapValues } from 'es-toolkit';
 import type { Phone, Scenario } from '../../scenarios/scenario';
+import { DEFAULT_SWITCHES } from '../../standIns/switches';
 import { Action, Row, Section } from '../controls';
 import { askLauncher, useLauncherList } from '../launcher';
 import { linkTo, restartAs } from '../links';
@@ -16,7 +17,7 @@ interface Loaded {
 /** Undoes what an earlier check may have switched. */
 const afresh = (phone: Phone): Phone => ({
   ...phone,
-  switches: { offline: false, ...phone.switches },
+  switches: { ...DEFAULT_SWITCHES, ...phone.switches },
 });
 
 async function load({ title, steps }: Omit<Scenario, 'load'>, position: number) {

@@ -1,5 +1,6 @@
 import { capitalize } from 'es-toolkit';
 import { PERSONAS } from '../../seed/personas';
+import { DEFAULT_SWITCHES } from '../../standIns/switches';
 import { Action, Row, Section } from '../controls';
 import { restartAs } from '../links';
 
@@ -12,7 +13,7 @@ export function SignInPanel() {
             key={id}
             label={capitalize(kind)}
             detail={displayName}
-            run={() => restartAs({ memberId: id })}
+            run={() => restartAs({ memberId: id, switches: DEFAULT_SWITCHES })}
           />
         ))}
         <Action

@@ -12,6 +12,6 @@ async function runScript() {
   process.exitCode = child.exitCode ?? 1;
 }
 
-const needsNoEmulators = args.some((arg) => /^--(project|help)(=|$)/.test(arg));
+const needsNoEmulators = args.some((arg) => /^--(project|dry-run|help)(=|$)/.test(arg));
 
 runCommand(() => (needsNoEmulators ? runScript() : withDevData(runScript)));
