@@ -4,6 +4,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import express, { type Router } from 'express';
 import { glob } from 'tinyglobby';
+import { publishBarcodeDecoder } from './barcodeDecoder';
 import { expoExport } from './expo';
 import { localPath, ROOT } from './paths';
 
@@ -21,6 +22,7 @@ async function fingerprintSources() {
 
 /** Exports the dev entry for the web, unless the last export was made from the same sources. */
 export async function exportWeb() {
+  await publishBarcodeDecoder();
   const marker = join(FOLDER, await fingerprintSources());
   if (existsSync(marker)) return;
   await expoExport('dev', ['--platform', 'web', '--no-minify', '--output-dir', FOLDER]);

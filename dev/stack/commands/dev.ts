@@ -4,6 +4,7 @@ import { z } from 'zod/v3';
 import { functionsUrlOf } from '../../addresses';
 import { seed } from '../../seed';
 import { openStage } from '../../seed/stage';
+import { publishBarcodeDecoder } from '../barcodeDecoder';
 import { readFlags, runCommand, SetupError } from '../command';
 import { serveConsole } from '../consoleRoutes';
 import { findDevStack, startDevStack } from '../devStack';
@@ -52,6 +53,7 @@ runCommand(async () => {
   if (await findDevStack())
     throw new SetupError('"npm run dev" is already running in this folder.');
   const ports = await portsFrom(port);
+  await publishBarcodeDecoder();
 
   console.log('Starting the Firebase emulators…');
   const stack = await startDevStack({
