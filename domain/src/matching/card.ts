@@ -15,13 +15,6 @@ export interface MemberCard extends PublicProfile {
   distance: MemberDistance | null;
 }
 
-/** Where the viewer stands with a card's owner. */
-export type Relation =
-  | { kind: 'stranger' }
-  | { kind: 'invited' }
-  | { kind: 'invitedYou'; inviteId: string }
-  | { kind: 'matched'; matchId: string };
-
 export function memberDistance(
   viewer: Pick<Profile, 'cell' | 'cityId'>,
   { cell }: Pick<Profile, 'cell'>,

@@ -6,8 +6,8 @@ export const MATCHES_LISTED = 1000;
 /** `matches/{id}`: its members read it, and only the server writes it. */
 export interface Match {
   id: string;
-  /** Both members. One who deletes their account leaves it, and `members`, at once. */
   memberIds: string[];
+  /** One who deletes their account is gone from here at once. */
   members: Record<string, MemberSummary>;
   /**
    * Who still has the chat: both while it is active, nobody after an unmatch or a block, and the
@@ -15,9 +15,12 @@ export interface Match {
    */
   listedFor: string[];
   status: 'active' | 'ended';
+  /** The same as `id`, so that the rules of a channel find its Match. */
   chatChannelId: string;
   /** Their compatibility when they matched. */
   score: Compatibility;
+  /** What was written on the invites that led here. */
+  notes: { authorId: string; text: string }[];
   createdAt: number;
 }
 

@@ -1,9 +1,10 @@
 import { z } from 'zod/v3';
 import { defineOperations, idSchema, perHour, returns } from '../kernel';
-import type { MemberCard, Relation } from './card';
+import type { MemberCard } from './card';
 import { MAX_SWIPES_PER_CALL, type Deal } from './deck';
 import { deckFiltersSchema } from './filters';
 import { inviteMessageSchema } from './invite';
+import type { Relation } from './pair';
 
 const MAX_CURSOR_LENGTH = 5000;
 
@@ -22,6 +23,7 @@ export const matchingOperations = defineOperations({
     }),
     output: returns<Deal>(),
     refusals: ['premium-filters'],
+    rate: perHour(600),
   },
   saveSkips: {
     access: 'member',
@@ -37,7 +39,7 @@ export const matchingOperations = defineOperations({
   /** Inviting someone whose invite is waiting accepts it, and returns the Match. */
   sendInvite: {
     access: 'member',
-    input: z.object({ memberId: idSchema, message: inviteMessageSchema.nullish() }),
+    input: z.object({ memberId: idSchema, message: inviteMessageSchema.nullish().transform((text) => (text?.length ? text : null)) }),
     output: returns<{ matchId: string | null }>(),
     refusals: ['member-unavailable', 'invite-limit', 'profile-paused'],
     rate: perHour(300),
