@@ -39,7 +39,10 @@ export const matchingOperations = defineOperations({
   /** Inviting someone whose invite is waiting accepts it, and returns the Match. */
   sendInvite: {
     access: 'member',
-    input: z.object({ memberId: idSchema, message: inviteMessageSchema.nullish().transform((text) => (text?.length ? text : null)) }),
+    input: z.object({
+      memberId: idSchema,
+      message: inviteMessageSchema.nullish().transform((text) => (text?.length ? text : null)),
+    }),
     output: returns<{ matchId: string | null }>(),
     refusals: ['member-unavailable', 'invite-limit', 'profile-paused'],
     rate: perHour(300),

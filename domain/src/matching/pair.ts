@@ -28,7 +28,10 @@ export function tiedUntil({ invite, matchId, cooldowns }: MemberPair, memberId: 
 
 /** When something between the two next runs out. */
 export function nextLapseOf({ invite, cooldowns }: MemberPair): number {
-  return Math.min(invite ? inviteExpiresAt(invite) : Infinity, ...cooldowns.map(({ until }) => until));
+  return Math.min(
+    invite ? inviteExpiresAt(invite) : Infinity,
+    ...cooldowns.map(({ until }) => until),
+  );
 }
 
 /** Where a member stands with a card's owner. */
@@ -41,5 +44,7 @@ export type Relation =
 export function relationIn({ invite, matchId }: MemberPair, memberId: string): Relation {
   if (matchId) return { kind: 'matched', matchId };
   if (!invite) return { kind: 'stranger' };
-  return invite.fromId === memberId ? { kind: 'invited' } : { kind: 'invitedYou', inviteId: invite.id };
+  return invite.fromId === memberId
+    ? { kind: 'invited' }
+    : { kind: 'invitedYou', inviteId: invite.id };
 }

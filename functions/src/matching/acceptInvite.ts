@@ -4,16 +4,19 @@ import { invites } from './collections';
 import { makeMatch } from './makeMatch';
 import { lockPair } from './pair';
 
-export const acceptInvite = operation(matchingOperations.acceptInvite, (backend, caller, { inviteId }) =>
-  commitIfUnchanged(backend.db, async (change) => {
-    const invite = await change.read(invites(backend.db).doc(inviteId));
-    if (invite?.toId !== caller.id) throw new Refusal('invite-closed');
-    const [pair, sender] = await Promise.all([
-      lockPair(backend, change, caller.id, invite.fromId),
-      change.read(profiles(backend.db).doc(invite.fromId)),
-    ]);
-    if (pair.matchId) return { matchId: pair.matchId };
-    if (pair.invite?.id !== inviteId || sender?.status !== 'active') throw new Refusal('invite-closed');
-    return { matchId: makeMatch(backend, change, { pair, invite, sender, recipient: caller }) };
-  }),
+export const acceptInvite = operation(
+  matchingOperations.acceptInvite,
+  (backend, caller, { inviteId }) =>
+    commitIfUnchanged(backend.db, async (change) => {
+      const invite = await change.read(invites(backend.db).doc(inviteId));
+      if (invite?.toId !== caller.id) throw new Refusal('invite-closed');
+      const [pair, sender] = await Promise.all([
+        lockPair(backend, change, caller.id, invite.fromId),
+        change.read(profiles(backend.db).doc(invite.fromId)),
+      ]);
+      if (pair.matchId) return { matchId: pair.matchId };
+      if (pair.invite?.id !== inviteId || sender?.status !== 'active')
+        throw new Refusal('invite-closed');
+      return { matchId: makeMatch(backend, change, { pair, invite, sender, recipient: caller }) };
+    }),
 );

@@ -1,11 +1,21 @@
 import { isShownToStrangers, type Profile } from '@bahane/domain';
 import { queueNotice } from '../notifications';
-import { commitIfUnchanged, pagesOf, type Backend, type Change, type ProfileChange } from '../runtime';
+import {
+  commitIfUnchanged,
+  pagesOf,
+  type Backend,
+  type Change,
+  type ProfileChange,
+} from '../runtime';
 import { blockedIdsOf } from '../safety';
 import { newcomerWatches } from './collections';
 import { newcomerNotice } from './notices';
 
-export function announceNewcomer(backend: Backend, change: Change, { before, after }: ProfileChange): void {
+export function announceNewcomer(
+  backend: Backend,
+  change: Change,
+  { before, after }: ProfileChange,
+): void {
   if (before?.cityId === after.cityId) return;
   if (before) change.delete(newcomerWatches(backend.db).doc(after.id));
   if (isShownToStrangers(after)) change.afterCommit(() => tellWatchers(backend, after));
@@ -21,7 +31,12 @@ async function tellWatchers(backend: Backend, { id, cityId }: Profile) {
       const stored = await Promise.all(watches.map((watch) => change.read(watch)));
       const unspent = watches.filter((_, index) => stored[index]);
       for (const watch of unspent) change.delete(watch);
-      queueNotice(backend, change, unspent.map((watch) => watch.id), newcomerNotice(cityId));
+      queueNotice(
+        backend,
+        change,
+        unspent.map((watch) => watch.id),
+        newcomerNotice(cityId),
+      );
     });
   }
 }

@@ -7,7 +7,12 @@ import { lockPair } from './pair';
  * Another member and what stands between the two, if the caller may see them. Every reason why not
  * gets the same refusal, so that a block cannot be told from a pause.
  */
-export async function approach(backend: Backend, change: Change, caller: Profile, memberId: string) {
+export async function approach(
+  backend: Backend,
+  change: Change,
+  caller: Profile,
+  memberId: string,
+) {
   if (memberId === caller.id) throw new Refusal('member-unavailable');
   // The pair is read first: a block that lands after the check below then breaks the lock.
   const pair = await lockPair(backend, change, caller.id, memberId);

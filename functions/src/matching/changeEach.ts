@@ -4,7 +4,11 @@ import { commitIfUnchanged, pagesOf, type Change } from '../runtime';
 /** Gives each document of a query a change of its own, as it is by then, unless it has gone. */
 export async function changeEach<Doc extends object>(
   query: Query<Doc, Doc>,
-  edit: (change: Change, doc: Doc, ref: QueryDocumentSnapshot<Doc, Doc>['ref']) => Promise<void> | void,
+  edit: (
+    change: Change,
+    doc: Doc,
+    ref: QueryDocumentSnapshot<Doc, Doc>['ref'],
+  ) => Promise<void> | void,
 ): Promise<void> {
   for await (const page of pagesOf(query)) {
     const changes = page.map(({ ref }) =>

@@ -1,4 +1,12 @@
-import type { Invite, Match, MemberPair, RosterEdit, RosterListing, RosterSheet, Usage } from '@bahane/domain';
+import type {
+  Invite,
+  Match,
+  MemberPair,
+  RosterEdit,
+  RosterListing,
+  RosterSheet,
+  Usage,
+} from '@bahane/domain';
 import { collection, type Purgeable } from '../runtime';
 import type { Packed } from './roster/packed';
 

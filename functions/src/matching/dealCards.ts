@@ -1,4 +1,20 @@
-import { afterDealing, countDeckFilters, DECK_PAGE_SIZE, deckRanking, FREE_HAND_SIZE, freeProfilesLeft, matchingOperations, memberCardOf, rankProfiles, Refusal, usesPremiumFilters, type DeckEnd, type DeckFilters, type MemberSearch, type Profile } from '@bahane/domain';
+import {
+  afterDealing,
+  countDeckFilters,
+  DECK_PAGE_SIZE,
+  deckRanking,
+  FREE_HAND_SIZE,
+  freeProfilesLeft,
+  matchingOperations,
+  memberCardOf,
+  rankProfiles,
+  Refusal,
+  usesPremiumFilters,
+  type DeckEnd,
+  type DeckFilters,
+  type MemberSearch,
+  type Profile,
+} from '@bahane/domain';
 import { difference, dropRightWhile } from 'es-toolkit';
 import { readProfiles } from '../account';
 import { commitIfUnchanged, operation, type Backend } from '../runtime';
@@ -54,13 +70,21 @@ function dealFromAllowance(backend: Backend, viewer: Profile, search: DeckSearch
       }),
     ]);
     const isPaid = ({ id }: Profile) => paid.has(id);
-    const ranked = rankProfiles(viewer, search.ranking, [...paid.values(), ...fresh.members], backend.clock.now());
+    const ranked = rankProfiles(
+      viewer,
+      search.ranking,
+      [...paid.values(), ...fresh.members],
+      backend.clock.now(),
+    );
     // An unfinished search may yet find someone better than the paid cards that come last.
     const certain = fresh.cursor.length > 0 ? dropRightWhile(ranked, isPaid) : ranked;
     const members = certain.slice(0, search.limit);
     const waiting = ranked.slice(members.length);
 
-    const after = afterDealing(before, members.map(({ id }) => id));
+    const after = afterDealing(
+      before,
+      members.map(({ id }) => id),
+    );
     if (!members.every(isPaid)) saveUsage(change, after);
     return {
       members,
@@ -71,7 +95,10 @@ function dealFromAllowance(backend: Backend, viewer: Profile, search: DeckSearch
   });
 }
 
-function endOf(dealt: { reserve: number | null; isExhausted: boolean }, filters: DeckFilters): DeckEnd | null {
+function endOf(
+  dealt: { reserve: number | null; isExhausted: boolean },
+  filters: DeckFilters,
+): DeckEnd | null {
   if (dealt.reserve === 0) return 'limit';
   if (!dealt.isExhausted) return null;
   return countDeckFilters(filters) > 0 ? 'filters' : 'nobody';

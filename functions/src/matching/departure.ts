@@ -8,7 +8,8 @@ import { matchesOf } from './readMatches';
 import { foldRosterLogs } from './roster/foldLogs';
 import { editSkips } from './skipList';
 
-const pairsOf = ({ db }: Backend, memberId: string) => pairs(db).where('memberIds', 'array-contains', memberId);
+const pairsOf = ({ db }: Backend, memberId: string) =>
+  pairs(db).where('memberIds', 'array-contains', memberId);
 
 /** Removes the invites that a suspended or deleted member has sent and received. */
 export async function withdrawInvites(backend: Backend, memberId: string): Promise<void> {
@@ -39,7 +40,9 @@ export async function erase(backend: Backend, memberId: string): Promise<void> {
   await withdrawInvites(backend, memberId);
   await leaveMatches(backend, memberId);
   await eraseFromOthers(backend, memberId);
-  await Promise.all([skips, ties, usage, newcomerWatches].map((own) => own(db).doc(memberId).delete()));
+  await Promise.all(
+    [skips, ties, usage, newcomerWatches].map((own) => own(db).doc(memberId).delete()),
+  );
   // The edit that unlisted the member names them, and so does their sheet until it is folded in.
   await foldRosterLogs(backend);
 }

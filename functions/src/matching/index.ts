@@ -16,7 +16,16 @@ export { activeMatchesOf, readActiveMatch } from './readMatches';
 export { findMembers } from './roster/findMembers';
 
 export const matchingContext: ServerContext = {
-  operations: [dealCards, saveSkips, openCard, sendInvite, acceptInvite, declineInvite, unmatch, setNewcomerNotice],
+  operations: [
+    dealCards,
+    saveSkips,
+    openCard,
+    sendInvite,
+    acceptInvite,
+    declineInvite,
+    unmatch,
+    setNewcomerNotice,
+  ],
   jobs: { everyMinute: [foldRosterLogs], everyHour: [tidyPairs] },
   steps,
 };

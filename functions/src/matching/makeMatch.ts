@@ -1,4 +1,10 @@
-import { scoreCompatibility, summaryOf, type Invite, type Match, type Profile } from '@bahane/domain';
+import {
+  scoreCompatibility,
+  summaryOf,
+  type Invite,
+  type Match,
+  type Profile,
+} from '@bahane/domain';
 import { queueNotice } from '../notifications';
 import type { Backend, Change } from '../runtime';
 import { invites, matches } from './collections';
@@ -14,26 +20,38 @@ interface Acceptance {
   reply?: string | null;
 }
 
+/** Accepts an invite, and returns the id of the Match. */
 export function makeMatch(backend: Backend, change: Change, acceptance: Acceptance): string {
-  const { db, clock, random } = backend;
   const { pair, invite, sender, recipient, reply } = acceptance;
-  const matchId = random.id();
-  const now = clock.now();
-  change.set(matches(db).doc(matchId), {
-    id: matchId,
-    memberIds: pair.memberIds,
-    members: { [sender.id]: summaryOf(sender), [recipient.id]: summaryOf(recipient) },
-    listedFor: pair.memberIds,
-    status: 'active',
-    chatChannelId: matchId,
-    score: scoreCompatibility(sender, recipient, now),
-    notes: [...noteBy(sender, invite.message), ...noteBy(recipient, reply)],
-    createdAt: now,
-  });
-  change.update(invites(db).doc(invite.id), { status: 'accepted', respondedAt: now, matchId });
-  pair.save({ invite: null, matchId, cooldowns: [] });
+  const notes = [...noteBy(sender, invite.message), ...noteBy(recipient, reply)];
+  const matchId = openMatch(backend, change, pair, [sender, recipient], notes);
+  const respondedAt = backend.clock.now();
+  change.update(invites(backend.db).doc(invite.id), { status: 'accepted', respondedAt, matchId });
   queueNotice(backend, change, [sender.id], matchNotice(matchId, recipient));
   return matchId;
+}
+
+export function openMatch(
+  { db, clock, random }: Backend,
+  change: Change,
+  pair: LockedPair,
+  [a, b]: [Profile, Profile],
+  notes: Match['notes'],
+): string {
+  const id = random.id();
+  change.set(matches(db).doc(id), {
+    id,
+    memberIds: pair.memberIds,
+    members: { [a.id]: summaryOf(a), [b.id]: summaryOf(b) },
+    listedFor: pair.memberIds,
+    status: 'active',
+    chatChannelId: id,
+    score: scoreCompatibility(a, b, clock.now()),
+    notes,
+    createdAt: clock.now(),
+  });
+  pair.save({ invite: null, matchId: id, cooldowns: [] });
+  return id;
 }
 
 function noteBy(author: Profile, text: string | null | undefined): Match['notes'] {

@@ -3,10 +3,21 @@ import type { Notice } from '../notifications';
 
 export function inviteNotice({ from, score, message }: Invite): Notice {
   const texts = {
-    tr: { title: `${from.displayName} seni kahveye davet ediyor`, body: message ?? `Uyumunuz %${score}.` },
-    en: { title: `${from.displayName} invites you for coffee`, body: message ?? `You are a ${score}% match.` },
+    tr: {
+      title: `${from.displayName} seni kahveye davet ediyor`,
+      body: message ?? `Uyumunuz %${score}.`,
+    },
+    en: {
+      title: `${from.displayName} invites you for coffee`,
+      body: message ?? `You are a ${score}% match.`,
+    },
   };
-  return { kind: 'invite', path: '/invites', senderId: from.id, text: (language) => texts[language] };
+  return {
+    kind: 'invite',
+    path: '/invites',
+    senderId: from.id,
+    text: (language) => texts[language],
+  };
 }
 
 export function matchNotice(matchId: string, { id, displayName }: MemberSummary): Notice {
@@ -14,13 +25,21 @@ export function matchNotice(matchId: string, { id, displayName }: MemberSummary)
     tr: { title: `${displayName} davetini kabul etti`, body: 'Bir merhaba de, kahveyi planlayın.' },
     en: { title: `${displayName} accepted your invite`, body: 'Say hello and plan that coffee.' },
   };
-  return { kind: 'match', path: `/chats/${matchId}`, senderId: id, text: (language) => texts[language] };
+  return {
+    kind: 'match',
+    path: `/chats/${matchId}`,
+    senderId: id,
+    text: (language) => texts[language],
+  };
 }
 
 export function newcomerNotice(cityId: string): Notice {
   const { name } = cityById(cityId);
   const texts = {
-    tr: { title: `${name} yeni bir kahvesever kazandı`, body: 'Bak bakalım, damak tadınız uyuyor mu?' },
+    tr: {
+      title: `${name} yeni bir kahvesever kazandı`,
+      body: 'Bak bakalım, damak tadınız uyuyor mu?',
+    },
     en: { title: `A new coffee lover in ${name}`, body: 'See how well your tastes match.' },
   };
   return { kind: 'newcomer', path: '/discover', text: (language) => texts[language] };

@@ -1,4 +1,10 @@
-import { afterSeeing, freeProfilesLeft, matchingOperations, memberCardOf, Refusal } from '@bahane/domain';
+import {
+  afterSeeing,
+  freeProfilesLeft,
+  matchingOperations,
+  memberCardOf,
+  Refusal,
+} from '@bahane/domain';
 import { commitIfUnchanged, operation, type Backend, type Change } from '../runtime';
 import { isUnlimited, readUsage, saveUsage } from './allowance';
 import { approach } from './approach';

@@ -9,12 +9,24 @@ export interface LockedPair extends MemberPair {
 }
 
 /** The pair as it stands now. Whatever has run out is tidied away when it is saved. */
-export async function lockPair({ db, clock }: Backend, change: Change, a: string, b: string): Promise<LockedPair> {
+export async function lockPair(
+  { db, clock }: Backend,
+  change: Change,
+  a: string,
+  b: string,
+): Promise<LockedPair> {
   const memberIds: MemberPair['memberIds'] = a < b ? [a, b] : [b, a];
   const ref = pairs(db).doc(memberIds.join('_'));
-  const stored = (await change.read(ref)) ?? { memberIds, invite: null, matchId: null, cooldowns: [], revision: 0 };
+  const stored = (await change.read(ref)) ?? {
+    memberIds,
+    invite: null,
+    matchId: null,
+    cooldowns: [],
+    revision: 0,
+  };
   const current = pairAt(stored, clock.now());
-  const expired = stored.invite && !current.invite && (await change.read(invites(db).doc(stored.invite.id)));
+  const expired =
+    stored.invite && !current.invite && (await change.read(invites(db).doc(stored.invite.id)));
 
   function retie(next: MemberPair, memberId: string, otherId: string) {
     const until = tiedUntil(next, memberId);

@@ -7,7 +7,11 @@ export const matchesOf = (db: Firestore, memberId: string) =>
   matches(db).where('memberIds', 'array-contains', memberId);
 
 /** Null unless the Match is active and this member is in it. */
-export async function readActiveMatch(db: Firestore, matchId: string, memberId: string): Promise<Match | null> {
+export async function readActiveMatch(
+  db: Firestore,
+  matchId: string,
+  memberId: string,
+): Promise<Match | null> {
   const match = (await matches(db).doc(matchId).get()).data();
   return match?.status === 'active' && match.memberIds.includes(memberId) ? match : null;
 }

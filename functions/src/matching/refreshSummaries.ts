@@ -21,8 +21,8 @@ function spread(db: Firestore, summary: MemberSummary) {
     changeEach(invites(db).where('toId', '==', id), (change, _, ref) => {
       change.update(ref, { to: summary });
     }),
-    changeEach(matchesOf(db, id).where('status', '==', 'active'), (change, { members }, ref) => {
-      change.update(ref, { members: { ...members, [id]: summary } });
+    changeEach(matchesOf(db, id).where('status', '==', 'active'), (change, match, ref) => {
+      change.set(ref, { ...match, members: { ...match.members, [id]: summary } });
     }),
   ]);
 }

@@ -1,4 +1,14 @@
-import { freeInvitesLeft, INVITE_KEPT_FOR, matchingOperations, Refusal, scoreCompatibility, summaryOf, tiedUntil, type Invite, type Profile } from '@bahane/domain';
+import {
+  freeInvitesLeft,
+  INVITE_KEPT_FOR,
+  matchingOperations,
+  Refusal,
+  scoreCompatibility,
+  summaryOf,
+  tiedUntil,
+  type Invite,
+  type Profile,
+} from '@bahane/domain';
 import { pick } from 'es-toolkit';
 import { queueNotice } from '../notifications';
 import { commitIfUnchanged, operation, purgedAt, type Backend, type Change } from '../runtime';
@@ -8,27 +18,39 @@ import { invites } from './collections';
 import { makeMatch } from './makeMatch';
 import { inviteNotice } from './notices';
 
-export const sendInvite = operation(matchingOperations.sendInvite, (backend, caller, { memberId, message }) =>
-  commitIfUnchanged(backend.db, async (change) => {
-    const { pair, member, relation } = await approach(backend, change, caller, memberId);
-    if (relation.kind === 'matched' || relation.kind === 'invited') return { matchId: pair.matchId };
+export const sendInvite = operation(
+  matchingOperations.sendInvite,
+  (backend, caller, { memberId, message }) =>
+    commitIfUnchanged(backend.db, async (change) => {
+      const { pair, member, relation } = await approach(backend, change, caller, memberId);
+      if (relation.kind === 'matched' || relation.kind === 'invited')
+        return { matchId: pair.matchId };
 
-    const theirs = pair.invite && (await change.read(invites(backend.db).doc(pair.invite.id)));
-    if (theirs) {
-      const acceptance = { pair, invite: theirs, sender: member, recipient: caller, reply: message };
-      return { matchId: makeMatch(backend, change, acceptance) };
-    }
+      const theirs = pair.invite && (await change.read(invites(backend.db).doc(pair.invite.id)));
+      if (theirs) {
+        const acceptance = {
+          pair,
+          invite: theirs,
+          sender: member,
+          recipient: caller,
+          reply: message,
+        };
+        return { matchId: makeMatch(backend, change, acceptance) };
+      }
 
-    if (caller.paused) throw new Refusal('profile-paused');
-    if (tiedUntil(pair, caller.id)) throw new Refusal('member-unavailable');
-    await chargeForInvite(backend, change, caller.id);
+      if (caller.paused) throw new Refusal('profile-paused');
+      if (tiedUntil(pair, caller.id)) throw new Refusal('member-unavailable');
+      await chargeForInvite(backend, change, caller.id);
 
-    const invite = newInvite(backend, caller, member, message);
-    change.set(invites(backend.db).doc(invite.id), { ...invite, ...purgedAt(invite.createdAt + INVITE_KEPT_FOR) });
-    pair.save({ invite: pick(invite, ['id', 'fromId', 'createdAt']) });
-    queueNotice(backend, change, [memberId], inviteNotice(invite));
-    return { matchId: null };
-  }),
+      const invite = newInvite(backend, caller, member, message);
+      change.set(invites(backend.db).doc(invite.id), {
+        ...invite,
+        ...purgedAt(invite.createdAt + INVITE_KEPT_FOR),
+      });
+      pair.save({ invite: pick(invite, ['id', 'fromId', 'createdAt']) });
+      queueNotice(backend, change, [memberId], inviteNotice(invite));
+      return { matchId: null };
+    }),
 );
 
 async function chargeForInvite(backend: Backend, change: Change, senderId: string) {
@@ -38,7 +60,12 @@ async function chargeForInvite(backend: Backend, change: Change, senderId: strin
   saveUsage(change, { ...used, invitesSent: used.invitesSent + 1 });
 }
 
-function newInvite({ clock, random }: Backend, from: Profile, to: Profile, message: string | null): Invite {
+function newInvite(
+  { clock, random }: Backend,
+  from: Profile,
+  to: Profile,
+  message: string | null,
+): Invite {
   return {
     id: random.id(),
     fromId: from.id,

@@ -14,7 +14,12 @@ export async function readSkips({ db, clock }: Backend, ownerId: string): Promis
   return skipsInForce((await skips(db).doc(ownerId).get()).data(), clock.now());
 }
 
-export async function editSkips({ db, clock }: Backend, change: Change, ownerId: string, edit: (list: SkipList) => unknown): Promise<void> {
+export async function editSkips(
+  { db, clock }: Backend,
+  change: Change,
+  ownerId: string,
+  edit: (list: SkipList) => unknown,
+): Promise<void> {
   const list = skipsInForce(await change.read(skips(db).doc(ownerId)), clock.now());
   edit(list);
   change.set(skips(db).doc(ownerId), {

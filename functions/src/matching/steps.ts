@@ -18,13 +18,16 @@ const invite: ReportTarget = {
     return { authorId: reported.fromId, text: reported.message ?? reported.from.displayName };
   },
   remove: ({ db }, inviteId) =>
-    changeEach(invites(db).where('id', '==', inviteId), async (change, { fromId, matchId }, ref) => {
-      change.update(ref, { message: null });
-      const match = matchId ? await change.read(matches(db).doc(matchId)) : undefined;
-      if (!match) return;
-      const notes = match.notes.filter(({ authorId }) => authorId !== fromId);
-      change.update(matches(db).doc(match.id), { notes });
-    }),
+    changeEach(
+      invites(db).where('id', '==', inviteId),
+      async (change, { fromId, matchId }, ref) => {
+        change.update(ref, { message: null });
+        const match = matchId ? await change.read(matches(db).doc(matchId)) : undefined;
+        if (!match) return;
+        const notes = match.notes.filter(({ authorId }) => authorId !== fromId);
+        change.update(matches(db).doc(match.id), { notes });
+      },
+    ),
 };
 
 export const steps: Steps = {
@@ -40,7 +43,10 @@ export const steps: Steps = {
   async blocked(backend, change, { blockerId, blockedId }) {
     const pair = await lockPair(backend, change, blockerId, blockedId);
     // Blocking and unblocking must not be a way to send the same invite again.
-    const unanswered = pair.invite?.fromId === blockerId ? [{ memberId: blockerId, until: inviteExpiresAt(pair.invite) }] : [];
+    const unanswered =
+      pair.invite?.fromId === blockerId
+        ? [{ memberId: blockerId, until: inviteExpiresAt(pair.invite) }]
+        : [];
     await part(change, pair, [...pair.cooldowns, ...unanswered]);
   },
 
@@ -48,7 +54,10 @@ export const steps: Steps = {
 
   async exportData(backend, memberId) {
     const { db, clock } = backend;
-    const asSeen = (each: Invite & Purgeable) => ({ ...omit(each, ['purgeAt']), status: inviteStatusAt(each, clock.now()) });
+    const asSeen = (each: Invite & Purgeable) => ({
+      ...omit(each, ['purgeAt']),
+      status: inviteStatusAt(each, clock.now()),
+    });
     return {
       invitesSent: (await readAll(invites(db).where('fromId', '==', memberId))).map(asSeen),
       invitesReceived: (await readAll(invites(db).where('toId', '==', memberId))).map(asSeen),

@@ -1,3 +1,22 @@
-import type { CoreContext } from '../runtime';
+import { listen, type CoreContext } from '../runtime';
+import { memberBlocked, safetyApi } from '../safety';
+import { dealingSlice, refreshDeck } from './dealingSlice';
+import { deckSlice } from './deckSlice';
+import { ownMatches, ownUsage, receivedInvites } from './live';
 
-export const matchingCore: CoreContext = {};
+export { refreshDeck } from './dealingSlice';
+export { setDeckFilters, skipCard, undoSkip } from './deckSlice';
+export { matchingApi } from './endpoints';
+export { liveMatch, newcomerNotice, ownMatches, receivedInvites, selectWaitingInvites, sentInvites } from './live';
+export { selectAllowance, selectDeck } from './selectors';
+export { watchDeck } from './watchDeck';
+
+export const matchingCore: CoreContext = {
+  slices: [dealingSlice],
+  savedSlices: [deckSlice],
+  start(dispatch) {
+    dispatch(listen({ actionCreator: memberBlocked, effect: ({ payload }) => void dispatch(deckSlice.actions.removed(payload.memberId)) }));
+    dispatch(listen({ matcher: safetyApi.endpoints.unblockMember.matchFulfilled, effect: () => void dispatch(refreshDeck()) }));
+    return [receivedInvites, ownMatches, ownUsage].map((query) => dispatch(query.watch()));
+  },
+};

@@ -1,4 +1,10 @@
-import { BREW_METHODS, isShownToStrangers, TASTE_NOTES, type Profile, type Taste } from '../../account';
+import {
+  BREW_METHODS,
+  isShownToStrangers,
+  TASTE_NOTES,
+  type Profile,
+  type Taste,
+} from '../../account';
 import { DAY } from '../../kernel';
 import { scatter } from './scatter';
 
@@ -8,8 +14,10 @@ export const INACTIVE_AFTER = 30 * DAY;
 export const ROSTER_LOTS = 16;
 
 /** All that ranking and filtering need to know of a member. It never leaves the server. */
-export interface RosterListing
-  extends Pick<Profile, 'id' | 'isBarista' | 'mood' | 'moodSetAt' | 'cell' | 'lastActiveAt'> {
+export interface RosterListing extends Pick<
+  Profile,
+  'id' | 'isBarista' | 'mood' | 'moodSetAt' | 'cell' | 'lastActiveAt'
+> {
   /** The member's taste signature and lot, as one number. */
   group: number;
 }

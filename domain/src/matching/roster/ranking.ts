@@ -5,7 +5,15 @@ import { DISTANCE_BANDS } from '../../places';
 import { memberDistance } from '../card';
 import type { DeckFilters } from '../filters';
 import { SCORE_WEIGHTS, scoreCompatibility } from '../score';
-import { isRecentlyActive, lotIn, ROSTER_LOTS, rosterListingOf, signatureIn, tasteOfSignature, type RosterListing } from './listing';
+import {
+  isRecentlyActive,
+  lotIn,
+  ROSTER_LOTS,
+  rosterListingOf,
+  signatureIn,
+  tasteOfSignature,
+  type RosterListing,
+} from './listing';
 import { scatter } from './scatter';
 
 /** How a search orders members. Scores are whole numbers, and null leaves a member out. */
@@ -24,7 +32,9 @@ export function rankingByTaste(rate: (taste: Taste) => number | null): MemberRan
 function isWithinReach(viewer: Profile, listing: RosterListing, { within }: DeckFilters) {
   if (!within) return true;
   const distance = memberDistance(viewer, listing);
-  return distance !== null && DISTANCE_BANDS.indexOf(distance.band) <= DISTANCE_BANDS.indexOf(within);
+  return (
+    distance !== null && DISTANCE_BANDS.indexOf(distance.band) <= DISTANCE_BANDS.indexOf(within)
+  );
 }
 
 export function deckRanking(viewer: Profile, filters: DeckFilters, now: number): MemberRanking {
@@ -72,11 +82,18 @@ export function ranksFor(viewerId: string, ranking: MemberRanking, now: number) 
 }
 
 /** Those of these members whom a search of the viewer's city would find, in its order. */
-export function rankProfiles(viewer: Profile, ranking: MemberRanking, members: Profile[], now: number) {
+export function rankProfiles(
+  viewer: Profile,
+  ranking: MemberRanking,
+  members: Profile[],
+  now: number,
+) {
   const ranks = ranksFor(viewer.id, ranking, now);
   function rankOf(member: Profile) {
     const listing = member.cityId === viewer.cityId && rosterListingOf(member);
     return listing && isRecentlyActive(listing, now) ? ranks.of(listing) : Infinity;
   }
-  return members.filter((member) => rankOf(member) < Infinity).sort((a, b) => rankOf(a) - rankOf(b));
+  return members
+    .filter((member) => rankOf(member) < Infinity)
+    .sort((a, b) => rankOf(a) - rankOf(b));
 }

@@ -28,10 +28,16 @@ export function standingListings(edits: RosterEdit[]): RosterListing[] {
 }
 
 /** Sorts edits by the sheet that they belong on. A city's first edits have none yet. */
-export function editsBySheet<Entry extends { edit: RosterEdit }>(sheets: RosterSheet[], logged: Entry[]) {
+export function editsBySheet<Entry extends { edit: RosterEdit }>(
+  sheets: RosterSheet[],
+  logged: Entry[],
+) {
   const indexOf = (key: string) => Math.max(0, sheets.filter(({ from }) => from <= key).length - 1);
   const byIndex = groupBy(logged, ({ edit }) => indexOf(keyOf(edit)));
-  return Object.entries(byIndex).map(([index, entries]) => ({ sheet: sheets[Number(index)], entries }));
+  return Object.entries(byIndex).map(([index, entries]) => ({
+    sheet: sheets[Number(index)],
+    entries,
+  }));
 }
 
 /** What a sheet becomes: none if it is now empty, several if it has outgrown one. */

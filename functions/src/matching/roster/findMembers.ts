@@ -1,4 +1,10 @@
-import { rankProfiles, searchRoster, type MemberSearch, type Profile, type Roster } from '@bahane/domain';
+import {
+  rankProfiles,
+  searchRoster,
+  type MemberSearch,
+  type Profile,
+  type Roster,
+} from '@bahane/domain';
 import { retry } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import { readProfiles } from '../../account';
@@ -31,7 +37,8 @@ export async function searchCity({ db, clock }: Backend, viewer: Profile, search
   if (search.limit <= 0) return { members: [], cursor: [], isExhausted: false };
   const now = clock.now();
   const { ids, cursor } = await retry(
-    async () => searchRoster(await openRoster(db, viewer.cityId), search, { viewerId: viewer.id, now }),
+    async () =>
+      searchRoster(await openRoster(db, viewer.cityId), search, { viewerId: viewer.id, now }),
     SEARCH_RETRIES,
   );
   const found = await readProfiles(db, ids);
@@ -45,5 +52,8 @@ export async function searchCity({ db, clock }: Backend, viewer: Profile, search
 /** The members of the viewer's city whom the viewer may see, best first. */
 export async function findMembers(backend: Backend, viewer: Profile, search: MemberSearch) {
   const blocked = await blockedIdsOf(backend.db, viewer.id);
-  return searchCity(backend, viewer, { ...search, leaveOut: [...blocked, ...(search.leaveOut ?? [])] });
+  return searchCity(backend, viewer, {
+    ...search,
+    leaveOut: [...blocked, ...(search.leaveOut ?? [])],
+  });
 }

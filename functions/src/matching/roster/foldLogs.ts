@@ -11,7 +11,10 @@ const SHEETS_PER_COMMIT = 100;
 /** Moves logged edits onto their sheets. Searches are right without it; it keeps them cheap. */
 export async function foldRosterLogs(backend: Backend): Promise<void> {
   const cityIds = uniq((await readAll(rosterLogs(backend.db))).map(({ cityId }) => cityId));
-  await runAll(backend, cityIds.map((cityId) => () => foldCity(backend, cityId)));
+  await runAll(
+    backend,
+    cityIds.map((cityId) => () => foldCity(backend, cityId)),
+  );
 }
 
 async function foldCity(backend: Backend, cityId: string): Promise<void> {
@@ -21,14 +24,26 @@ async function foldCity(backend: Backend, cityId: string): Promise<void> {
     const roster = await change.read(rosters(db).doc(cityId));
     const sheets = roster ? unpack(roster.sheets) : [];
     const { docs: logs } = await rosterLogs(db).where('cityId', '==', cityId).get();
-    const due = editsBySheet(sheets, logs.flatMap((log) => log.data().entries));
+    const due = editsBySheet(
+      sheets,
+      logs.flatMap((log) => log.data().entries),
+    );
     const taken = due.slice(0, SHEETS_PER_COMMIT);
 
     const untouched = sheets.filter((sheet) => !taken.some((each) => each.sheet === sheet));
     const rewritten = await Promise.all(
-      taken.map(({ sheet, entries }) => replaceSheet(backend, change, sheet, entries.map(({ edit }) => edit))),
+      taken.map(({ sheet, entries }) =>
+        replaceSheet(
+          backend,
+          change,
+          sheet,
+          entries.map(({ edit }) => edit),
+        ),
+      ),
     );
-    change.set(rosters(db).doc(cityId), { sheets: pack(sortBy([...untouched, ...rewritten.flat()], ['from'])) });
+    change.set(rosters(db).doc(cityId), {
+      sheets: pack(sortBy([...untouched, ...rewritten.flat()], ['from'])),
+    });
 
     const folded = new Set(taken.flatMap(({ entries }) => entries.map(({ nonce }) => nonce)));
     for (const log of logs) change.afterCommit(() => trimLog(log, folded));

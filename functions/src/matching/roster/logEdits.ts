@@ -5,7 +5,12 @@ import type { Backend, Change, ProfileChange } from '../../runtime';
 import { rosterLogs } from '../collections';
 
 /** Appends without reading, so a rush of sign-ups or moods has nothing to fight over. */
-export function logRosterEdits({ db, random }: Backend, change: Change, cityId: string, edits: RosterEdit[]): void {
+export function logRosterEdits(
+  { db, random }: Backend,
+  change: Change,
+  cityId: string,
+  edits: RosterEdit[],
+): void {
   for (const [lot, own] of Object.entries(groupBy(edits, ({ group }) => lotIn(group)))) {
     const entries = FieldValue.arrayUnion(...own.map((edit) => ({ nonce: random.id(), edit })));
     change.merge(rosterLogs(db).doc(`${cityId}_${lot}`), { cityId, entries });

@@ -1,0 +1,50 @@
+import { INVITES_LISTED, inviteStatusAt, MATCHES_LISTED, type Invite, type Match, type Usage } from '@bahane/domain';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { isEqual } from 'es-toolkit';
+import { liveQuery, type DocumentQuery, type State } from '../runtime';
+import { selectBlockedIds } from '../safety';
+
+const NEWEST_FIRST: DocumentQuery['orderBy'] = [['createdAt', 'desc']];
+
+/** Some may have expired since they arrived: `selectWaitingInvites` leaves those out. */
+export const receivedInvites = liveQuery<Invite[]>('receivedInvites', (listener, { documents, memberId }) =>
+  documents.watchList(
+    { path: 'invites', where: [['toId', '==', memberId], ['status', '==', 'pending']], orderBy: NEWEST_FIRST, limit: INVITES_LISTED },
+    listener,
+  ),
+);
+
+export const sentInvites = liveQuery<Invite[]>('sentInvites', (listener, { documents, memberId }) =>
+  documents.watchList(
+    { path: 'invites', where: [['fromId', '==', memberId]], orderBy: NEWEST_FIRST, limit: INVITES_LISTED },
+    listener,
+  ),
+);
+
+/** The matches whose chat the member has, those with a deleted member included. */
+export const ownMatches = liveQuery<Match[]>('ownMatches', (listener, { documents, memberId }) =>
+  documents.watchList(
+    { path: 'matches', where: [['listedFor', 'array-contains', memberId]], orderBy: NEWEST_FIRST, limit: MATCHES_LISTED },
+    listener,
+  ),
+);
+
+export const liveMatch = liveQuery<Match | null, string>('match', (listener, { documents }, matchId) =>
+  documents.watch(`matches/${matchId}`, listener),
+);
+
+export const ownUsage = liveQuery<Usage | null>('ownUsage', (listener, { documents, memberId }) =>
+  documents.watch(`usage/${memberId}`, listener),
+);
+
+/** Not null while the member waits to be told of a newcomer. */
+export const newcomerNotice = liveQuery<{ cityId: string } | null>('newcomerNotice', (listener, { documents, memberId }) =>
+  documents.watch(`newcomerWatches/${memberId}`, listener),
+);
+
+export const selectWaitingInvites = createSelector(
+  [(state: State) => receivedInvites.select(state).data, selectBlockedIds, (_: State, now: number) => now],
+  (invites = [], blockedIds, now) =>
+    invites.filter((invite) => inviteStatusAt(invite, now) === 'pending' && !blockedIds.has(invite.fromId)),
+  { memoize: lruMemoize, argsMemoize: lruMemoize, memoizeOptions: { resultEqualityCheck: isEqual } },
+);
