@@ -1,17 +1,22 @@
 import type { MemberPair } from '@bahane/domain';
-import type { Change } from '../runtime';
+import type { Backend, Change } from '../runtime';
 import { invites, matches } from './collections';
 import type { LockedPair } from './pair';
 
 /** Ends the Match and removes every invite between the two: an unmatch and a block look alike. */
-export async function part(change: Change, pair: LockedPair, cooldowns: MemberPair['cooldowns']) {
-  const { db } = change;
+export async function part(
+  backend: Backend,
+  change: Change,
+  pair: LockedPair,
+  cooldowns: MemberPair['cooldowns'],
+): Promise<void> {
+  const { db } = backend;
   const { memberIds, matchId } = pair;
-  const between = await invites(db)
-    .where('fromId', 'in', memberIds)
-    .where('toId', 'in', memberIds)
-    .get();
   pair.save({ invite: null, matchId: null, cooldowns });
-  for (const { ref } of between.docs) change.delete(ref);
-  if (matchId) change.update(matches(db).doc(matchId), { status: 'ended', listedFor: [] });
+  const between = invites(db).where('fromId', 'in', memberIds).where('toId', 'in', memberIds);
+  for (const { ref } of (await between.get()).docs) change.delete(ref);
+
+  const match = matchId && (await change.read(matches(db).doc(matchId)));
+  if (!match) return;
+  change.update(matches(db).doc(match.id), { status: 'ended', listedFor: [] });
 }

@@ -47,7 +47,7 @@ export const steps: Steps = {
       pair.invite?.fromId === blockerId
         ? [{ memberId: blockerId, until: inviteExpiresAt(pair.invite) }]
         : [];
-    await part(change, pair, [...pair.cooldowns, ...unanswered]);
+    await part(backend, change, pair, [...pair.cooldowns, ...unanswered]);
   },
 
   erase,

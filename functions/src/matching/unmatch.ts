@@ -16,6 +16,7 @@ export const unmatch = operation(
       if (pair.matchId !== matchId) return;
       const until = backend.clock.now() + DECLINE_COOLDOWN;
       await part(
+        backend,
         change,
         pair,
         pair.memberIds.map((memberId) => ({ memberId, until })),

@@ -1,4 +1,15 @@
-import { DECK_REFILL_AT, FREE_HAND_SIZE, freshMood, istanbulDay, matchingOperations, MAX_SWIPES_PER_CALL, MINUTE, usesPremiumFilters, withoutPremiumFilters } from '@bahane/domain';
+import {
+  DECK_REFILL_AT,
+  FREE_HAND_SIZE,
+  freshMood,
+  istanbulDay,
+  matchingOperations,
+  MAX_SWIPES_PER_CALL,
+  MINUTE,
+  usesPremiumFilters,
+  withoutPremiumFilters,
+} from '@bahane/domain';
+import { removeListener } from '@reduxjs/toolkit';
 import { isEqual, pick } from 'es-toolkit';
 import { selectIsMember, selectOwnProfile } from '../account';
 import { ownEntitlement } from '../membership';
@@ -10,8 +21,16 @@ import { selectIsLimited } from './selectors';
 /** All that the cards' order, scores and distances depend on. */
 function selectOccasion(state: State, now: number) {
   const profile = selectOwnProfile(state);
-  const own = profile && [pick(profile, ['methods', 'tasteNotes', 'cityId', 'paused']), freshMood(profile, now), profile.cell?.lat, profile.cell?.lng];
-  return { day: istanbulDay(now), basis: JSON.stringify([own, state.deck.filters, selectIsLimited(state, now)]) };
+  const own = profile && [
+    pick(profile, ['methods', 'tasteNotes', 'cityId', 'paused']),
+    freshMood(profile, now),
+    profile.cell?.lat,
+    profile.cell?.lng,
+  ];
+  return {
+    day: istanbulDay(now),
+    basis: JSON.stringify([own, state.deck.filters, selectIsLimited(state, now)]),
+  };
 }
 
 function selectNeed(state: State, now: number): 'hand' | 'more' | null {
@@ -28,7 +47,10 @@ const saveSkips: UseCase<Promise<void>> = async (dispatch, getState, { server })
   const due = Object.entries(getState().deck.unsavedSkips).slice(0, MAX_SWIPES_PER_CALL);
   if (due.length === 0) return;
   const batch = Object.fromEntries(due);
-  await server.call(matchingOperations.saveSkips, { skipped: idsMarked(batch, true), undone: idsMarked(batch, false) });
+  await server.call(matchingOperations.saveSkips, {
+    skipped: idsMarked(batch, true),
+    undone: idsMarked(batch, false),
+  });
   dispatch(deckSlice.actions.skipsSaved(batch));
 };
 
@@ -39,15 +61,24 @@ const deal =
     const dealtFor = selectOccasion(getState(), clock.now());
     const reply = await server.call(matchingOperations.dealCards, {
       filters: deck.filters,
-      swiped: [...dealing.inviting, ...idsMarked(deck.unsavedSkips, true)].slice(0, MAX_SWIPES_PER_CALL),
+      swiped: [...dealing.inviting, ...idsMarked(deck.unsavedSkips, true)].slice(
+        0,
+        MAX_SWIPES_PER_CALL,
+      ),
       ...(!replaces && { holding: deck.cards.map(({ id }) => id), cursor: dealing.cursor }),
     });
     if (!isEqual(dealtFor, selectOccasion(getState(), clock.now()))) return;
     // Asking again at once would get the same answer, for ever.
-    if (!reply.end && reply.cards.length + reply.cursor.length === 0) throw new Failure('unavailable');
+    if (!reply.end && reply.cards.length + reply.cursor.length === 0)
+      throw new Failure('unavailable');
 
-    const { deck: { cards: held }, dealing: { gone } } = getState();
-    const cards = reply.cards.filter(({ id }) => !gone.includes(id) || held.some((card) => card.id === id));
+    const {
+      deck: { cards: held },
+      dealing: { gone },
+    } = getState();
+    const cards = reply.cards.filter(
+      ({ id }) => !gone.includes(id) || held.some((card) => card.id === id),
+    );
     dispatch(deckSlice.actions.dealt({ ...reply, cards, dealtFor, replaces }));
   };
 
@@ -55,7 +86,8 @@ const deal =
 const syncDeck: UseCase<Promise<void>> = async (dispatch, getState, { clock, crashes }) => {
   const state = getState();
   const isTierKnown = ownEntitlement.select(state).data !== undefined;
-  if (state.dealing.isBusy || !state.session.isOnline || !selectIsMember(state) || !isTierKnown) return;
+  if (state.dealing.isBusy || !state.session.isOnline || !selectIsMember(state) || !isTierKnown)
+    return;
   const need = selectNeed(state, clock.now());
   if (!need && Object.keys(state.deck.unsavedSkips).length === 0) return;
 
@@ -84,14 +116,15 @@ const dropLockedFilters: UseCase = (dispatch, getState, { clock }) => {
 /** Until stopped, keeps cards waiting behind the top one, so that no swipe waits on the network. */
 export const watchDeck: UseCase<Stop> = (dispatch, getState) => {
   const sync = () => void dispatch(syncDeck);
-  const stopListening = dispatch(listen({ predicate: (_, { dealing }) => !dealing.problem, effect: sync }));
+  const afterEachAction = { predicate: () => !getState().dealing.problem, effect: sync };
+  dispatch(listen(afterEachAction));
   // Midnight, a mood's end and a lapsed tier come with no action. It also retries a failure.
   const ticker = setInterval(() => {
     if (getState().session.isInFront) sync();
   }, MINUTE);
   sync();
   return () => {
-    stopListening();
+    dispatch(removeListener(afterEachAction));
     clearInterval(ticker);
   };
 };
