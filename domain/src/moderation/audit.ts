@@ -1,12 +1,17 @@
 import { DAY } from '../kernel';
 import type { ReportTargetType } from '../safety';
 import type { ReportAction } from './conduct';
-import type { SubmissionKind } from './queue';
+import type { ReviewVerdict, SubmissionKind } from './queue';
 
 export const AUDIT_ENTRY_LIFETIME = 730 * DAY;
 
 export type AuditAction =
   ReportAction | 'approve' | 'correct' | 'reject' | 'lift' | 'grant' | 'revoke';
+
+export function auditActionOf(verdict: ReviewVerdict<unknown>): AuditAction {
+  if (verdict.status === 'rejected') return 'reject';
+  return verdict.corrections ? 'correct' : 'approve';
+}
 
 /** `auditLog/{id}`: one decision. Deleting its subject's account leaves only what was done, and when. */
 export interface AuditEntry {

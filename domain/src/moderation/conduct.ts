@@ -13,6 +13,12 @@ export const decisionFields = z.object({
   reason: typedText({ ...DECISION_REASON_LENGTH, multiline: true }),
 });
 
+export const resolutionFields = decisionFields.extend({
+  action: z.enum(REPORT_ACTIONS),
+  /** With a warning or a suspension. */
+  alsoRemove: z.boolean().default(false),
+});
+
 /** What a moderator did about a member. It names neither the moderator nor the reporter. */
 export interface Sanction {
   action: Exclude<ReportAction, 'dismiss'>;

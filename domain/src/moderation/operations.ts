@@ -3,7 +3,7 @@ import { brandFields, coffeeFields } from '../catalogue';
 import { defineOperations, idSchema, perDay, perHour, returns } from '../kernel';
 import { venueFields } from '../spots';
 import type { AuditRow } from './audit';
-import { decisionFields, REPORT_ACTIONS } from './conduct';
+import { decisionFields, resolutionFields } from './conduct';
 import type { DataExport } from './leaving';
 import {
   moderationCursorSchema,
@@ -52,12 +52,7 @@ export const moderationOperations = defineOperations({
   },
   resolveReport: {
     ...decision,
-    input: decisionFields.extend({
-      reportId: idSchema,
-      action: z.enum(REPORT_ACTIONS),
-      /** With a warning or a suspension. */
-      alsoRemove: z.boolean().default(false),
-    }),
+    input: resolutionFields.extend({ reportId: idSchema }),
     refusals: ['already-decided', 'own-case', 'no-author', 'is-moderator'],
   },
   reviewVenue: { ...decision, input: reviewOf(venueFields) },

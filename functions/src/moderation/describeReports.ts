@@ -12,8 +12,14 @@ import { conductRecords } from './collections';
 
 async function reportedMemberOf(db: Firestore, profile: Profile): Promise<ReportedMember> {
   const record = (await conductRecords(db).doc(profile.id).get()).data();
-  const { status, role } = profile;
-  return { ...summaryOf(profile), status, role, sanctionCount: record?.sanctions.length ?? 0 };
+  const { status, role, language } = profile;
+  return {
+    ...summaryOf(profile),
+    status,
+    role,
+    language,
+    sanctionCount: record?.sanctions.length ?? 0,
+  };
 }
 
 /** Adds the people involved, as they are now. Names are looked up, so none is stored in a report. */

@@ -1,4 +1,4 @@
-import { moderationOperations, Refusal } from '@bahane/domain';
+import { moderationOperations, Refusal, type QueueEntry } from '@bahane/domain';
 import { operation } from '../runtime';
 import { reportPhotos } from '../safety';
 import { countWaiting, QUEUES } from './queues';
@@ -7,9 +7,18 @@ export const countQueues = operation(moderationOperations.countQueues, ({ db }) 
   countWaiting(db),
 );
 
+/** Like any member, a moderator does not learn who reported them. */
+function seenBy(moderatorId: string, entry: QueueEntry): QueueEntry {
+  if (entry.kind !== 'report' || entry.item.author?.id !== moderatorId) return entry;
+  return { ...entry, item: { ...entry.item, reporter: null, detail: '' } };
+}
+
 export const listQueue = operation(
   moderationOperations.listQueue,
-  ({ db }, _caller, { kind, after }) => QUEUES[kind].list(db, after),
+  async ({ db }, moderator, { kind, after }) => {
+    const { rows, next } = await QUEUES[kind].list(db, after);
+    return { rows: rows.map((entry) => seenBy(moderator.id, entry)), next };
+  },
 );
 
 export const readReportPhoto = operation(

@@ -1,4 +1,11 @@
-import { moderationOperations, Refusal, type Profile, type SubmissionKind } from '@bahane/domain';
+import {
+  moderationOperations,
+  Refusal,
+  auditActionOf,
+  type Profile,
+  type ReviewVerdict,
+  type SubmissionKind,
+} from '@bahane/domain';
 import { compact } from 'es-toolkit';
 import { decideBrand, decideCoffee } from '../catalogue';
 import { queueNotice } from '../notifications';
@@ -7,20 +14,17 @@ import { decideVenue } from '../spots';
 import { audit } from './audit';
 import { approvalNotice, rejectionNotice } from './notices';
 
-type Verdict<Fields> =
-  { status: 'approved'; corrections?: Fields } | { status: 'rejected'; reason: string };
-
 interface Submission<Fields> {
   about: SubmissionKind;
-  /** Null when it no longer waits. `id` is where it ended up, if it was merged into another. */
+  /** Null when it no longer waits. Its id changes if it is merged into another. */
   decide(
     backend: Backend,
     change: Change,
     id: string,
-    verdict: Verdict<Fields>,
-  ): Promise<{ id?: string; name: string; authorIds: string[] } | null>;
-  /** What the authors' push opens: the path before the id when approved, and their own list when not. */
-  paths: { approved: string; rejected: string };
+    verdict: ReviewVerdict<Fields>,
+  ): Promise<{ id: string; name: string; authorIds: string[] } | null>;
+  /** What the authors' push opens: its page (less the id), or their own list. Without it, none goes. */
+  paths?: { approved: string; rejected: string };
 }
 
 const reviewing =
@@ -28,7 +32,7 @@ const reviewing =
   (
     backend: Backend,
     moderator: Profile,
-    { id, verdict }: { id: string; verdict: Verdict<Fields> },
+    { id, verdict }: { id: string; verdict: ReviewVerdict<Fields> },
   ) =>
     commitIfUnchanged(backend.db, async (change) => {
       const decided = await submission.decide(backend, change, id, verdict);
@@ -36,24 +40,20 @@ const reviewing =
 
       const { about, paths } = submission;
       const { name, authorIds } = decided;
-      const entry = { about, label: name, moderatorId: moderator.id };
-      if (verdict.status === 'approved') {
-        audit(backend, change, { ...entry, action: verdict.corrections ? 'correct' : 'approve' });
-        queueNotice(
-          backend,
-          change,
-          authorIds,
-          approvalNotice(name, paths.approved + (decided.id ?? id)),
-        );
-      } else {
-        audit(backend, change, { ...entry, action: 'reject', reason: verdict.reason });
-        queueNotice(
-          backend,
-          change,
-          authorIds,
-          rejectionNotice(name, verdict.reason, paths.rejected),
-        );
-      }
+      const reason = verdict.status === 'rejected' ? verdict.reason : '';
+      audit(backend, change, {
+        action: auditActionOf(verdict),
+        about,
+        label: name,
+        reason,
+        moderatorId: moderator.id,
+      });
+      if (!paths) return;
+      const notice =
+        verdict.status === 'approved'
+          ? approvalNotice(name, paths.approved + decided.id)
+          : rejectionNotice(name, reason, paths.rejected);
+      queueNotice(backend, change, authorIds, notice);
     });
 
 export const reviewVenue = operation(
@@ -63,7 +63,7 @@ export const reviewVenue = operation(
     paths: { approved: '/venues/', rejected: '/recommendations' },
     async decide(_backend, change, id, verdict) {
       const decided = await decideVenue(change, id, verdict);
-      return decided && { name: decided.venue.name, authorIds: compact([decided.authorId]) };
+      return decided && { id, name: decided.venue.name, authorIds: compact([decided.authorId]) };
     },
   }),
 );
@@ -72,16 +72,13 @@ export const reviewCoffee = operation(
   moderationOperations.reviewCoffee,
   reviewing({
     about: 'coffee',
-    paths: { approved: '/coffees/', rejected: '/shelf' },
+    paths: { approved: '/coffees/', rejected: '/shelf?view=suggestions' },
     decide: decideCoffee,
   }),
 );
 
+// Its authors suggested a coffee, and hear when that is decided.
 export const reviewBrand = operation(
   moderationOperations.reviewBrand,
-  reviewing({
-    about: 'brand',
-    paths: { approved: '/brands/', rejected: '/shelf' },
-    decide: decideBrand,
-  }),
+  reviewing({ about: 'brand', decide: decideBrand }),
 );

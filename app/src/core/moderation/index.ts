@@ -1,3 +1,7 @@
 import type { CoreContext } from '../runtime';
+import { ownConduct } from './ownStanding';
 
-export const moderationCore: CoreContext = {};
+export { moderationApi } from './endpoints';
+export { ownConduct, ownStandingApi } from './ownStanding';
+
+export const moderationCore: CoreContext = { start: (dispatch) => [dispatch(ownConduct.watch())] };

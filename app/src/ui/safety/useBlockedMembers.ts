@@ -3,18 +3,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ownBlocks, safetyApi } from '../../core/safety';
 import { showToast } from '../design';
-import { useLive, useProblemText } from '../runtime';
+import { useAttempt, useLive } from '../runtime';
 
 export function useBlockedMembers() {
   const { t } = useTranslation('safety');
-  const problemText = useProblemText();
+  const attempt = useAttempt();
   const { data, isError, refetch } = useLive(ownBlocks);
   const [unblockMember, { isLoading: isUnblocking }] = safetyApi.useUnblockMemberMutation();
   const [chosen, choose] = useState<BlockedMember>();
 
   async function unblock({ id, displayName: name }: BlockedMember) {
-    const { error } = await unblockMember(id);
-    if (error) return showToast(problemText(error), { tone: 'danger' });
+    if (!(await attempt(unblockMember(id)))) return;
     choose(undefined);
     showToast(t('unblock.done', { name }), { tone: 'success' });
   }

@@ -1,0 +1,28 @@
+import {
+  exportFileOf,
+  moderationOperations as operations,
+  type ConductRecord,
+} from '@bahane/domain';
+import { api, calling, liveQuery, running } from '../runtime';
+
+export const ownConduct = liveQuery<ConductRecord | null>(
+  'ownConduct',
+  (listener, { documents, memberId }) => documents.watch(`conductRecords/${memberId}`, listener),
+);
+
+export const ownStandingApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    acknowledgeSanction: build.mutation(calling(operations.acknowledgeSanction)),
+    shareOwnData: build.mutation(
+      running(async (_: undefined, { server, device }) => {
+        await device.shareFile(exportFileOf(await server.call(operations.exportData, {})));
+      }),
+    ),
+    deleteAccount: build.mutation(
+      running(async (_: undefined, { server, identity }) => {
+        await server.call(operations.deleteAccount, {});
+        await identity.signOut();
+      }),
+    ),
+  }),
+});
