@@ -32,6 +32,7 @@ export { DesignProvider } from './DesignProvider';
 export { useHaptics, useOffline } from './foundation/environment';
 export { Gradient } from './foundation/Gradient';
 export { Icon, type IconName } from './foundation/Icon';
+export { pickFor } from './foundation/pickFor';
 export { Row, Stack } from './foundation/Stack';
 export { Surface, useSurface } from './foundation/Surface';
 export { Tappable } from './foundation/Tappable';

@@ -3,8 +3,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { noticeLooks, type NoticeTone } from '../content/Notice';
 import { Button, type Action } from '../controls/Button';
-import { Icon } from '../foundation/Icon';
-import { Row } from '../foundation/Stack';
+import { Icon, type IconName } from '../foundation/Icon';
+import { Row, Stack } from '../foundation/Stack';
 import { Surface } from '../foundation/Surface';
 import { Text } from '../foundation/Text';
 import { colors, radius, size, space, withAlpha } from '../tokens';
@@ -12,7 +12,9 @@ import { colors, radius, size, space, withAlpha } from '../tokens';
 const SHOWN_MS = 4000;
 
 interface ToastOptions {
+  title?: string;
   tone?: NoticeTone;
+  icon?: IconName;
   action?: Pick<Action, 'label' | 'onPress'>;
 }
 
@@ -23,7 +25,7 @@ export function showToast(message: string, options: ToastOptions = {}): void {
 
 function renderToast({ text1, isVisible, hide, props }: ToastConfigParams<ToastOptions>) {
   if (!isVisible) return null;
-  const { tone = 'info', action } = props;
+  const { title, tone = 'info', icon = noticeLooks[tone].icon, action } = props;
   const act = () => {
     hide();
     action?.onPress();
@@ -32,10 +34,17 @@ function renderToast({ text1, isVisible, hide, props }: ToastConfigParams<ToastO
     <Surface name="cream">
       <Row style={[styles.toast, !action && styles.untouchable]}>
         <Row flex gap="sm" padding="sm">
-          <Icon name={noticeLooks[tone].icon} tone={noticeLooks[tone].tone} />
-          <Text role="alert" variant="label" flex>
-            {text1}
-          </Text>
+          <Icon name={icon} tone={noticeLooks[tone].tone} />
+          <Stack role="alert" flex>
+            {title ? (
+              <Text variant="label" numberOfLines={1}>
+                {title}
+              </Text>
+            ) : null}
+            <Text variant={title ? 'body' : 'label'} numberOfLines={title ? 2 : undefined}>
+              {text1}
+            </Text>
+          </Stack>
         </Row>
         {action && <Button label={action.label} onPress={act} variant="text" compact />}
       </Row>

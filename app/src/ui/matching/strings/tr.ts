@@ -3,7 +3,7 @@ import type { en } from './en';
 export const tr: typeof en = {
   discover: {
     title: 'Keşfet',
-    scan: 'Kahve tara',
+    scan: 'Barkod okut',
     today: 'Bugün',
     todaysMood: 'Bugünkü modun',
     invitesLeft_one: '{{count}} davet',
