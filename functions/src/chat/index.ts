@@ -1,3 +1,12 @@
 import type { ServerContext } from '../runtime';
+import { announceMessage } from './announceMessage';
+import { steps } from './steps';
 
-export const chatContext: ServerContext = { operations: [] };
+export { postEventCard } from './postEventCard';
+
+export const chatContext: ServerContext = {
+  operations: [],
+  // Not on the message itself: those that the server posts are recorded in their own commit.
+  onWritten: { announceMessage: { document: 'messageThrottles/{memberId}', run: announceMessage } },
+  steps,
+};

@@ -1,0 +1,53 @@
+import { sortBy, takeRight, unionBy } from 'es-toolkit';
+import { excerptOf } from '../notifications';
+import type { Message } from './message';
+
+/** One more than a badge can show. */
+export const MAX_UNREAD_KEPT = 100;
+
+type Arrival = Pick<Message, 'id' | 'sentAt'>;
+
+export interface LastMessage extends Arrival, Pick<Message, 'kind'> {
+  excerpt: string;
+  isOwn: boolean;
+}
+
+/** `inboxes/{uid}/chats/{matchId}`: one member's row for one chat. */
+export interface ChatDigest {
+  /** The read mark, and the only field that the member writes. */
+  readUpTo?: number;
+  last?: LastMessage;
+  /** Listed, not counted, so that a message that is recorded twice or late still counts once. */
+  arrivals?: Arrival[];
+}
+
+export function unreadIn({ arrivals = [], readUpTo = 0 }: ChatDigest): Arrival[] {
+  return arrivals.filter(({ sentAt }) => sentAt > readUpTo);
+}
+
+/** Firestore's order: by time, then by id. */
+const isBefore = (a: Arrival, b: Arrival) =>
+  a.sentAt === b.sentAt ? a.id < b.id : a.sentAt < b.sentAt;
+
+/** The digest once it knows of a message. Messages may come in any order, and more than once. */
+export function digestWith(digest: ChatDigest, message: Message, ownerId: string): ChatDigest {
+  const { id, sentAt, kind } = message;
+  const isOwn = message.senderId === ownerId;
+  const excerpt = kind === 'text' ? excerptOf(message.text) : '';
+  const arrivals = unionBy(
+    digest.arrivals ?? [],
+    isOwn ? [] : [{ id, sentAt }],
+    (arrival) => arrival.id,
+  );
+  return {
+    ...digest,
+    last:
+      digest.last && isBefore(message, digest.last)
+        ? digest.last
+        : { id, sentAt, kind, excerpt, isOwn },
+    arrivals: takeRight(
+      sortBy(unreadIn({ ...digest, arrivals }), ['sentAt', 'id']),
+      MAX_UNREAD_KEPT,
+    ),
+  };
+}

@@ -1,0 +1,29 @@
+import { deleteAll, pagesOf, type Steps } from '../runtime';
+import { chatDigests, messageOf, messagesFrom, messageThrottles } from './collections';
+import { reportedMessage } from './reportedMessage';
+
+export const steps: Steps = {
+  matchEnded({ db }, change, { id, memberIds }) {
+    for (const memberId of memberIds) change.delete(chatDigests(db, memberId).doc(id));
+  },
+
+  async erase({ db }, memberId) {
+    for await (const page of pagesOf(messagesFrom(db, memberId))) {
+      const batch = db.batch();
+      for (const { ref } of page) batch.update(ref, { senderId: null });
+      await batch.commit();
+    }
+    await deleteAll(chatDigests(db, memberId));
+    await messageThrottles(db).doc(memberId).delete();
+  },
+
+  async exportData({ db }, memberId) {
+    const sent = [];
+    for await (const page of pagesOf(messagesFrom(db, memberId))) {
+      sent.push(...page.map((message) => messageOf(message.data())));
+    }
+    return { messages: sent.sort((a, b) => a.sentAt - b.sentAt) };
+  },
+
+  reportTargets: { message: reportedMessage },
+};
