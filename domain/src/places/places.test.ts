@@ -7,6 +7,7 @@ import {
   distanceKm,
   districtsOf,
   locateCity,
+  roundedDistance,
   searchPlaces,
   snapToGrid,
 } from '.';
@@ -118,4 +119,14 @@ describe('what others can learn of a position', () => {
       'far',
     ]);
   });
+});
+
+it.each([
+  [0, 10, 'metres'],
+  [0.347, 350, 'metres'],
+  [0.998, 1, 'kilometres'],
+  [1.44, 1.4, 'kilometres'],
+  [12.4, 12, 'kilometres'],
+])('says %s km as %s %s', (km, value, unit) => {
+  expect(roundedDistance(km)).toEqual({ value, unit });
 });

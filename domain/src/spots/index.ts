@@ -1,3 +1,4 @@
+export * from './hoursRows';
 export * from './openingHours';
 export * from './operations';
 export * from './recommendation';

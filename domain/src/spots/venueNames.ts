@@ -1,6 +1,6 @@
 import { distance as editDistance } from 'fastest-levenshtein';
 import { range, uniq } from 'es-toolkit';
-import { foldForSearch } from '../kernel';
+import { searchWordsOf } from '../catalogue';
 
 export const DUPLICATE_VENUE_RADIUS_KM = 0.2;
 export const MAX_DUPLICATES_SHOWN = 3;
@@ -16,10 +16,7 @@ const GENERIC_WORDS = new Set(
 );
 
 /** Apostrophes join, so that "Ada'nın" is also found as "adanin". */
-const wordsOf = (text: string): string[] =>
-  foldForSearch(text)
-    .replace(/['’`]/g, '')
-    .match(/[\p{L}\p{N}]+/gu) ?? [];
+const wordsOf = (text: string) => searchWordsOf(text.replace(/['’`]/g, ''));
 
 /** Every beginning of every word: what the search index holds for a name. */
 export const venueSearchTerms = (name: string): string[] =>

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { Button, DiscardGuard, Notice, Screen, Sheet, Stack, Text } from '../../design';
+import { useAppNavigation, useIsOnline } from '../../runtime';
+import { VenueRow } from '../VenueRow';
+import { useAddVenue } from './useAddVenue';
+import { VenueFormFields } from './VenueFormFields';
+
+export function AddVenueScreen() {
+  const { t } = useTranslation('spots');
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const { form, problem, duplicates, dismissDuplicates, submit, submitAnyway } = useAddVenue();
+  const { isDirty, isSubmitting } = form.formState;
+
+  return (
+    <Screen
+      title={t('add.title')}
+      footer={
+        <>
+          {problem ? <Notice tone="danger" message={problem} /> : null}
+          <Button
+            label={t('add.submit')}
+            busy={isSubmitting}
+            disabled={!isOnline}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <VenueFormFields control={form.control} />
+      <Notice icon="shield" message={t('add.review')} />
+      <Sheet
+        open={duplicates.length > 0}
+        onClose={dismissDuplicates}
+        title={t('add.duplicateTitle')}
+      >
+        <Text tone="secondary">{t('add.duplicateMessage')}</Text>
+        <Stack>
+          {duplicates.map((venue) => (
+            <VenueRow
+              key={venue.id}
+              venue={venue}
+              onPress={() => navigation.navigate('Venue', { venueId: venue.id })}
+            />
+          ))}
+        </Stack>
+        <Button label={t('add.notDuplicate')} variant="tonal" onPress={submitAnyway} />
+      </Sheet>
+      <DiscardGuard when={isDirty && !isSubmitting} />
+    </Screen>
+  );
+}

@@ -1,0 +1,98 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  PagedList,
+  RowGroup,
+  Screen,
+  SearchField,
+  space,
+  Text,
+} from '../../design';
+import { PlaceRow } from '../../places';
+import { useAppNavigation } from '../../runtime';
+import { VenueCard } from '../VenueRow';
+import { FilterChips } from './FilterChips';
+import type { Spots } from './useSpots';
+
+export function SpotsList({ spots, toSearch }: { spots: Spots; toSearch?: boolean }) {
+  const { t } = useTranslation('spots');
+  const navigation = useAppNavigation();
+  const { field, places } = spots.search;
+  const { openNow } = spots.query;
+  const add = {
+    icon: 'plus',
+    label: t('add.title'),
+    onPress: () => navigation.navigate('AddVenue'),
+  } as const;
+
+  const header = (places.length > 0 || openNow) && (
+    <>
+      {places.length > 0 && (
+        <RowGroup>
+          {places.map((place) => (
+            <PlaceRow
+              key={place.cityId + place.name}
+              place={place}
+              onPress={() => spots.showPlace(place)}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {openNow && <Text tone="secondary">{t('filter.openNowNote')}</Text>}
+    </>
+  );
+
+  const empty = spots.isNarrowed ? (
+    <EmptyState
+      scene="search"
+      title={t('empty.filteredTitle')}
+      message={t('empty.filteredMessage')}
+      action={{ label: t('filter.clear'), onPress: spots.clear }}
+    >
+      <Button {...add} variant="text" />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      scene="location"
+      title={t('empty.title')}
+      message={t('empty.message')}
+      action={add}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      scroll={false}
+      actions={
+        <>
+          <IconButton icon="map" label={t('showMap')} onPress={spots.showMap} />
+          <IconButton {...add} />
+        </>
+      }
+      toolbar={
+        <>
+          <View style={styles.search}>
+            <SearchField {...field} autoFocus={toSearch} />
+          </View>
+          <FilterChips spots={spots} />
+        </>
+      }
+    >
+      <PagedList
+        {...spots.list}
+        keyOf={({ id }) => id}
+        renderItem={(venue) => <VenueCard venue={venue} />}
+        header={header}
+        empty={places.length === 0 && empty}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.md, paddingBottom: space.xxs },
+});

@@ -1,0 +1,4 @@
+export { VenueFormFields } from './add/VenueFormFields';
+export { HoursTable } from './HoursTable';
+export { PlacePicker, type PickedPlace } from './picker/PlacePicker';
+export { VenueRow } from './VenueRow';

@@ -1,0 +1,31 @@
+import type { VenueSubmission } from '@bahane/domain';
+import { useTranslation } from 'react-i18next';
+import { Badge, ListRow, RowGroup, Section } from '../../design';
+import { useAppNavigation, useTimeText } from '../../runtime';
+
+const TONES = { pending: 'secondary', approved: 'success', rejected: 'danger' } as const;
+
+export function AddedVenues({ submissions }: { submissions: VenueSubmission[] }) {
+  const { t } = useTranslation('spots');
+  const navigation = useAppNavigation();
+  const { day } = useTimeText();
+  return (
+    <Section title={t('mine.added')}>
+      <RowGroup>
+        {submissions.map(({ id, name, status, reason, createdAt }) => (
+          <ListRow
+            key={id}
+            title={name}
+            subtitle={reason ?? day(createdAt, 'date')}
+            trailing={<Badge tone={TONES[status]} label={t(`mine.status.${status}`)} />}
+            onPress={
+              status === 'approved'
+                ? () => navigation.navigate('Venue', { venueId: id })
+                : undefined
+            }
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,86 @@
+import { cityById, isFeatured, type Venue } from '@bahane/domain';
+import { useTranslation } from 'react-i18next';
+import {
+  EmptyState,
+  IconButton,
+  Pending,
+  Screen,
+  Section,
+  Stack,
+  Text,
+  useSheet,
+} from '../../design';
+import { MiniMap, useDistanceText } from '../../places';
+import { useAppNavigation, useNow, type ScreenProps } from '../../runtime';
+import { SafetyMenu } from '../../safety';
+import { HoursTable } from '../HoursTable';
+import { Storefront } from '../Storefront';
+import { useVenue } from '../useVenues';
+import { VenueActions } from '../VenueActions';
+import { dotted, FeaturedBadge, OpenLine, ServedMethods } from '../venueFacts';
+import { RecommendCard } from './RecommendCard';
+import { Tips } from './Tips';
+
+function VenuePage({ venue }: { venue: Venue }) {
+  const { t } = useTranslation('spots');
+  const distance = useDistanceText();
+  const now = useNow();
+  const menu = useSheet();
+  const area = `${venue.district}, ${cityById(venue.cityId).name}`;
+
+  return (
+    <Screen
+      hero={<Storefront name={venue.name} />}
+      actions={<IconButton icon="more-horizontal" label={t('venue.menu')} onPress={menu.show} />}
+      footer={<VenueActions venue={venue} />}
+    >
+      <Stack gap="sm">
+        <Stack gap="xxs">
+          <FeaturedBadge venue={venue} />
+          <Text variant="title" role="heading">
+            {venue.name}
+          </Text>
+          <OpenLine venue={venue} more={dotted(venue.district, distance.to(venue.position))} />
+        </Stack>
+        <ServedMethods venue={venue} />
+      </Stack>
+      <RecommendCard venue={venue} />
+      <Tips venue={venue} />
+      {venue.hours && (
+        <Section title={t('hours.title')}>
+          <HoursTable hours={venue.hours} />
+        </Section>
+      )}
+      <Section title={t('venue.where')} hint={dotted(venue.address, area)}>
+        <MiniMap position={venue.position} featured={isFeatured(venue, now)} />
+      </Section>
+      <SafetyMenu {...menu} title={venue.name} target={{ type: 'venue', id: venue.id }} />
+    </Screen>
+  );
+}
+
+export function VenueScreen({ route }: ScreenProps<'Venue'>) {
+  const { t } = useTranslation('spots');
+  const navigation = useAppNavigation();
+  const { venue, ...pending } = useVenue(route.params.venueId);
+  if (venue) return <VenuePage key={venue.id} venue={venue} />;
+
+  const seeOthers = {
+    label: t('venue.goneAction'),
+    onPress: () => navigation.popTo('Tabs', { screen: 'Spots' }),
+  };
+  return (
+    <Screen>
+      {venue === null ? (
+        <EmptyState
+          scene="location"
+          title={t('venue.goneTitle')}
+          message={t('venue.goneMessage')}
+          action={seeOthers}
+        />
+      ) : (
+        <Pending {...pending} />
+      )}
+    </Screen>
+  );
+}
