@@ -1,12 +1,17 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { SECOND } from '@bahane/domain';
-import { throttle } from 'es-toolkit';
+import { partition, throttle } from 'es-toolkit';
 import { getFirestore } from 'firebase-admin/firestore';
-import type { ImportOptions, Tally } from './import/runImport';
+import { coffeeImporter } from './import/coffees/coffeeImporter';
+import { writtenOrigins } from './import/origins/content';
+import { loadOrigins } from './import/origins/loadOrigins';
+import { runImport, type ImportOptions, type Tally } from './import/runImport';
 import { connectToProject, OperatorError, runScript } from './project';
 
-const FILE_IMPORTS: Record<string, (file: string, options: ImportOptions) => Promise<Tally>> = {};
+const FILE_IMPORTS: Record<string, (file: string, options: ImportOptions) => Promise<Tally>> = {
+  coffees: (file, options) => runImport(coffeeImporter, file, options),
+};
 
 const USAGE = `Usage: npm run import -- ${Object.keys(FILE_IMPORTS).join('|')} FILE [--dry-run] [--project ID]
        npm run import -- origins [--dry-run] [--project ID]
@@ -25,6 +30,14 @@ const summaryOf = (tally: Partial<Tally>) =>
     .map(([kind, rows]) => `${rows} ${kind}`)
     .join(', ') || 'No rows under the header';
 
+async function importOrigins(db: ImportOptions['db']) {
+  const [regions, countries] = partition(writtenOrigins(), ({ origin }) => origin.region !== null);
+  if (db) await loadOrigins(db);
+  console.log(
+    `${regions.length} regions in ${countries.length} countries ${db ? 'loaded' : 'are valid'}.`,
+  );
+}
+
 runScript(async () => {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
@@ -38,6 +51,7 @@ runScript(async () => {
   const [kind = '', file, ...surplus] = positionals;
   const openDb = () => (values['dry-run'] ? null : getFirestore(connectToProject(values.project)));
 
+  if (kind === 'origins' && !file) return importOrigins(openDb());
   const importFile = FILE_IMPORTS[kind];
   if (!importFile || !file || surplus.length > 0) throw new OperatorError(USAGE);
   // npm runs scripts from the project's root, and keeps the caller's folder in INIT_CWD.

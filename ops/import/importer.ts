@@ -12,6 +12,8 @@ export interface TableShape<Column extends string> {
   required: readonly NoInfer<Column>[];
   /** A heading found only in a source that never quotes, where a `"` is part of the text. */
   unquotedIf?: string;
+  /** In a file that has this heading, rows without the value are skipped. */
+  onlyRowsWith?: { heading: string; value: RegExp };
 }
 
 export interface Importer<Column extends string, Row> extends TableShape<Column> {

@@ -12,7 +12,8 @@ const MAX_ROW_LENGTH = 1_000_000;
 
 export interface TableRow<Column extends string> {
   line: number;
-  cells: Record<Column, string> | RowRefusal;
+  /** Null for a row that is not the importer's business. */
+  cells: Record<Column, string> | RowRefusal | null;
 }
 
 async function* recordsOf(file: string, options: Options) {
@@ -73,6 +74,10 @@ export async function* readTable<Column extends string>(
   const { delimiter, found, places, ...header } = await findHeader(file, shape);
   const isUnquoted =
     shape.unquotedIf && delimiter === '\t' && found.includes(plain(shape.unquotedIf));
+  const { heading = '', value: wanted } = shape.onlyRowsWith ?? {};
+  const filterPlace = wanted ? found.indexOf(plain(heading)) : -1;
+  const isSkipped = (values: string[]) =>
+    filterPlace >= 0 && !wanted?.test(values[filterPlace] ?? '');
   try {
     for await (const { line, values } of recordsOf(file, { delimiter, quote: !isUnquoted })) {
       if (line <= header.line || !values.some(Boolean)) continue;
@@ -80,7 +85,7 @@ export async function* readTable<Column extends string>(
         places,
         (own) => own.map((place) => values[place]).find(Boolean) ?? '',
       );
-      yield { line, cells: faultOf(values, found.length) ?? cells };
+      yield { line, cells: isSkipped(values) ? null : (faultOf(values, found.length) ?? cells) };
     }
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;

@@ -23,7 +23,7 @@ function tryToRead<Column extends string, Row>(
   { cells }: TableRow<Column>,
 ) {
   try {
-    return cells instanceof RowRefusal ? cells : importer.read(cells);
+    return !cells || cells instanceof RowRefusal ? cells : importer.read(cells);
   } catch (error) {
     if (error instanceof RowRefusal) return error;
     throw error;

@@ -5,9 +5,20 @@ import { hasAllTerms, searchWordsOf } from './search';
 
 export type InBothLanguages = Record<Language, string>;
 
-/** The kind of landscape that is drawn for an origin. */
-export type Terrain =
-  'highland' | 'peaks' | 'volcano' | 'lake' | 'forest' | 'savanna' | 'terraces' | 'island';
+/** The kinds of landscape that are drawn for an origin. */
+export const TERRAINS = [
+  'highland',
+  'peaks',
+  'volcano',
+  'lake',
+  'forest',
+  'savanna',
+  'terraces',
+  'island',
+] as const;
+export type Terrain = (typeof TERRAINS)[number];
+
+export const CONTINENTS = ['africa', 'americas', 'asia'] as const;
 
 /** A country, or a region of one, as lists and coffees show it. */
 export interface OriginSummary {
@@ -16,7 +27,7 @@ export interface OriginSummary {
   country: InBothLanguages;
   /** Null for the country as a whole. */
   region: InBothLanguages | null;
-  continent: 'africa' | 'americas' | 'asia';
+  continent: (typeof CONTINENTS)[number];
   terrain: Terrain;
   /** A typical altitude of its farms. */
   altitudeM: number | null;
