@@ -1,3 +1,51 @@
 import type { ServerContext } from '../runtime';
+import { cancelEvent } from './cancelEvent';
+import { createEvent } from './createEvent';
+import { editEvent } from './editEvent';
+import { getEvent } from './getEvent';
+import { getEventCalendar } from './getEventCalendar';
+import { hostCoffeeNow } from './hostCoffeeNow';
+import { inviteToEvent } from './inviteToEvent';
+import { joinEvent } from './joinEvent';
+import { leaveEvent } from './leaveEvent';
+import { listAttendees } from './listAttendees';
+import { listCoffeeNow } from './listCoffeeNow';
+import { listEvents } from './listEvents';
+import { listMyEvents } from './listMyEvents';
+import { listVenueEvents } from './listVenueEvents';
+import { markArrival } from './markArrival';
+import { removeAttendee } from './removeAttendee';
+import { setSeatAlert } from './setSeatAlert';
+import { steps } from './steps';
+import { suggestCoffeeNowCafe } from './suggestCoffeeNowCafe';
+import { endEvents, sendReminders } from './sweeps';
 
-export const eventsContext: ServerContext = { operations: [] };
+export { attendanceOf, attendances, events } from './collections';
+export { newEvent } from './plan';
+export { newAttendance } from './seats';
+export { storedEventOf, writeEvent } from './writeEvent';
+
+export const eventsContext: ServerContext = {
+  operations: [
+    listEvents,
+    listCoffeeNow,
+    listVenueEvents,
+    listMyEvents,
+    getEvent,
+    listAttendees,
+    getEventCalendar,
+    suggestCoffeeNowCafe,
+    createEvent,
+    hostCoffeeNow,
+    editEvent,
+    cancelEvent,
+    inviteToEvent,
+    removeAttendee,
+    joinEvent,
+    leaveEvent,
+    markArrival,
+    setSeatAlert,
+  ],
+  jobs: { everyMinute: [sendReminders, endEvents] },
+  steps,
+};

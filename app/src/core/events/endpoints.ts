@@ -1,0 +1,112 @@
+import {
+  eventsOperations as operations,
+  Refusal,
+  type EventCursor,
+  type EventFilter,
+  type EventPage,
+  type InputOf,
+  type OutputOf,
+} from '@bahane/domain';
+import { selectViewpoint } from '../account';
+import { api, calling, running, type State } from '../runtime';
+import { PEOPLE_TAG } from '../safety';
+
+export type MyEventsPeriod = InputOf<typeof operations.listMyEvents>['period'];
+type Cursor = EventCursor | null;
+
+interface Page<Arg, Param> {
+  queryArg: Arg;
+  pageParam: Param;
+}
+
+/** Read when a request is made, so that it is no part of a cache key and is never saved. */
+function positionOf(state: State) {
+  const viewpoint = selectViewpoint(state);
+  if (!viewpoint) throw new Refusal('no-profile');
+  return viewpoint.position;
+}
+
+const byCursor = { initialPageParam: null, getNextPageParam: ({ next }: EventPage) => next };
+// A block can hide an event as well as a person.
+const showsEvents = { providesTags: ['Events', PEOPLE_TAG] } as const;
+const showsOneEvent = {
+  providesTags: (_: unknown, __: unknown, id: string) =>
+    [{ type: 'Events', id }, PEOPLE_TAG] as const,
+};
+const changesEvents = { invalidatesTags: ['Events'] } as const;
+
+export const eventsApi = api
+  .enhanceEndpoints({ addTagTypes: ['Events', PEOPLE_TAG] })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      nearbyEvents: build.infiniteQuery<EventPage, EventFilter, Cursor>({
+        ...running(
+          ({ queryArg, pageParam: after }: Page<EventFilter, Cursor>, { server }, { getState }) =>
+            server.call(operations.listEvents, {
+              ...queryArg,
+              position: positionOf(getState()),
+              after,
+            }),
+        ),
+        infiniteQueryOptions: byCursor,
+        ...showsEvents,
+      }),
+      coffeeNow: build.query({
+        ...running((filter: Omit<EventFilter, 'when'>, { server }, { getState }) =>
+          server.call(operations.listCoffeeNow, { ...filter, position: positionOf(getState()) }),
+        ),
+        ...showsEvents,
+      }),
+      coffeeNowCafe: build.query({
+        ...running((startsInMinutes: number, { server }, { getState }) =>
+          server.call(operations.suggestCoffeeNowCafe, {
+            startsInMinutes,
+            position: positionOf(getState()),
+          }),
+        ),
+        ...showsEvents,
+      }),
+      myEvents: build.infiniteQuery<EventPage, MyEventsPeriod, Cursor>({
+        ...running(
+          ({ queryArg: period, pageParam: after }: Page<MyEventsPeriod, Cursor>, { server }) =>
+            server.call(operations.listMyEvents, { period, after }),
+        ),
+        infiniteQueryOptions: byCursor,
+        ...showsEvents,
+      }),
+      venueEvents: build.query({
+        ...running((venueId: string, { server }) =>
+          server.call(operations.listVenueEvents, { venueId }),
+        ),
+        ...showsEvents,
+      }),
+      event: build.query({
+        ...running((eventId: string, { server }) => server.call(operations.getEvent, { eventId })),
+        ...showsOneEvent,
+      }),
+      attendees: build.infiniteQuery<OutputOf<typeof operations.listAttendees>, string, number>({
+        ...running(({ queryArg: eventId, pageParam: offset }: Page<string, number>, { server }) =>
+          server.call(operations.listAttendees, { eventId, offset }),
+        ),
+        infiniteQueryOptions: { initialPageParam: 0, getNextPageParam: (page) => page.nextOffset },
+        ...showsOneEvent,
+      }),
+
+      createEvent: build.mutation({ ...calling(operations.createEvent), ...changesEvents }),
+      hostCoffeeNow: build.mutation({ ...calling(operations.hostCoffeeNow), ...changesEvents }),
+      editEvent: build.mutation({ ...calling(operations.editEvent), ...changesEvents }),
+      cancelEvent: build.mutation({ ...calling(operations.cancelEvent), ...changesEvents }),
+      inviteToEvent: build.mutation({ ...calling(operations.inviteToEvent), ...changesEvents }),
+      removeAttendee: build.mutation({ ...calling(operations.removeAttendee), ...changesEvents }),
+      joinEvent: build.mutation({ ...calling(operations.joinEvent), ...changesEvents }),
+      leaveEvent: build.mutation({ ...calling(operations.leaveEvent), ...changesEvents }),
+      markArrival: build.mutation({ ...calling(operations.markArrival), ...changesEvents }),
+      setSeatAlert: build.mutation({ ...calling(operations.setSeatAlert), ...changesEvents }),
+      addToCalendar: build.mutation(
+        running(async (eventId: string, { server, device }) => {
+          const text = await server.call(operations.getEventCalendar, { eventId });
+          await device.shareFile({ name: 'bahane.ics', mimeType: 'text/calendar', text });
+        }),
+      ),
+    }),
+  });

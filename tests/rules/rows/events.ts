@@ -1,0 +1,18 @@
+import { MEMBERS, OWNER, serverOnly, type Row } from '../row';
+
+export const rows: Row[] = [
+  {
+    collection: 'events',
+    data: { hostId: OWNER, attendeeIds: [OWNER], visibility: 'public', earlyAccessUntil: null },
+    allow: {},
+  },
+  {
+    collection: 'eventSeats',
+    data: { capacity: 4, seatsTaken: 1, revision: 1 },
+    allow: { get: MEMBERS },
+  },
+  serverOnly('attendances'),
+  serverOnly('seatAlerts'),
+  serverOnly('coffeeNowHosts'),
+  serverOnly('coffeeNowAlerts'),
+];
