@@ -11,3 +11,4 @@ export { INACTIVE_AFTER, lotIn, rosterListingOf, type RosterListing } from './ro
 export * from './roster/ranking';
 export * from './roster/searchRoster';
 export { editsBySheet, rewriteSheet, type RosterEdit, type RosterSheet } from './roster/sheets';
+export * from './roster/scatter';
