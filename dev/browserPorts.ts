@@ -4,6 +4,7 @@ import { expoPhotoPicker } from '@bahane/app/src/platform/photos/expoPhotoPicker
 import { noop } from 'es-toolkit';
 import { browserSessionPersistence } from 'firebase/auth';
 import { withAirplaneMode } from './standIns/airplaneMode';
+import { BrowserDateTimeInput } from './standIns/BrowserDateTimeInput';
 import { browserSystem } from './standIns/browserSystem';
 import { emulatedFirebase } from './standIns/emulatedFirebase';
 import { fakeBilling } from './standIns/fakeBilling';
@@ -13,6 +14,7 @@ import { DEV_PUBLISHER } from './standIns/publisher';
 import { browserPush } from './standIns/push/browserPush';
 import { switchedLocator } from './standIns/switchedLocator';
 import { tabStorage } from './standIns/tabStorage';
+import { webcam } from './standIns/webcam/webcam';
 
 /** The real adapters wherever a browser can run them, and stand-ins for the rest. */
 export function browserPorts(): Ports {
@@ -30,6 +32,8 @@ export function browserPorts(): Ports {
     billing: fakeBilling,
     push: browserPush(),
     MapView: LibreMapView,
+    camera: webcam(),
+    DateTimeInput: BrowserDateTimeInput,
     photoPicker: expoPhotoPicker,
   };
 }

@@ -1,7 +1,7 @@
 import { callableFor, REGION } from '@bahane/domain';
 import { mapValues, once, uniq } from 'es-toolkit';
 import { onInit } from 'firebase-functions/core';
-import { onDocumentCreated } from 'firebase-functions/firestore';
+import { onDocumentWritten } from 'firebase-functions/firestore';
 import { onCall, onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { servePhoto } from './account';
@@ -22,8 +22,8 @@ export function createFunctions(connect: () => Services, secrets: string[] = [])
     (name) => [name, onCall<unknown>(options, (request) => answerCall(server(), request))] as const,
   );
   const triggers = TRIGGERS.map(([name, { document, run }]) => {
-    const trigger = onDocumentCreated({ ...options, document, retry: true }, ({ params }) =>
-      run(server().backend, params),
+    const trigger = onDocumentWritten({ ...options, document, retry: true }, ({ data }) =>
+      data?.after.exists ? run(server().backend, data.after.data()) : undefined,
     );
     return [name, trigger] as const;
   });

@@ -26,7 +26,7 @@ const CONTEXTS = [
 ];
 
 export const OPERATIONS = CONTEXTS.flatMap(({ operations }) => operations);
-export const TRIGGERS = CONTEXTS.flatMap(({ onCreated }) => Object.entries(onCreated ?? {}));
+export const TRIGGERS = CONTEXTS.flatMap(({ onWritten }) => Object.entries(onWritten ?? {}));
 
 export type Server = ReturnType<typeof createServer>;
 

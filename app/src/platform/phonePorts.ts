@@ -1,5 +1,7 @@
 import { serverClock } from '../core/runtime';
 import { storeBilling } from './billing/storeBilling';
+import { expoCamera } from './camera/expoCamera';
+import { NativeDateTimeInput } from './dates/NativeDateTimeInput';
 import { expoDevice } from './device/expoDevice';
 import { expoHaptics } from './device/expoHaptics';
 import { expoLocator } from './location/expoLocator';
@@ -17,6 +19,8 @@ export function phonePorts() {
     locator: expoLocator,
     billing: storeBilling(),
     push: expoPush,
+    camera: expoCamera,
+    DateTimeInput: NativeDateTimeInput,
     photoPicker: expoPhotoPicker,
   };
 }

@@ -13,6 +13,7 @@ const settingsSchema = z.object({
   BAHANE_FIREBASE_API_KEY: z.string().min(1),
   BAHANE_MAPBOX_TOKEN: z.string().startsWith('pk.'),
   BAHANE_SENTRY_DSN: z.string().url(),
+  BAHANE_DOWNLOAD_URL: z.string().url(),
   BAHANE_PUBLISHER: z.string().min(1),
   BAHANE_CONTACT_EMAIL: z.string().email(),
 });
@@ -26,7 +27,11 @@ export function productionPorts(configuration: unknown): Ports {
     functionsUrl: `https://${REGION}-${projectId}.cloudfunctions.net`,
     persistence: keychainPersistence,
   });
-  const publisher = { name: settings.BAHANE_PUBLISHER, email: settings.BAHANE_CONTACT_EMAIL };
+  const publisher = {
+    name: settings.BAHANE_PUBLISHER,
+    email: settings.BAHANE_CONTACT_EMAIL,
+    downloadUrl: settings.BAHANE_DOWNLOAD_URL,
+  };
   return {
     ...firebasePorts(firebase),
     ...phonePorts(),

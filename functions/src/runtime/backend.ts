@@ -38,6 +38,8 @@ export interface Steps {
   profileChanged?: StepInChange<ProfileChange>;
   blocked?: StepInChange<BlockedPair>;
   unblocked?: StepInChange<BlockedPair>;
+  /** Nobody has the chat any more: an unmatch or a block. */
+  matchEnded?: StepInChange<{ id: string; memberIds: string[] }>;
   /** Removes what the context holds of a deleted member. Safe to repeat and to cut short. */
   erase?: (backend: Backend, memberId: string) => Promise<void>;
   /** The member's own data, by section, with nothing of others that they cannot already see. */

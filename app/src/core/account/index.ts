@@ -12,8 +12,9 @@ export {
   stepChanged,
   type OnboardingAnswers,
 } from './onboarding';
-export { ownProfile, selectOwnProfile, selectViewpoint, type Viewpoint } from './ownProfile';
+export { ownProfile, selectOwnProfile } from './ownProfile';
 export type * from './ports';
+export { requirePosition, selectViewpoint, viewpointMoved, type Viewpoint } from './viewpoint';
 
 export const accountCore: CoreContext = {
   savedSlices: [onboardingSlice],

@@ -2,7 +2,7 @@ import { createAction } from '@reduxjs/toolkit';
 import { createApi, fakeBaseQuery, type CombinedState } from '@reduxjs/toolkit/query/react';
 import type { Problem } from './problem';
 
-export type ApiState = CombinedState<Record<never, never>, never, 'api'>;
+export type ApiState = CombinedState<Record<never, never>, string, 'api'>;
 
 export const apiRestored = createAction<ApiState>('cache/apiRestored');
 

@@ -1,5 +1,11 @@
-import { addListener, type Reducer, type ThunkAction, type ThunkDispatch, type UnknownAction } from '@reduxjs/toolkit';
-import type { api } from './api';
+import {
+  addListener,
+  type Reducer,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import type { ApiState } from './api';
 import type { LiveState } from './liveSlice';
 import type { Ports, Stop } from './ports';
 import type { SessionState } from './session';
@@ -8,7 +14,7 @@ import type { SessionState } from './session';
 export interface State {
   session: SessionState;
   live: LiveState;
-  api: ReturnType<typeof api.reducer>;
+  api: ApiState;
 }
 
 export type Dispatch = ThunkDispatch<State, Ports, UnknownAction>;

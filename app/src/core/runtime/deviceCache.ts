@@ -2,6 +2,7 @@ import { attempt, mapValues, orderBy, throttle } from 'es-toolkit';
 import { z } from 'zod/v3';
 import type { ApiState } from './api';
 import type { State } from './context';
+import { isLasting } from './lastingReplies';
 import type { LiveState } from './liveSlice';
 import type { DeviceStorage } from './ports';
 
@@ -12,7 +13,10 @@ const MAX_SAVED_REPLIES = 120;
 
 type Saved = Partial<State>;
 
-function newest<Entry>(entries: Record<string, Entry>, timeOf: (entry: Entry) => number | undefined) {
+function newest<Entry>(
+  entries: Record<string, Entry>,
+  timeOf: (entry: Entry) => number | undefined,
+) {
   const answered = Object.entries(entries).filter(([, entry]) => timeOf(entry));
   const sorted = orderBy(answered, [([, entry]) => timeOf(entry)], ['desc']);
   return Object.fromEntries(sorted.slice(0, MAX_SAVED_REPLIES));
@@ -20,8 +24,14 @@ function newest<Entry>(entries: Record<string, Entry>, timeOf: (entry: Entry) =>
 
 /** Keeps each reply even if its latest refresh is under way or has failed. */
 function lastingReplies(api: ApiState) {
-  const queries = newest(api.queries, (query) => query?.fulfilledTimeStamp);
-  const settled = mapValues(queries, (query) => ({ ...query, status: 'fulfilled', error: undefined }));
+  const queries = newest(api.queries, (query) =>
+    isLasting(query) ? query?.fulfilledTimeStamp : undefined,
+  );
+  const settled = mapValues(queries, (query) => ({
+    ...query,
+    status: 'fulfilled',
+    error: undefined,
+  }));
   return { ...api, queries: settled, mutations: {} };
 }
 

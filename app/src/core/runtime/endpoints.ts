@@ -9,6 +9,12 @@ interface Store {
   getState: () => State;
 }
 
+/** The argument of an infinite query's body. */
+export interface PageRequest<Arg, Param> {
+  queryArg: Arg;
+  pageParam: Param;
+}
+
 /** The body of an endpoint that does its own work over the ports. Offline, it fails at once. */
 export function running<Result, Arg = void>(
   work: (arg: Arg, ports: Ports, store: Store) => Promise<Result>,

@@ -1,9 +1,15 @@
 export { api } from './api';
 export { listen, type CoreContext, type Dispatch, type State, type UseCase } from './context';
-export { calling, running } from './endpoints';
+export { calling, running, type PageRequest } from './endpoints';
 export { liveQuery, reopenFailedListeners, type LiveQuery } from './liveQuery';
 export { openStore } from './openStore';
 export type * from './ports';
 export { Failure, problemOf, triage, type FailureCode, type Problem } from './problem';
 export { serverClock } from './serverClock';
-export { cameToFront, reconnected, selectIsInFront, selectIsOnline, selectMemberId } from './session';
+export {
+  cameToFront,
+  reconnected,
+  selectIsInFront,
+  selectIsOnline,
+  selectMemberId,
+} from './session';

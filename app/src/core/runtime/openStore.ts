@@ -1,7 +1,14 @@
-import { combineSlices, configureStore, createListenerMiddleware, type Reducer, type UnknownAction } from '@reduxjs/toolkit';
+import {
+  combineSlices,
+  configureStore,
+  createListenerMiddleware,
+  type Reducer,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import { api, apiRestored } from './api';
 import type { CoreContext, State, UseCase } from './context';
 import { deviceCache } from './deviceCache';
+import { keepLastingReplies } from './lastingReplies';
 import { reopenFailedListeners } from './liveQuery';
 import { liveSlice } from './liveSlice';
 import type { Ports, Stop } from './ports';
@@ -11,13 +18,14 @@ const { changed } = sessionSlice.actions;
 const { onFocus, onOnline } = api.internalActions;
 
 const followDevice: UseCase<Stop[]> = (dispatch, getState, { device }) => {
-  const follow = (flag: 'isOnline' | 'isInFront', onReturn: UnknownAction[]) => (value: boolean) => {
-    if (getState().session[flag] === value) return;
-    dispatch(changed({ [flag]: value }));
-    if (!value) return;
-    dispatch(reopenFailedListeners);
-    for (const action of onReturn) dispatch(action);
-  };
+  const follow =
+    (flag: 'isOnline' | 'isInFront', onReturn: UnknownAction[]) => (value: boolean) => {
+      if (getState().session[flag] === value) return;
+      dispatch(changed({ [flag]: value }));
+      if (!value) return;
+      dispatch(reopenFailedListeners);
+      for (const action of onReturn) dispatch(action);
+    };
   return [
     device.watchConnection(follow('isOnline', [reconnected(), onOnline()])),
     device.watchForeground(follow('isInFront', [cameToFront(), onFocus()])),
@@ -38,13 +46,17 @@ export function openStore(contexts: CoreContext[], ports: Ports, memberId: strin
   const { api: savedReplies, ...preloadedState } = cache.restore();
   const listeners = createListenerMiddleware({ extra: ports });
   const store = configureStore({
-    reducer: combineSlices(sessionSlice, ...slices) as unknown as Reducer<State, UnknownAction, Partial<State>>,
+    reducer: combineSlices(sessionSlice, ...slices) as unknown as Reducer<
+      State,
+      UnknownAction,
+      Partial<State>
+    >,
     preloadedState,
     middleware: (defaults) =>
       // Both checks walk the whole cache on every action.
       defaults({ thunk: { extraArgument: ports }, immutableCheck: false, serializableCheck: false })
         .prepend(listeners.middleware)
-        .concat(api.middleware),
+        .concat(keepLastingReplies, api.middleware),
   });
   if (savedReplies) store.dispatch(apiRestored(savedReplies));
   if (memberId) store.dispatch(changed({ memberId }));

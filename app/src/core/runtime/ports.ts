@@ -50,6 +50,7 @@ export interface Device {
   watchForeground(onChange: (isInFront: boolean) => void): Stop;
   /** A random id for something that the member creates, so that a retry cannot double it. */
   newId(): string;
+  copy(text: string): Promise<unknown>;
   share(text: string): Promise<void>;
   /** Hands a text file to the share sheet, from where it can be saved or opened. */
   shareFile(file: { name: string; mimeType: string; text: string }): Promise<void>;

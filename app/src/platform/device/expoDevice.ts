@@ -1,4 +1,5 @@
 import { addEventListener, configure } from '@react-native-community/netinfo';
+import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -19,6 +20,7 @@ export function expoDevice(): Device {
       return () => subscription.remove();
     },
     newId: randomUUID,
+    copy: setStringAsync,
     async share(message) {
       await Share.share({ message });
     },

@@ -1,16 +1,36 @@
 import { CALL_TIMEOUT } from '@bahane/domain';
 import { mapValues } from 'es-toolkit';
 import {
-  collection, doc, getDocFromServer, getDocsFromServer, limit, onSnapshot, orderBy, query, runTransaction, startAfter, Timestamp, where,
-  type DocumentSnapshot, type Firestore, type QuerySnapshot, type Transaction,
+  collection,
+  doc,
+  getDocFromServer,
+  getDocsFromServer,
+  limit,
+  onSnapshot,
+  orderBy,
+  query,
+  runTransaction,
+  startAfter,
+  Timestamp,
+  where,
+  type DocumentSnapshot,
+  type Firestore,
+  type QuerySnapshot,
+  type Transaction,
 } from 'firebase/firestore';
-import { Failure, type DocumentQuery, type Documents, type Listener, type Stop } from '../../core/runtime';
+import {
+  Failure,
+  type DocumentQuery,
+  type Documents,
+  type Listener,
+  type Stop,
+} from '../../core/runtime';
 import { promptly, translated } from './errors';
 
 // Without it, a listener is not told when the server confirms what the SDK had already guessed.
 const WITH_METADATA = { includeMetadataChanges: true };
 
-function plain(snapshot: DocumentSnapshot): unknown {
+export function plain(snapshot: DocumentSnapshot): unknown {
   const fields = snapshot.data({ serverTimestamps: 'estimate' });
   if (!fields) return null;
   const inMillis = (value: unknown) => (value instanceof Timestamp ? value.toMillis() : value);
@@ -41,6 +61,13 @@ function fromServer<Snapshot extends DocumentSnapshot | QuerySnapshot, Value>(
   };
 }
 
+/** Offline, a plain write would hang and land whenever the network returns; a transaction fails. */
+export async function commitNow(db: Firestore, write: (transaction: Transaction) => unknown) {
+  await promptly(
+    runTransaction(db, (transaction) => Promise.resolve(write(transaction)), { maxAttempts: 1 }),
+  );
+}
+
 export function firestoreDocuments(db: Firestore): Documents {
   const build = (wanted: DocumentQuery) =>
     query(
@@ -51,24 +78,24 @@ export function firestoreDocuments(db: Firestore): Documents {
       limit(wanted.limit),
     );
 
-  // Offline, a plain write would hang and land whenever the network returns; a transaction fails.
-  const commitNow = async (write: (transaction: Transaction) => unknown) => {
-    await promptly(runTransaction(db, (transaction) => Promise.resolve(write(transaction)), { maxAttempts: 1 }));
-  };
-
   return {
-    get: async <Doc>(path: string) => plain(await promptly(getDocFromServer(doc(db, path)))) as Doc | null,
+    get: async <Doc>(path: string) =>
+      plain(await promptly(getDocFromServer(doc(db, path)))) as Doc | null,
     list: async <Doc>(wanted: DocumentQuery) =>
       (await promptly(getDocsFromServer(build(wanted)))).docs.map(plain) as Doc[],
     watch: (path, listener) =>
-      fromServer((next, fail) => onSnapshot(doc(db, path), WITH_METADATA, next, fail), plain, listener),
+      fromServer(
+        (next, fail) => onSnapshot(doc(db, path), WITH_METADATA, next, fail),
+        plain,
+        listener,
+      ),
     watchList: (wanted, listener) =>
       fromServer(
         (next, fail) => onSnapshot(build(wanted), WITH_METADATA, next, fail),
         ({ docs }: QuerySnapshot) => docs.map(plain),
         listener,
       ),
-    write: (path, fields) => commitNow((transaction) => transaction.set(doc(db, path), fields)),
-    remove: (path) => commitNow((transaction) => transaction.delete(doc(db, path))),
+    write: (path, fields) => commitNow(db, (transaction) => transaction.set(doc(db, path), fields)),
+    remove: (path) => commitNow(db, (transaction) => transaction.delete(doc(db, path))),
   };
 }

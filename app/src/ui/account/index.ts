@@ -1,3 +1,5 @@
 export { MemberAvatar } from './MemberAvatar';
-export { MoodSheet } from './MoodSheet';
+export { SignOutSheet } from './SignOutSheet';
+export { useMood } from './useMood';
 export { useOwnProfile } from './useOwnProfile';
+export { useWriteToUs } from './useWriteToUs';

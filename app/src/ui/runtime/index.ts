@@ -1,3 +1,5 @@
+export { dotted } from './dotted';
+export { pagingOf } from './pagingOf';
 export * from './routes';
 export { PortsContext, useAppDispatch, useAppSelector, useIsOnline, usePorts } from './store';
 export { useAttempt } from './useAttempt';

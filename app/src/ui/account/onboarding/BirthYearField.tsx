@@ -14,7 +14,6 @@ export function BirthYearField() {
         label={t('about.birthYear')}
         hint={t('about.birthYearHint')}
         inputMode="numeric"
-        autoComplete="birthdate-year"
         value={value.year}
         onChangeText={(year) => onChange({ year, hadBirthday: null })}
         error={mustAsk ? undefined : error}

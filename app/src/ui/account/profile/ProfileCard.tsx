@@ -14,7 +14,7 @@ import {
   TasteBackdrop,
   Text,
 } from '../../design';
-import { useAppNavigation, useNow } from '../../runtime';
+import { dotted, useAppNavigation, useNow } from '../../runtime';
 import { homeName } from '../homeName';
 import { MemberAvatar } from '../MemberAvatar';
 import { useOwnProfile } from '../useOwnProfile';
@@ -26,7 +26,7 @@ export function ProfileCard() {
   const navigation = useAppNavigation();
   const profile = useOwnProfile();
   const age = ageOf(profile.birthYear, useNow());
-  const about = [profile.isBarista && t('profile.barista'), homeName(profile)];
+  const about = dotted(profile.isBarista && t('profile.barista'), homeName(profile));
 
   return (
     <Card padded={false}>
@@ -43,7 +43,7 @@ export function ProfileCard() {
         </View>
         <Stack>
           <Text variant="heading">{`${profile.displayName}, ${age}`}</Text>
-          <Text tone="secondary">{about.filter(Boolean).join(' · ')}</Text>
+          <Text tone="secondary">{about}</Text>
         </Stack>
         <Row wrap gap="xs">
           {profile.methods.map((method) => (

@@ -1,9 +1,17 @@
-import { tierOf } from '@bahane/domain';
+import { HOUR, MOOD_LIFETIME, tierOf } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
 import { ownEntitlement } from '../../../core/membership';
-import { IconButton, ListRow, RowGroup, Screen, Section } from '../../design';
+import {
+  IconButton,
+  ListRow,
+  RowGroup,
+  Screen,
+  Section,
+  SingleChoice,
+  useTasteOptions,
+} from '../../design';
 import { useAppNavigation, useLive, useNow } from '../../runtime';
-import { MoodChoice } from '../MoodSheet';
+import { useMood } from '../useMood';
 import { useOwnProfile } from '../useOwnProfile';
 import { ProfileCard } from './ProfileCard';
 
@@ -11,6 +19,8 @@ export function ProfileScreen() {
   const { t } = useTranslation(['account', 'runtime', 'membership']);
   const navigation = useAppNavigation();
   const { role } = useOwnProfile();
+  const { mood, choose } = useMood();
+  const { moods } = useTasteOptions();
   const tier = tierOf(useLive(ownEntitlement).data, useNow());
 
   return (
@@ -26,7 +36,14 @@ export function ProfileScreen() {
     >
       <ProfileCard />
       <Section title={t('mood.title')}>
-        <MoodChoice />
+        <SingleChoice
+          label={t('mood.title')}
+          hideLabel
+          hint={t('mood.hint', { hours: MOOD_LIFETIME / HOUR })}
+          options={moods}
+          value={mood}
+          onChange={choose}
+        />
       </Section>
       <RowGroup>
         <ListRow

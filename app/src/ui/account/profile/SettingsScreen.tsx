@@ -1,10 +1,10 @@
 import { LANGUAGES } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { ListRow, RowGroup, Screen, Section, Segmented, SwitchRow, useSheet } from '../../design';
 import { useAppNavigation, usePorts } from '../../runtime';
 import { LANGUAGE_NAMES } from '../languageNames';
 import { SignOutSheet } from '../SignOutSheet';
+import { useWriteToUs } from '../useWriteToUs';
 import { usePreferences } from './usePreferences';
 
 const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
@@ -12,12 +12,10 @@ const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAME
 export function SettingsScreen() {
   const { t } = useTranslation('account');
   const navigation = useAppNavigation();
-  const { identity, publisher, device } = usePorts();
+  const { identity, publisher } = usePorts();
   const { preferences, change } = usePreferences();
   const signOutSheet = useSheet();
-  // A phone without a mail app can still copy the address from the share sheet.
-  const writeToUs = () =>
-    Linking.openURL(`mailto:${publisher.email}`).catch(() => device.share(publisher.email));
+  const writeToUs = useWriteToUs();
 
   return (
     <Screen title={t('settings.title')}>
