@@ -1,5 +1,6 @@
-import { deleteAll, pagesOf, type Steps } from '../runtime';
-import { chatDigests, messageOf, messagesFrom, messageThrottles } from './collections';
+import { matches } from '../matching';
+import { deleteAll, pagesOf, readAll, type Steps } from '../runtime';
+import { chatDigests, messageOf, messages, messagesFrom, messageThrottles } from './collections';
 import { reportedMessage } from './reportedMessage';
 
 export const steps: Steps = {
@@ -8,6 +9,11 @@ export const steps: Steps = {
   },
 
   async erase({ db }, memberId) {
+    const ownMatches = await readAll(matches(db).where('memberIds', 'array-contains', memberId));
+    for (const { id, listedFor } of ownMatches) {
+      const hasReaderLeft = listedFor.some((readerId) => readerId !== memberId);
+      if (!hasReaderLeft) await deleteAll(messages(db, id));
+    }
     for await (const page of pagesOf(messagesFrom(db, memberId))) {
       const batch = db.batch();
       for (const { ref } of page) batch.update(ref, { senderId: null });

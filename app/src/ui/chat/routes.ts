@@ -1,3 +1,15 @@
 import type { ContextRoutes } from '../runtime';
+import { ChatsScreen } from './list/ChatsScreen';
+import { useChatsBadge } from './list/useBadges';
+import { ChatScreen } from './thread/ChatScreen';
 
-export const chatRoutes: ContextRoutes = {};
+declare module '../runtime/routes' {
+  interface Routes {
+    Chat: { matchId: string };
+  }
+}
+
+export const chatRoutes: ContextRoutes = {
+  tabs: { Chats: { component: ChatsScreen, useBadge: useChatsBadge } },
+  screens: { Chat: { component: ChatScreen, path: 'chats/:matchId' } },
+};

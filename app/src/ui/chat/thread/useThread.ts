@@ -1,0 +1,49 @@
+import { chatPath } from '@bahane/domain';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import {
+  chatApi,
+  followChat,
+  markRead,
+  newestMessages,
+  selectChats,
+  selectHistory,
+  selectTimeline,
+} from '../../../core/chat';
+import { selectIsInFront, selectMemberId } from '../../../core/runtime';
+import { useSilencedPushes } from '../../notifications';
+import { useAppDispatch, useAppSelector, useLive } from '../../runtime';
+
+/** A chat's rows. What arrives counts as read only while the member is looking at the chat's end. */
+export function useThread(matchId: string, isAtEnd: boolean) {
+  const dispatch = useAppDispatch();
+  const memberId = useAppSelector(selectMemberId);
+  const isInFront = useAppSelector(selectIsInFront);
+  const isInView = useIsFocused() && isInFront;
+  const { isError, refetch } = useLive(newestMessages, matchId);
+  const history = useAppSelector((state) => selectHistory(state, matchId));
+  const [loadOlder, older] = chatApi.useLoadOlderMessagesMutation();
+  const lastArrivalAt = history?.messages.find(({ senderId }) => senderId !== memberId)?.sentAt;
+
+  useEffect(() => dispatch(followChat(matchId)), [dispatch, matchId]);
+  useSilencedPushes(chatPath(matchId), isInView);
+  useEffect(() => {
+    if (isInView && isAtEnd && lastArrivalAt) dispatch(markRead(matchId, lastArrivalAt));
+  }, [dispatch, matchId, isInView, isAtEnd, lastArrivalAt]);
+
+  return {
+    rows: useAppSelector((state) => selectTimeline(state, matchId)),
+    unreadCount: useAppSelector(
+      (state) => selectChats(state)?.find((chat) => chat.matchId === matchId)?.unreadCount,
+    ),
+    isError,
+    refetch,
+    older: {
+      isLoading: older.isLoading,
+      hasFailed: older.isError,
+      load: () => {
+        if (history?.hasOlder && !older.isLoading) void loadOlder(matchId);
+      },
+    },
+  };
+}
