@@ -12,6 +12,8 @@ interface IconButtonProps extends Action {
   /** `overlay` stands on a photo, a map or the camera. */
   variant?: 'tonal' | 'filled' | 'plain' | 'overlay';
   badge?: number;
+  /** What a screen reader says that the badge counts. */
+  badgeMeans?: 'new' | 'active';
   /** As high as a full button, to stand beside one. */
   large?: boolean;
 }
@@ -22,6 +24,7 @@ export function IconButton({
   onPress,
   variant = 'tonal',
   badge = 0,
+  badgeMeans = 'new',
   large,
   busy,
   disabled,
@@ -38,7 +41,7 @@ export function IconButton({
 
   return (
     <Tappable
-      aria-label={badge > 0 ? t('withBadge', { label, badge }) : label}
+      aria-label={badge > 0 ? t(`badge.${badgeMeans}`, { label, badge }) : label}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}

@@ -37,7 +37,7 @@ function Tab({ options: { title = '', tabBarIcon, tabBarBadge }, focused, onPres
     <Tappable
       role="tab"
       aria-selected={focused}
-      aria-label={badge > 0 ? t('withBadge', { label: title, badge }) : title}
+      aria-label={badge > 0 ? t('badge.new', { label: title, badge }) : title}
       onPress={onPress}
       style={styles.tab}
     >

@@ -7,7 +7,7 @@ export const en = {
   clearSearch: 'Clear search',
   increase: 'Increase: {{label}}',
   decrease: 'Decrease: {{label}}',
-  withBadge: '{{label}}, {{badge}} new',
+  badge: { new: '{{label}}, {{badge}} new', active: '{{label}}, {{badge}} on' },
   locked: '{{label}}, with Premium',
   percent: '{{value}}%',
   score: '{{value}}% match',

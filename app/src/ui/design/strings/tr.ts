@@ -9,7 +9,7 @@ export const tr: typeof en = {
   clearSearch: 'Aramayı temizle',
   increase: 'Artır: {{label}}',
   decrease: 'Azalt: {{label}}',
-  withBadge: '{{label}}, {{badge}} yeni',
+  badge: { new: '{{label}}, {{badge}} yeni', active: '{{label}}, {{badge}} açık' },
   locked: '{{label}}, Premium ile',
   percent: '%{{value}}',
   score: '%{{value}} uyum',

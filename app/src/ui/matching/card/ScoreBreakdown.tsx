@@ -2,6 +2,7 @@ import type { Compatibility } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, radius, Row, Stack, Text, withAlpha } from '../../design';
+import { dotted } from '../../runtime';
 import { scoreParts } from './scoreParts';
 
 /** What each part of a score earned, and what the two share to earn it. */
@@ -29,7 +30,7 @@ export function ScoreBreakdown({ score }: { score: Compatibility }) {
               style={[styles.bar, { backgroundColor: color, width: `${(100 * value) / most}%` }]}
             />
           </View>
-          <Text tone="secondary">{shared[name].join(' · ') || t(`score.none.${name}`)}</Text>
+          <Text tone="secondary">{dotted(...shared[name]) || t(`score.none.${name}`)}</Text>
         </Card>
       ))}
       <Text variant="caption" tone="secondary" align="center">

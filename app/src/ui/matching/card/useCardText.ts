@@ -4,9 +4,9 @@ import {
   type MemberCard,
   type MemberDistance,
 } from '@bahane/domain';
-import { compact } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
+import { dotted } from '../../runtime';
 
 type Translate = TFunction<['matching', 'design']>;
 
@@ -32,7 +32,7 @@ export function useCardText(card: MemberCard) {
   const place = distance ? distanceText(t, distance) : cityById(cityId).name;
   return {
     title: t('card.nameAndAge', { name, age }),
-    facts: compact([isBarista && t('card.barista'), place]).join(' · '),
+    facts: dotted(isBarista && t('card.barista'), place),
     mood:
       mood &&
       t(score.shared.mood ? 'card.sameMood' : 'card.mood', { mood: t(`design:mood.${mood}`) }),

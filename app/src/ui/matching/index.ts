@@ -1,0 +1,2 @@
+export { InvitesButton } from './invites/InvitesButton';
+export { MemberRow } from './member/MemberRow';

@@ -1,0 +1,35 @@
+import type { Invite } from '@bahane/domain';
+import { useState } from 'react';
+import { receivedInvites, sentInvites } from '../../../core/matching';
+import { useLive } from '../../runtime';
+import { useUnblocked } from '../../safety';
+import { useWaitingInvites } from './useWaitingInvites';
+
+export function useInvites() {
+  const [box, setBox] = useState<'received' | 'sent'>('received');
+  const [menuFor, setMenuFor] = useState<Invite>();
+  const received = useLive(receivedInvites);
+  const sent = useLive(sentInvites);
+  const waiting = useWaitingInvites();
+  const outgoing = useUnblocked(sent.data, ({ toId }) => toId);
+  const isReceived = box === 'received';
+  const { isError, refetch } = isReceived ? received : sent;
+
+  return {
+    box,
+    setBox,
+    waitingCount: waiting.length,
+    list: {
+      items: isReceived ? received.data && waiting : outgoing,
+      failed: isError,
+      onRefresh: refetch,
+    },
+    showMenu: setMenuFor,
+    menu: {
+      open: menuFor !== undefined,
+      onClose: () => setMenuFor(undefined),
+      member: isReceived ? menuFor?.from : menuFor?.to,
+      target: isReceived && menuFor ? { type: 'invite' as const, id: menuFor.id } : undefined,
+    },
+  };
+}

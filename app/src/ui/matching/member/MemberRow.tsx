@@ -1,0 +1,74 @@
+import { inviteStatusAt, type MemberSummary } from '@bahane/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ownMatches, sentInvites } from '../../../core/matching';
+import { selectMemberId } from '../../../core/runtime';
+import { MemberAvatar } from '../../account';
+import { Badge, Button, IconButton, ListRow } from '../../design';
+import {
+  dotted,
+  useAppNavigation,
+  useAppSelector,
+  useIsOnline,
+  useLive,
+  useNow,
+} from '../../runtime';
+import { useInvite } from '../invites/useInvite';
+
+/** The next step with a member: invite them, wait for their answer, or open the chat. */
+function NextStep({ member }: { member: MemberSummary }) {
+  const { t } = useTranslation('matching');
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const now = useNow();
+  const { invite, isInviting } = useInvite();
+  const match = useLive(ownMatches).data?.find(({ memberIds }) => memberIds.includes(member.id));
+  const sent = useLive(sentInvites).data?.find(({ toId }) => toId === member.id);
+
+  if (match) {
+    const openChat = () => navigation.navigate('Chat', { matchId: match.id });
+    return <IconButton icon="message-circle" label={t('invites.openChat')} onPress={openChat} />;
+  }
+  if (sent && inviteStatusAt(sent, now) === 'pending') {
+    return <Badge tone="success" icon="check" label={t('invite.done')} />;
+  }
+  return (
+    <Button
+      label={t('invite.short')}
+      aria-label={t('invite.named', { name: member.displayName })}
+      icon="cup"
+      variant="tonal"
+      compact
+      busy={isInviting}
+      disabled={!isOnline}
+      onPress={() => invite(member)}
+    />
+  );
+}
+
+interface MemberRowProps {
+  member: MemberSummary;
+  score?: number | null;
+  detail?: string;
+  /** Replaces the Invite button. */
+  trailing?: ReactNode;
+}
+
+/** A member in a list. It opens their full card; the viewer's own row is plain. */
+export function MemberRow({ member, score, detail, trailing }: MemberRowProps) {
+  const { t } = useTranslation('design');
+  const navigation = useAppNavigation();
+  const isOther = useAppSelector(selectMemberId) !== member.id;
+  const match = isOther && typeof score === 'number' && t('score', { value: score });
+  return (
+    <ListRow
+      leading={<MemberAvatar member={member} />}
+      title={member.displayName}
+      subtitle={dotted(match, detail)}
+      onPress={isOther ? () => navigation.push('Member', { memberId: member.id }) : undefined}
+      trailing={
+        trailing === undefined ? isOther && <NextStep key={member.id} member={member} /> : trailing
+      }
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { partnerIn } from '@bahane/domain';
+import { useTranslation } from 'react-i18next';
+import { liveMatch } from '../../../core/matching';
+import { useOwnProfile } from '../../account';
+import { Badge, Button, EmptyState, Pending, Screen, Spinner, Stack, Text } from '../../design';
+import { useSilencedPushes } from '../../notifications';
+import { useAppNavigation, useLive, type ScreenProps } from '../../runtime';
+import { TasteChips } from '../card/TasteChips';
+import { Cheers } from './Cheers';
+
+export function MatchMomentScreen({ route: { params } }: ScreenProps<'MatchMoment'>) {
+  const { t } = useTranslation(['matching', 'design']);
+  const navigation = useAppNavigation();
+  const profile = useOwnProfile();
+  const { data: match, isError, refetch } = useLive(liveMatch, params.matchId);
+  const partner = match?.status === 'active' && partnerIn(match, profile.id);
+  const leave = () => navigation.goBack();
+  useSilencedPushes(`/chats/${params.matchId}`, true);
+
+  if (!partner) {
+    return (
+      <Screen modal>
+        {match === undefined ? (
+          <Pending failed={isError} onRetry={refetch} skeleton={<Spinner />} />
+        ) : (
+          <EmptyState
+            scene="paused"
+            title={t('moment.ended')}
+            action={{ label: t('member.back'), onPress: leave }}
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  const { total, shared } = match.score;
+  return (
+    <Screen
+      modal
+      footer={
+        <Button
+          label={t('moment.sayHello')}
+          icon="message-circle"
+          onPress={() => navigation.replace('Chat', params)}
+        />
+      }
+    >
+      <Stack gap="md" align="center" justify="center" style={{ flexGrow: 1 }}>
+        <Cheers left={profile} right={partner} />
+        <Badge tone="gold" label={t('design:score', { value: total })} />
+        <Stack gap="xs">
+          <Text variant="display" role="heading" align="center">
+            {t('moment.title')}
+          </Text>
+          <Text variant="reading" tone="secondary" align="center">
+            {t('moment.message', { name: partner.displayName })}
+          </Text>
+        </Stack>
+        <TasteChips taste={shared} shared={shared} centred />
+      </Stack>
+    </Screen>
+  );
+}
