@@ -22,17 +22,16 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/tests/native'],
   resolver: 'react-native-worklets/jest/resolver',
-  setupFiles: [
-    'react-native-gesture-handler/jestSetup',
-    '<rootDir>/tests/native/support/nativeModules.ts',
-  ],
+  setupFiles: ['<rootDir>/tests/native/support/nativeModules.ts'],
+  // Firestore's phone build talks through React Native's XMLHttpRequest, which has a native half.
+  moduleNameMapper: { '^@firebase/firestore$': '<rootDir>/node_modules/@firebase/firestore' },
   transform: {
     '\\.m?[jt]sx?$': [
       'babel-jest',
-      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
+      { presets: ['expo'], caller: { name: 'metro', bundler: 'jest', platform } },
     ],
   },
-  transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
+  transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`, '\\.cjs\\.js$'],
 });
 
 export default { projects: ['ios', 'android'].map(project), maxWorkers: 2, testTimeout: 120_000 };

@@ -12,4 +12,4 @@ for (const output of [child.stdout, child.stderr]) {
 }
 
 process.stdin.on('close', () => child.kill('SIGINT')).resume();
-child.on('exit', (code) => process.stdout.write('', () => process.exit(code ?? 1)));
+child.on('close', (code) => process.stdout.write('', () => process.exit(code ?? 1)));
