@@ -1,7 +1,7 @@
 import { uniq, uniqBy } from 'es-toolkit';
 import { z } from 'zod/v3';
 import { foldForSearch, idSchema, problem, publicText } from '../kernel';
-import type { OriginSummary } from './origin';
+import { namesOfOrigin, type OriginSummary } from './origin';
 import { COFFEE_PROCESSES, type CoffeeProcess } from './process';
 import { searchWordsOf } from './search';
 
@@ -105,6 +105,15 @@ export function splitFlavours(text: string): string[] {
     .split(/[,;/|·•&\n]|\s(?:ve|and|[-–])\s/i)
     .map((flavour) => flavour.trim())
     .filter(Boolean);
+}
+
+export function searchedTextsOf({
+  name,
+  brand,
+  origins,
+  notes,
+}: Omit<Coffee, 'sortKey'>): string[] {
+  return [name, brand?.name ?? '', ...origins.flatMap(namesOfOrigin), ...notes];
 }
 
 export function isSingleOrigin({ origins }: Pick<Coffee, 'origins'>): boolean {

@@ -1,26 +1,27 @@
 import {
   catalogueOperations,
+  fitOfCoffee,
   isShownToStrangers,
   MAX_COFFEE_PEOPLE,
+  rankingByTaste,
   scoreCompatibility,
   summaryOf,
-  type CoffeePerson,
+  tasteOfCoffee,
+  type Coffee,
   type Profile,
 } from '@bahane/domain';
 import { orderBy } from 'es-toolkit';
 import { readProfiles } from '../account';
+import { findMembers } from '../matching';
 import { operation, readAll, type Backend } from '../runtime';
 import { blockedIdsOf } from '../safety';
 import { shelfItems } from './collections';
 import { readApprovedCoffee } from './readCoffee';
 
+/** Twice what is shown, since some of their owners will be blocked, paused or hidden. */
 const RECENT_LIKES = 2 * MAX_COFFEE_PEOPLE;
 
-async function whoLikesIt(
-  { db, clock }: Backend,
-  viewer: Profile,
-  coffeeId: string,
-): Promise<CoffeePerson[]> {
+async function whoLikesIt({ db }: Backend, viewer: Profile, coffeeId: string): Promise<Profile[]> {
   const inCity = shelfItems(db)
     .where('coffeeId', '==', coffeeId)
     .where('cityId', '==', viewer.cityId);
@@ -31,20 +32,42 @@ async function whoLikesIt(
   const ids = likes
     .map(({ memberId }) => memberId)
     .filter((id) => id !== viewer.id && !blockedIds.has(id));
-  const people = [...(await readProfiles(db, ids)).values()]
-    .filter(isShownToStrangers)
-    .map((profile) => ({
-      member: summaryOf(profile),
-      score: scoreCompatibility(viewer, profile, clock.now()).total,
-      likesIt: true,
-    }));
-  return orderBy(people, ['score'], ['desc']);
+  return [...(await readProfiles(db, ids)).values()].filter(isShownToStrangers);
+}
+
+/** Fills the list with members whose taste it fits, those most like the viewer first. */
+async function whomItFits(
+  backend: Backend,
+  viewer: Profile,
+  coffee: Coffee,
+  listed: Profile[],
+): Promise<Profile[]> {
+  const limit = MAX_COFFEE_PEOPLE - listed.length;
+  if (limit <= 0 || tasteOfCoffee(coffee).tasteNotes.length === 0) return [];
+  const ranking = rankingByTaste((taste) =>
+    fitOfCoffee(coffee, taste.tasteNotes)?.verdict === 'good'
+      ? scoreCompatibility(viewer, taste, backend.clock.now()).total
+      : null,
+  );
+  return (
+    await findMembers(backend, viewer, { ranking, limit, leaveOut: listed.map(({ id }) => id) })
+  ).members;
 }
 
 export const listCoffeePeople = operation(
   catalogueOperations.listCoffeePeople,
   async (backend, caller, { coffeeId }) => {
-    await readApprovedCoffee(backend.db, coffeeId);
-    return (await whoLikesIt(backend, caller, coffeeId)).slice(0, MAX_COFFEE_PEOPLE);
+    const [coffee, likers] = await Promise.all([
+      readApprovedCoffee(backend.db, coffeeId),
+      whoLikesIt(backend, caller, coffeeId),
+    ]);
+    const people = [...likers, ...(await whomItFits(backend, caller, coffee, likers))].map(
+      (profile) => ({
+        member: summaryOf(profile),
+        score: scoreCompatibility(caller, profile, backend.clock.now()).total,
+        likesIt: likers.includes(profile),
+      }),
+    );
+    return orderBy(people, ['likesIt', 'score'], ['desc', 'desc']).slice(0, MAX_COFFEE_PEOPLE);
   },
 );

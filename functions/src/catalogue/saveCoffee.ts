@@ -1,7 +1,7 @@
 import {
   companyPrefixOf,
   isSingleOrigin,
-  namesOfOrigin,
+  searchedTextsOf,
   searchTermsOf,
   sortKeyOf,
   type Coffee,
@@ -13,11 +13,11 @@ import { barcodes, coffees, type StoredCoffee } from './collections';
 export type CoffeeContent = Omit<Coffee, 'sortKey'>;
 
 function withQueryFields(coffee: CoffeeContent): StoredCoffee {
-  const { id, name, brand, origins, notes, gtins } = coffee;
+  const { id, name, origins, gtins } = coffee;
   return {
     ...coffee,
     sortKey: sortKeyOf(name, id),
-    terms: searchTermsOf([name, brand?.name ?? '', ...origins.flatMap(namesOfOrigin), ...notes]),
+    terms: searchTermsOf(searchedTextsOf(coffee)),
     originIds: uniq(origins.flatMap((origin) => [origin.id, origin.countryId])),
     isSingleOrigin: isSingleOrigin(coffee),
     companyPrefixes: uniq(gtins.flatMap((gtin) => companyPrefixOf(gtin) ?? [])),

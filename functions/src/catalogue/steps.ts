@@ -38,7 +38,8 @@ const brand: ReportTarget = {
     return shown?.status === 'approved' ? { authorId: shown.ownerId, text: shown.name } : null;
   },
   async remove({ db }, brandId) {
-    await brands(db).doc(brandId).update({ status: 'rejected' });
+    const ref = brands(db).doc(brandId);
+    if ((await ref.get()).exists) await ref.update({ status: 'rejected' });
     for await (const page of pagesOf(coffees(db).where('brand.id', '==', brandId))) {
       await commitIfUnchanged(db, (change) => rebrandCoffees(change, page, null));
     }

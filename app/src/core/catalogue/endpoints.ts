@@ -9,8 +9,9 @@ import {
   type Coffee,
   type Origin,
   type OriginIndex,
+  type OriginSummary,
 } from '@bahane/domain';
-import { api, calling, running, type DocumentQuery } from '../runtime';
+import { api, calling, running, type DocumentQuery, type PageRequest } from '../runtime';
 import { PEOPLE_TAG } from '../safety';
 import { guessBrand, readBrands, readCoffees } from './reading';
 import { coffeeGone, coffeeWithCode } from './seenCoffees';
@@ -28,11 +29,6 @@ function filtersOf(list: CoffeeList): Filters {
 }
 
 const withTerms = (terms: string[]): Filters => terms.map((term) => [`terms.${term}`, '==', true]);
-
-interface Page<Arg> {
-  queryArg: Arg;
-  pageParam: string;
-}
 
 const pageAfter = (sortKey: string, where: Filters): Omit<DocumentQuery, 'path'> => ({
   where,
@@ -77,13 +73,13 @@ export const catalogueApi = api.enhanceEndpoints({ addTagTypes: [PEOPLE_TAG] }).
       keepUnusedDataFor: 0,
     }),
     coffees: build.infiniteQuery<Coffee[], CoffeeList, string>({
-      ...running(({ queryArg, pageParam }: Page<CoffeeList>, _ports, { dispatch }) =>
+      ...running(({ queryArg, pageParam }: PageRequest<CoffeeList, string>, _ports, { dispatch }) =>
         dispatch(readCoffees(pageAfter(pageParam, filtersOf(queryArg)), 'listed')),
       ),
       infiniteQueryOptions: inAlphabeticalPages,
     }),
     brands: build.infiniteQuery<Brand[], BrandType, string>({
-      ...running(({ queryArg: type, pageParam }: Page<BrandType>, { documents }) =>
+      ...running(({ queryArg: type, pageParam }: PageRequest<BrandType, string>, { documents }) =>
         readBrands(documents, pageAfter(pageParam, [['type', '==', type]])),
       ),
       infiniteQueryOptions: inAlphabeticalPages,
@@ -97,10 +93,14 @@ export const catalogueApi = api.enhanceEndpoints({ addTagTypes: [PEOPLE_TAG] }).
       ),
     ),
     searchCoffees: build.query({
-      ...running(async (terms: string[], _ports, { dispatch }) => {
-        const wanted = { where: withTerms(terms), limit: CATALOGUE_SEARCH_LIMITS.coffees };
-        return namedMatchesFirst(await dispatch(readCoffees(wanted, 'listed')), terms);
-      }),
+      ...running((terms: string[], _ports, { dispatch }) =>
+        dispatch(
+          readCoffees(
+            { where: withTerms(terms), limit: CATALOGUE_SEARCH_LIMITS.coffees },
+            'listed',
+          ),
+        ),
+      ),
       keepUnusedDataFor: 0,
     }),
     searchBrands: build.query({
@@ -111,7 +111,7 @@ export const catalogueApi = api.enhanceEndpoints({ addTagTypes: [PEOPLE_TAG] }).
       keepUnusedDataFor: 0,
     }),
     origins: build.query(
-      running(
+      running<OriginSummary[]>(
         async (_, { documents }) =>
           (await documents.get<OriginIndex>(`originIndex/${ORIGIN_INDEX_ID}`))?.origins ?? [],
       ),

@@ -14,7 +14,7 @@ export {
   selectKeptScansWithCoffee,
   type ScanResult,
 } from './scanning';
-export { selectSeenCoffee } from './seenCoffees';
+export { selectSeenCoffee, selectSeenMatching } from './seenCoffees';
 export { ownSuggestions, shelfApi, type ShelfEntry, type ShelfView } from './shelf';
 
 export const catalogueCore: CoreContext = {

@@ -9,8 +9,8 @@ import { shelfApi } from './shelf';
 /** `kept` means that the server could not be asked: the code may well be known. */
 export type ScanResult = { kind: 'found'; coffee: Coffee } | { kind: 'unknown' | 'kept' };
 
-/** Codes that had been waiting for a connection now have their answers. */
-export const keptScansResolved = createAction<ScanResult[]>('keptScans/resolved');
+/** This many codes that had been waiting for a connection now have their answers. */
+export const keptScansResolved = createAction<number>('keptScans/resolved');
 
 const lookUp =
   ({ gtins }: KeptScan): UseCase<Promise<ScanResult>> =>
@@ -62,10 +62,11 @@ export const resolveKeptScans =
       due.map(async ({ scan, coffee }) => {
         const result = await dispatch(lookUp(scan));
         await dispatch(file(scan, result));
-        return coffee || scan.isUnknown || result.kind === 'kept' ? [] : [result];
+        return !coffee && !scan.isUnknown && result.kind !== 'kept';
       }),
     );
-    if (news.flat().length > 0) dispatch(keptScansResolved(news.flat()));
+    const count = news.filter(Boolean).length;
+    if (count > 0) dispatch(keptScansResolved(count));
   };
 
 export const selectKeptScansWithCoffee = createSelector(

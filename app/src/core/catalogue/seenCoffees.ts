@@ -1,6 +1,14 @@
-import { SEEN_COFFEES_KEPT, type Coffee } from '@bahane/domain';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { uniqBy } from 'es-toolkit';
+import {
+  hasAllTerms,
+  namedMatchesFirst,
+  parseBarcode,
+  queryTermsOf,
+  searchedTextsOf,
+  SEEN_COFFEES_KEPT,
+  type Coffee,
+} from '@bahane/domain';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { compact, uniqBy } from 'es-toolkit';
 
 /** Two lists, newest first, so that browsing never pushes out a coffee that was opened. */
 type SeenCoffees = Record<'opened' | 'listed', Coffee[]>;
@@ -39,6 +47,21 @@ export const seenCoffeesSlice = createSlice({
 
 export const { coffeesSeen, coffeeGone } = seenCoffeesSlice.actions;
 export const { selectSeenCoffee, selectSeenByCode } = seenCoffeesSlice.selectors;
+
+/** The remembered coffees that a search finds: by its words, or by its code if it is one. */
+export const selectSeenMatching = createSelector(
+  [(state: { seenCoffees: SeenCoffees }) => state.seenCoffees, (_: unknown, text: string) => text],
+  ({ opened, listed }, text) => {
+    const seen = uniqBy([...opened, ...listed], ({ id }) => id);
+    const code = parseBarcode(text);
+    if (code.valid) return compact([coffeeWithCode(seen, code.gtins)]);
+    const terms = queryTermsOf(text);
+    return namedMatchesFirst(
+      seen.filter((coffee) => hasAllTerms(searchedTextsOf(coffee), terms)),
+      terms,
+    );
+  },
+);
 
 declare module '../runtime/context' {
   interface State {

@@ -13,6 +13,7 @@ import {
   running,
   selectMemberId,
   type DocumentQuery,
+  type PageRequest,
   type UseCase,
 } from '../runtime';
 import { readCoffees } from './reading';
@@ -62,7 +63,7 @@ const readShelfPage =
 const shelfQueries = api.enhanceEndpoints({ addTagTypes: ['Shelf', 'Like'] }).injectEndpoints({
   endpoints: (build) => ({
     shelf: build.infiniteQuery<ShelfPage, ShelfView, number>({
-      ...running((page: { queryArg: ShelfView; pageParam: number }, _ports, { dispatch }) =>
+      ...running((page: PageRequest<ShelfView, number>, _ports, { dispatch }) =>
         dispatch(readShelfPage(page.queryArg, page.pageParam)),
       ),
       infiniteQueryOptions: {

@@ -1,0 +1,59 @@
+import type { Brand, Coffee, OriginSummary } from '@bahane/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar, ListRow } from '../design';
+import { dotted, useAppNavigation } from '../runtime';
+import { Bag } from './artwork/Bag';
+import { sceneryOf, Thumbnail } from './artwork/Thumbnail';
+import { useOriginText } from './useOriginText';
+
+interface CoffeeRowProps {
+  coffee: Coffee;
+  /** Replaces the roaster and the countries. */
+  subtitle?: string;
+  trailing?: ReactNode;
+}
+
+export function CoffeeRow({ coffee, subtitle, trailing }: CoffeeRowProps) {
+  const navigation = useAppNavigation();
+  const text = useOriginText();
+  return (
+    <ListRow
+      title={coffee.name}
+      subtitle={subtitle ?? dotted(coffee.brand?.name, text.countries(coffee))}
+      leading={
+        <Thumbnail {...sceneryOf(coffee)}>
+          <Bag coffee={coffee} height={52} />
+        </Thumbnail>
+      }
+      trailing={trailing}
+      onPress={() => navigation.push('Coffee', { coffeeId: coffee.id })}
+    />
+  );
+}
+
+export function OriginRow({ origin }: { origin: OriginSummary }) {
+  const navigation = useAppNavigation();
+  const text = useOriginText();
+  return (
+    <ListRow
+      title={text.name(origin)}
+      subtitle={dotted(text.parent(origin), text.taste(origin))}
+      leading={<Thumbnail id={origin.id} terrain={origin.terrain} />}
+      onPress={() => navigation.push('Origin', { originId: origin.id })}
+    />
+  );
+}
+
+export function BrandRow({ brand }: { brand: Brand }) {
+  const { t } = useTranslation('catalogue');
+  const navigation = useAppNavigation();
+  return (
+    <ListRow
+      title={brand.name}
+      subtitle={t(`brand.type.${brand.type}`)}
+      leading={<Avatar name={brand.name} size={48} />}
+      onPress={() => navigation.push('Brand', { brandId: brand.id })}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import { printGtin, type CoffeeSuggestion } from '@bahane/domain';
+import { useTranslation } from 'react-i18next';
+import { ownSuggestions } from '../../../core/catalogue';
+import { Badge, Button, Card, EmptyState, PagedList, Row, Stack, Text } from '../../design';
+import { dotted, useAppNavigation, useLive, useTimeText } from '../../runtime';
+import { useScanAction } from '../ScanButton';
+
+const LOOKS = {
+  pending: { tone: 'secondary', icon: 'clock' },
+  approved: { tone: 'success', icon: 'check' },
+  rejected: { tone: 'danger', icon: 'x' },
+} as const;
+
+function SuggestionCard({ suggestion }: { suggestion: CoffeeSuggestion }) {
+  const { name, brandName, gtin, status, reason, coffeeId, createdAt } = suggestion;
+  const { t } = useTranslation('catalogue');
+  const navigation = useAppNavigation();
+  const time = useTimeText();
+  return (
+    <Card gap="sm" aria-label={name}>
+      <Row wrap gap="xs" justify="space-between">
+        <Badge {...LOOKS[status]} label={t(`suggest.status.${status}`)} />
+        <Text tone="secondary">{time.day(createdAt, 'shortDay')}</Text>
+      </Row>
+      <Stack>
+        <Text variant="subheading">{name}</Text>
+        <Text tone="secondary">{dotted(brandName, printGtin(gtin))}</Text>
+      </Stack>
+      {reason ? <Text>{t('suggest.reason', { reason })}</Text> : null}
+      {status === 'approved' && (
+        <Button
+          compact
+          variant="tonal"
+          label={t('suggest.openCoffee')}
+          onPress={() => navigation.push('Coffee', { coffeeId })}
+        />
+      )}
+      {status === 'rejected' && (
+        <Button
+          compact
+          variant="tonal"
+          label={t('suggest.again')}
+          onPress={() => navigation.navigate('SuggestCoffee', { gtin })}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function SuggestionList() {
+  const { t } = useTranslation('catalogue');
+  const scan = useScanAction();
+  const { data, isError, refetch } = useLive(ownSuggestions);
+  return (
+    <PagedList
+      items={data}
+      keyOf={({ gtin }) => gtin}
+      renderItem={(suggestion) => <SuggestionCard suggestion={suggestion} />}
+      failed={isError}
+      onRefresh={refetch}
+      empty={
+        <EmptyState
+          scene="search"
+          title={t('shelf.empty.suggestions')}
+          message={t('shelf.emptyHint.suggestions')}
+          action={scan}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { catalogueApi } from '../../../core/catalogue';
+import { Button, DiscardGuard, EmptyState, Notice, Screen, useOffline } from '../../design';
+import { PushPrompt } from '../../notifications';
+import { useAppNavigation, useProblemText, type ScreenProps } from '../../runtime';
+import { BarcodeHintNotice } from '../BarcodeHintNotice';
+import { useScanAction } from '../ScanButton';
+import { BagPreview } from './BagPreview';
+import { CoffeeFormFields } from './CoffeeFormFields';
+import { useSuggestion } from './useSuggestion';
+
+function Thanks() {
+  const { t } = useTranslation('catalogue');
+  const navigation = useAppNavigation();
+  const scan = useScanAction();
+  return (
+    <Screen>
+      <EmptyState
+        scene="done"
+        title={t('suggest.thanks')}
+        message={t('suggest.next')}
+        action={{ ...scan, label: t('suggest.scanAnother') }}
+      >
+        <Button
+          variant="text"
+          label={t('suggest.seeOwn')}
+          onPress={() => navigation.popTo('Shelf', { view: 'suggestions' })}
+        />
+      </EmptyState>
+      <PushPrompt kind="review" reason={t('suggest.pushReason')} />
+    </Screen>
+  );
+}
+
+export function SuggestCoffeeScreen({ route }: ScreenProps<'SuggestCoffee'>) {
+  const { gtin } = route.params;
+  const { t } = useTranslation('catalogue');
+  const problemText = useProblemText();
+  const offline = useOffline();
+  const likelyBrand = catalogueApi.useLikelyBrandQuery(gtin, {
+    refetchOnMountOrArgChange: false,
+  }).data;
+  const { control, error, isSending, isSent, isDirty, send } = useSuggestion(gtin);
+  if (isSent) return <Thanks />;
+
+  return (
+    <Screen
+      title={t('suggest.title')}
+      footer={
+        <>
+          {error && <Notice tone="danger" message={problemText(error)} />}
+          <Button label={t('suggest.send')} busy={isSending} disabled={offline} onPress={send} />
+        </>
+      }
+    >
+      <BagPreview control={control} gtin={gtin} />
+      <BarcodeHintNotice gtin={gtin} />
+      <CoffeeFormFields control={control} likelyBrand={likelyBrand} />
+      <DiscardGuard when={isDirty} />
+    </Screen>
+  );
+}

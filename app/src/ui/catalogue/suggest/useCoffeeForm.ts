@@ -1,0 +1,14 @@
+import { coffeeFields, type CoffeeFields } from '@bahane/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type Control } from 'react-hook-form';
+
+export interface CoffeeFieldProps {
+  control: Control<CoffeeFields>;
+}
+
+export function useCoffeeForm(
+  defaultValues: CoffeeFields,
+  rules: typeof coffeeFields = coffeeFields,
+) {
+  return useForm<CoffeeFields>({ defaultValues, resolver: zodResolver(rules) });
+}
