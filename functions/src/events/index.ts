@@ -20,10 +20,10 @@ import { steps } from './steps';
 import { suggestCoffeeNowCafe } from './suggestCoffeeNowCafe';
 import { endEvents, sendReminders } from './sweeps';
 
-export { attendanceOf, attendances, events } from './collections';
-export { newEvent } from './plan';
+export { attendanceOf, attendances, events, eventSeats } from './collections';
+export { newEvent, resolvePlace } from './plan';
 export { newAttendance } from './seats';
-export { storedEventOf, writeEvent } from './writeEvent';
+export { storedEventOf } from './writeEvent';
 
 export const eventsContext: ServerContext = {
   operations: [

@@ -16,7 +16,10 @@ import { readApprovedVenue } from '../spots';
 
 const EVENT_ID_LENGTH = 24;
 
-async function resolvePlace({ db }: Backend, { venueId, position }: EventPlaceChoice) {
+export async function resolvePlace(
+  { db }: Backend,
+  { venueId, position }: Omit<EventPlaceChoice, 'name'>,
+) {
   if (!venueId) {
     const { cityId, district } = areaOf(position);
     return { venueId, cityId, place: { name: district, address: cityById(cityId).name, position } };

@@ -1,30 +1,17 @@
 import {
   eventsOperations as operations,
-  Refusal,
   type EventCursor,
   type EventFilter,
   type EventPage,
   type InputOf,
   type OutputOf,
 } from '@bahane/domain';
-import { selectViewpoint } from '../account';
-import { api, calling, running, type State } from '../runtime';
+import { requirePosition } from '../account';
+import { api, calling, running, type PageRequest } from '../runtime';
 import { PEOPLE_TAG } from '../safety';
 
 export type MyEventsPeriod = InputOf<typeof operations.listMyEvents>['period'];
 type Cursor = EventCursor | null;
-
-interface Page<Arg, Param> {
-  queryArg: Arg;
-  pageParam: Param;
-}
-
-/** Read when a request is made, so that it is no part of a cache key and is never saved. */
-function positionOf(state: State) {
-  const viewpoint = selectViewpoint(state);
-  if (!viewpoint) throw new Refusal('no-profile');
-  return viewpoint.position;
-}
 
 const byCursor = { initialPageParam: null, getNextPageParam: ({ next }: EventPage) => next };
 // A block can hide an event as well as a person.
@@ -41,10 +28,14 @@ export const eventsApi = api
     endpoints: (build) => ({
       nearbyEvents: build.infiniteQuery<EventPage, EventFilter, Cursor>({
         ...running(
-          ({ queryArg, pageParam: after }: Page<EventFilter, Cursor>, { server }, { getState }) =>
+          (
+            { queryArg, pageParam: after }: PageRequest<EventFilter, Cursor>,
+            { server },
+            { getState },
+          ) =>
             server.call(operations.listEvents, {
               ...queryArg,
-              position: positionOf(getState()),
+              position: requirePosition(getState()),
               after,
             }),
         ),
@@ -53,7 +44,10 @@ export const eventsApi = api
       }),
       coffeeNow: build.query({
         ...running((filter: Omit<EventFilter, 'when'>, { server }, { getState }) =>
-          server.call(operations.listCoffeeNow, { ...filter, position: positionOf(getState()) }),
+          server.call(operations.listCoffeeNow, {
+            ...filter,
+            position: requirePosition(getState()),
+          }),
         ),
         ...showsEvents,
       }),
@@ -61,15 +55,17 @@ export const eventsApi = api
         ...running((startsInMinutes: number, { server }, { getState }) =>
           server.call(operations.suggestCoffeeNowCafe, {
             startsInMinutes,
-            position: positionOf(getState()),
+            position: requirePosition(getState()),
           }),
         ),
         ...showsEvents,
       }),
       myEvents: build.infiniteQuery<EventPage, MyEventsPeriod, Cursor>({
         ...running(
-          ({ queryArg: period, pageParam: after }: Page<MyEventsPeriod, Cursor>, { server }) =>
-            server.call(operations.listMyEvents, { period, after }),
+          (
+            { queryArg: period, pageParam: after }: PageRequest<MyEventsPeriod, Cursor>,
+            { server },
+          ) => server.call(operations.listMyEvents, { period, after }),
         ),
         infiniteQueryOptions: byCursor,
         ...showsEvents,
@@ -85,8 +81,9 @@ export const eventsApi = api
         ...showsOneEvent,
       }),
       attendees: build.infiniteQuery<OutputOf<typeof operations.listAttendees>, string, number>({
-        ...running(({ queryArg: eventId, pageParam: offset }: Page<string, number>, { server }) =>
-          server.call(operations.listAttendees, { eventId, offset }),
+        ...running(
+          ({ queryArg: eventId, pageParam: offset }: PageRequest<string, number>, { server }) =>
+            server.call(operations.listAttendees, { eventId, offset }),
         ),
         infiniteQueryOptions: { initialPageParam: 0, getNextPageParam: (page) => page.nextOffset },
         ...showsOneEvent,

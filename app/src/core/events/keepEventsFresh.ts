@@ -1,5 +1,5 @@
 import type { EventDetail } from '@bahane/domain';
-import { selectViewpoint } from '../account';
+import { viewpointMoved } from '../account';
 import { ownEntitlement } from '../membership';
 import { listen, type State, type UseCase } from '../runtime';
 import { eventsApi } from './endpoints';
@@ -15,8 +15,8 @@ export const keepEventsFresh: UseCase = (dispatch) => {
   // What a member sees depends on where they are and on their tier, and neither is in a cache key.
   dispatch(
     listen({
-      predicate: (_, now, before) =>
-        selectViewpoint(now) !== selectViewpoint(before) || tierChanged(now, before),
+      predicate: (action, now, before) =>
+        viewpointMoved(action, now, before) || tierChanged(now, before),
       effect: () => void dispatch(util.invalidateTags(['Events'])),
     }),
   );

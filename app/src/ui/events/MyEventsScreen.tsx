@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { eventsApi, type MyEventsPeriod } from '../../core/events';
+import { EmptyState, IconButton, Screen, Segmented } from '../design';
+import { pagingOf, useAppNavigation } from '../runtime';
+import { Agenda } from './Agenda';
+import { useEventPages } from './useEventPages';
+
+const PERIODS: MyEventsPeriod[] = ['upcoming', 'past'];
+
+export function MyEventsScreen() {
+  const { t } = useTranslation('events');
+  const navigation = useAppNavigation();
+  const [period, setPeriod] = useState<MyEventsPeriod>('upcoming');
+  const list = eventsApi.useMyEventsInfiniteQuery(period);
+  const events = useEventPages(list.currentData?.pages);
+  const options = PERIODS.map((value) => ({ value, label: t(`mine.${value}`) }));
+
+  return (
+    <Screen
+      title={t('mine.title')}
+      scroll={false}
+      actions={
+        <IconButton
+          icon="plus"
+          label={t('list.create')}
+          onPress={() => navigation.navigate('EventForm')}
+        />
+      }
+    >
+      <Agenda
+        {...pagingOf(list)}
+        items={events}
+        header={<Segmented options={options} value={period} onChange={setPeriod} />}
+        empty={
+          <EmptyState
+            scene="events"
+            title={t(`mine.emptyTitle.${period}`)}
+            message={t('mine.emptyMessage')}
+            action={{
+              label: t('detail.browse'),
+              onPress: () => navigation.popTo('Tabs', { screen: 'Events' }),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

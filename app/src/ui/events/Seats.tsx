@@ -1,0 +1,45 @@
+import { isSmallTable, type LiveSeats } from '@bahane/domain';
+import { range } from 'es-toolkit';
+import { StyleSheet, View } from 'react-native';
+import { radius, Row, Text, useSurface } from '../design';
+import { useEventText } from './useEventText';
+
+/** A dot for each seat of a small table, or a bar for a crowd, and how many are left. */
+export function Seats({ seats }: { seats: LiveSeats }) {
+  const text = useEventText();
+  const { tones, outline } = useSurface();
+  const taken = { backgroundColor: tones.primary, borderColor: tones.primary };
+  return (
+    <Row gap="xs">
+      {isSmallTable(seats) ? (
+        <Row gap="xxs" aria-hidden>
+          {range(seats.capacity).map((seat) => (
+            <View
+              key={seat}
+              style={[
+                styles.dot,
+                seat < seats.seatsTaken ? taken : { borderColor: tones.secondary },
+              ]}
+            />
+          ))}
+        </Row>
+      ) : (
+        <View aria-hidden style={[styles.bar, { backgroundColor: outline }]}>
+          <View style={[taken, { flex: seats.seatsTaken / seats.capacity }]} />
+        </View>
+      )}
+      <Text tone="secondary">{text.seats(seats)}</Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  dot: { width: 10, height: 10, borderRadius: radius.pill, borderWidth: 1.5 },
+  bar: {
+    width: 56,
+    height: 6,
+    flexDirection: 'row',
+    borderRadius: radius.pill,
+    overflow: 'hidden',
+  },
+});

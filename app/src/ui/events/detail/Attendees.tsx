@@ -1,0 +1,136 @@
+import type { Attendee, EventSummary } from '@bahane/domain';
+import { uniqBy } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { eventsApi } from '../../../core/events';
+import {
+  Badge,
+  Button,
+  ConfirmSheet,
+  IconButton,
+  Row,
+  Section,
+  Spinner,
+  Stack,
+  Text,
+} from '../../design';
+import { MemberRow } from '../../matching';
+import { useAttempt } from '../../runtime';
+import { SafetyMenu, useUnblocked } from '../../safety';
+
+const ARRIVAL_TONES = { onMyWay: 'accent', here: 'success', cantCome: 'secondary' } as const;
+
+interface AttendeesProps {
+  event: EventSummary;
+  canRemove: boolean;
+}
+
+function AttendeeRow({ attendee, onMenu }: { attendee: Attendee; onMenu: () => void }) {
+  const { t } = useTranslation('events');
+  const { arrival, score, isHost, displayName: name } = attendee;
+  return (
+    <MemberRow
+      member={attendee}
+      score={score}
+      detail={isHost ? t('detail.host') : undefined}
+      trailing={
+        <Row>
+          {arrival && <Badge label={t(`arrival.of.${arrival}`)} tone={ARRIVAL_TONES[arrival]} />}
+          {score !== null && (
+            <IconButton
+              variant="plain"
+              icon="more-horizontal"
+              label={t('detail.personMenu', { name })}
+              onPress={onMenu}
+            />
+          )}
+        </Row>
+      }
+    />
+  );
+}
+
+function RemoveSheet({
+  eventId,
+  attendee,
+  onClose,
+}: {
+  eventId: string;
+  attendee: Attendee;
+  onClose: () => void;
+}) {
+  const { t } = useTranslation('events');
+  const attempt = useAttempt();
+  const [remove, { isLoading }] = eventsApi.useRemoveAttendeeMutation();
+  const confirm = async () => {
+    if (await attempt(remove({ eventId, memberId: attendee.id }))) onClose();
+  };
+  return (
+    <ConfirmSheet
+      open
+      danger
+      title={attendee.displayName}
+      message={t('hosting.removeMessage')}
+      confirmLabel={t('hosting.removeConfirm')}
+      busy={isLoading}
+      onConfirm={confirm}
+      onClose={onClose}
+    />
+  );
+}
+
+export function Attendees({ event, canRemove }: AttendeesProps) {
+  const { t } = useTranslation(['events', 'design']);
+  const list = eventsApi.useAttendeesInfiniteQuery(event.id);
+  const fetched = list.currentData?.pages.flatMap((page) => page.attendees);
+  const attendees = useUnblocked(fetched && uniqBy(fetched, ({ id }) => id), ({ id }) => id);
+  const [chosen, setChosen] = useState<Attendee>();
+  const [removing, setRemoving] = useState<Attendee>();
+  const unseen =
+    attendees && !list.hasNextPage && !list.isFetching ? event.seatsTaken - attendees.length : 0;
+  const removal = {
+    label: t('hosting.remove'),
+    icon: 'user-minus',
+    onPress: () => setRemoving(chosen),
+  } as const;
+
+  return (
+    <Section
+      title={t('detail.going')}
+      hint={t('seats.taken', { taken: event.seatsTaken, capacity: event.capacity })}
+    >
+      <Stack>
+        {attendees?.map((attendee) => (
+          <AttendeeRow key={attendee.id} attendee={attendee} onMenu={() => setChosen(attendee)} />
+        ))}
+        {list.isLoading && <Spinner />}
+        {list.isError && !attendees && (
+          <Button compact variant="text" label={t('design:retry')} onPress={list.refetch} />
+        )}
+        {list.hasNextPage && (
+          <Button
+            compact
+            variant="text"
+            label={t('detail.showMore')}
+            busy={list.isFetchingNextPage}
+            onPress={list.fetchNextPage}
+          />
+        )}
+        {unseen > 0 && <Text tone="secondary">{t('detail.unseen', { count: unseen })}</Text>}
+      </Stack>
+      <SafetyMenu
+        open={Boolean(chosen)}
+        onClose={() => setChosen(undefined)}
+        member={chosen}
+        actions={canRemove ? [removal] : []}
+      />
+      {removing && (
+        <RemoveSheet
+          eventId={event.id}
+          attendee={removing}
+          onClose={() => setRemoving(undefined)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,124 @@
+import {
+  EVENT_DESCRIPTION_LENGTH,
+  EVENT_TITLE_LENGTH,
+  EVENT_VISIBILITIES,
+  type BrewMethod,
+} from '@bahane/domain';
+import type { ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  DiscardGuard,
+  FormTextField,
+  Notice,
+  Screen,
+  SingleChoice,
+  useTasteOptions,
+} from '../../design';
+import { useTier } from '../../membership';
+import { useIsOnline } from '../../runtime';
+import { BusinessFields } from './BusinessFields';
+import { SeatsField, TimeField, TypeField, WhereField } from './fields';
+import { InviteeField } from './InviteeField';
+import { useEventForm, type EventFormOptions } from './useEventForm';
+
+interface EventFormProps extends EventFormOptions {
+  title: string;
+  notice?: ReactNode;
+  invitedIds?: string[];
+  /** What the host and the match that the meetup is for both brew. */
+  sharedMethods?: BrewMethod[];
+}
+
+export function EventForm({
+  title,
+  notice,
+  invitedIds = [],
+  sharedMethods = [],
+  ...options
+}: EventFormProps) {
+  const { t } = useTranslation('events');
+  const { moods } = useTasteOptions();
+  const isOnline = useIsOnline();
+  const isBusiness = useTier() === 'business';
+  const { form, submit } = useEventForm(options);
+  const { control } = form;
+  const { errors, isDirty, isSubmitting } = form.formState;
+  const { editing, keepsDraft } = options;
+  const visibilities = EVENT_VISIBILITIES.map((value) => ({ value, label: t(`form.${value}`) }));
+
+  return (
+    <Screen
+      modal
+      title={title}
+      footer={
+        <>
+          {Object.keys(errors).length > 0 && (
+            <Notice tone="danger" message={errors.root?.message ?? t('form.fix')} />
+          )}
+          <Button
+            label={t(editing ? 'form.save' : 'form.publish')}
+            busy={isSubmitting}
+            disabled={!isOnline}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      {notice}
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('form.title')}
+        placeholder={t('form.titleExample')}
+        limit={EVENT_TITLE_LENGTH.max}
+      />
+      <TimeField control={control} />
+      <WhereField control={control} sharedMethods={sharedMethods} />
+      <TypeField control={control} isBusiness={isBusiness} keptType={editing?.type} />
+      <Controller
+        control={control}
+        name="mood"
+        render={({ field }) => (
+          <SingleChoice
+            label={t('filter.mood')}
+            options={moods}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <SeatsField control={control} taken={editing?.seatsTaken ?? 0} />
+      <Controller
+        control={control}
+        name="visibility"
+        render={({ field }) => (
+          <SingleChoice
+            label={t('form.visibility')}
+            options={visibilities}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="matchIds"
+        render={({ field }) => (
+          <InviteeField invitedIds={invitedIds} value={field.value} onChange={field.onChange} />
+        )}
+      />
+      <FormTextField
+        multiline
+        control={control}
+        name="description"
+        label={t('form.description')}
+        placeholder={t('form.descriptionExample')}
+        limit={EVENT_DESCRIPTION_LENGTH.max}
+      />
+      {isBusiness && <BusinessFields control={control} publishedAt={editing?.createdAt} />}
+      <DiscardGuard when={!keepsDraft && isDirty && !isSubmitting} />
+    </Screen>
+  );
+}

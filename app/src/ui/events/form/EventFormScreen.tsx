@@ -1,0 +1,97 @@
+import { EVENT_SEATS } from '@bahane/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { eventDraftChanged, selectEventDraft, type EventDraft } from '../../../core/events';
+import { liveMatch } from '../../../core/matching';
+import { Notice, Pending, Screen } from '../../design';
+import { useOwnProfile } from '../../account';
+import { useAppDispatch, useAppSelector, useLive, useNow, type ScreenProps } from '../../runtime';
+import { useVenue } from '../../spots/useVenues';
+import { MissingEvent } from '../detail/MissingEvent';
+import { useEventDetail } from '../detail/useEventDetail';
+import { blankDraft, draftOf } from './drafts';
+import { EventForm } from './EventForm';
+import { placeAt } from './PlaceField';
+
+interface Start {
+  blank: EventDraft;
+}
+
+function Edit({ eventId }: { eventId: string }) {
+  const { t } = useTranslation('events');
+  const { detail, ...missing } = useEventDetail(eventId);
+  if (!detail) return <MissingEvent {...missing} />;
+  return (
+    <EventForm
+      title={t('hosting.edit')}
+      initial={draftOf(detail.event)}
+      editing={detail.event}
+      invitedIds={detail.inviteeIds}
+    />
+  );
+}
+
+function WithMatch({ blank, matchId }: Start & { matchId: string }) {
+  const { t } = useTranslation('events');
+  const match = useLive(liveMatch, matchId).data;
+  const forTwo = { capacity: EVENT_SEATS.min, visibility: 'inviteOnly' } as const;
+  return (
+    <EventForm
+      title={t('form.planTitle')}
+      initial={{ ...blank, ...forTwo, title: t('form.plannedTitle'), matchIds: [matchId] }}
+      sharedMethods={match?.score.shared.methods}
+    />
+  );
+}
+
+function AtVenue({ blank, venueId }: Start & { venueId: string }) {
+  const { t } = useTranslation('events');
+  const { venue, ...pending } = useVenue(venueId);
+  if (venue === undefined) {
+    return (
+      <Screen modal title={t('form.createTitle')}>
+        <Pending {...pending} />
+      </Screen>
+    );
+  }
+  return (
+    <EventForm
+      title={t('form.createTitle')}
+      initial={venue ? { ...blank, place: placeAt(venue) } : blank}
+    />
+  );
+}
+
+function FromDraft({ blank }: Start) {
+  const { t } = useTranslation('events');
+  const dispatch = useAppDispatch();
+  const [resumed, setResumed] = useState(useAppSelector(selectEventDraft));
+  const startOver = () => {
+    dispatch(eventDraftChanged(null));
+    setResumed(null);
+  };
+  return (
+    <EventForm
+      keepsDraft
+      key={resumed ? 'resumed' : 'blank'}
+      title={t('form.createTitle')}
+      initial={resumed ?? blank}
+      notice={
+        resumed && (
+          <Notice
+            message={t('form.draft')}
+            action={{ label: t('form.startOver'), onPress: startOver }}
+          />
+        )
+      }
+    />
+  );
+}
+
+export function EventFormScreen({ route }: ScreenProps<'EventForm'>) {
+  const { eventId, matchId, venueId } = route.params ?? {};
+  const blank = blankDraft(useOwnProfile(), useNow());
+  if (eventId) return <Edit eventId={eventId} />;
+  if (matchId) return <WithMatch blank={blank} matchId={matchId} />;
+  return venueId ? <AtVenue blank={blank} venueId={venueId} /> : <FromDraft blank={blank} />;
+}

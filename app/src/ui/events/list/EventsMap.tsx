@@ -1,0 +1,121 @@
+import type { EventSummary } from '@bahane/domain';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Button,
+  Chip,
+  radius,
+  Row,
+  space,
+  Stack,
+  Text,
+  useBottomClearance,
+  useOffline,
+} from '../../design';
+import { PinMap, useDistanceText, type MapPin } from '../../places';
+import { dotted, useAppNavigation } from '../../runtime';
+import { EventCover, TYPE_ICONS } from '../artwork/EventCover';
+import { EventBadges } from '../EventBadges';
+import { Seats } from '../Seats';
+import { useEventText } from '../useEventText';
+import type { EventsModel } from './useEvents';
+
+const pinOf = ({ id, title, place, type, isCoffeeNow }: EventSummary): MapPin => ({
+  id,
+  label: title,
+  position: place.position,
+  icon: isCoffeeNow ? 'zap' : TYPE_ICONS[type],
+});
+
+function Preview({ event }: { event: EventSummary }) {
+  const { t } = useTranslation('events');
+  const navigation = useAppNavigation();
+  const text = useEventText();
+  const distance = useDistanceText();
+  return (
+    <>
+      <Row gap="sm" align="flex-start">
+        <EventCover event={event} style={styles.cover} />
+        <Stack flex gap="xxs">
+          <Text variant="heading">{event.title}</Text>
+          <Text variant="label">{text.span(event)}</Text>
+          <Text tone="secondary">
+            {dotted(event.place.name, distance.to(event.place.position))}
+          </Text>
+          <Seats seats={event} />
+          <EventBadges event={event} />
+        </Stack>
+      </Row>
+      <Button
+        label={t('list.open')}
+        onPress={() => navigation.navigate('Event', { eventId: event.id })}
+      />
+    </>
+  );
+}
+
+/** What the pins alone cannot say: that they are loading, missing or not all there. */
+function MapStatus({ list, isEmpty }: Pick<EventsModel, 'list'> & { isEmpty: boolean }) {
+  const { t } = useTranslation(['events', 'design']);
+  if (useOffline()) return null;
+  if (list.failed)
+    return (
+      <Button
+        compact
+        variant="tonal"
+        icon="refresh-cw"
+        label={t('design:retry')}
+        onPress={list.onRefresh}
+      />
+    );
+  if (!list.items) return <Chip label={t('design:loading')} />;
+  if (!list.onEndReached) return isEmpty ? <Chip label={t('list.noneOnMap')} /> : null;
+  return (
+    <Button
+      compact
+      variant="tonal"
+      label={t('list.more')}
+      busy={list.loadingMore}
+      onPress={list.onEndReached}
+    />
+  );
+}
+
+export function EventsMap({ list, tables }: EventsModel) {
+  const bottomInset = useBottomClearance();
+  const [selectedId, setSelectedId] = useState<string>();
+  const events = useMemo(
+    () => [...(tables ?? []).map(({ event }) => event), ...(list.items ?? [])],
+    [tables, list.items],
+  );
+  const pins = useMemo(() => events.map(pinOf), [events]);
+  const selected = events.find(({ id }) => id === selectedId);
+
+  return (
+    <View style={styles.map}>
+      <PinMap
+        pins={pins}
+        selected={selected && pinOf(selected)}
+        onSelect={(pin) => setSelectedId(pin?.id)}
+        preview={selected && <Preview event={selected} />}
+        bottomInset={bottomInset}
+      />
+      <View style={styles.status}>
+        <MapStatus list={list} isEmpty={events.length === 0} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: {
+    flex: 1,
+    marginTop: space.xs,
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+  },
+  status: { position: 'absolute', top: space.sm, alignSelf: 'center' },
+  cover: { width: 88, height: 88, borderRadius: radius.md },
+});

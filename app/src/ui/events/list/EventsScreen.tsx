@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton, Screen, useSheet } from '../../design';
+import { useAppNavigation } from '../../runtime';
+import { Agenda } from '../Agenda';
+import { CoffeeNowCard } from '../now/CoffeeNowCard';
+import { LiveTables } from '../now/LiveTables';
+import { EventsMap } from './EventsMap';
+import { FilterBar } from './FilterBar';
+import { FilterSheet } from './FilterSheet';
+import { NoEvents } from './NoEvents';
+import { useEvents } from './useEvents';
+
+export function EventsScreen() {
+  const { t } = useTranslation('events');
+  const navigation = useAppNavigation();
+  const events = useEvents();
+  const filters = useSheet();
+  const [showsMap, setShowsMap] = useState(false);
+
+  return (
+    <Screen
+      title={t('list.title')}
+      scroll={false}
+      toolbar={<FilterBar onOpen={filters.show} />}
+      actions={
+        <>
+          <IconButton
+            icon={showsMap ? 'list' : 'map'}
+            label={t(showsMap ? 'list.showList' : 'list.showMap')}
+            onPress={() => setShowsMap(!showsMap)}
+          />
+          <IconButton icon="sliders" label={t('filter.title')} onPress={filters.show} />
+          <IconButton
+            icon="plus"
+            label={t('list.create')}
+            onPress={() => navigation.navigate('EventForm')}
+          />
+        </>
+      }
+    >
+      {showsMap ? (
+        <EventsMap {...events} />
+      ) : (
+        <Agenda
+          {...events.list}
+          empty={<NoEvents />}
+          header={
+            <>
+              <CoffeeNowCard
+                hosted={events.tables?.find(({ event }) => event.role === 'host')?.event}
+              />
+              <LiveTables
+                tables={events.tables?.filter(({ event }) => event.role !== 'host') ?? []}
+              />
+            </>
+          }
+        />
+      )}
+      <FilterSheet {...filters} />
+    </Screen>
+  );
+}

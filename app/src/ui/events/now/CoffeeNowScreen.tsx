@@ -1,0 +1,112 @@
+import {
+  COFFEE_NOW_SEATS,
+  COFFEE_NOW_START_MINUTES,
+  EVENT_TITLE_LENGTH,
+  type Venue,
+} from '@bahane/domain';
+import { useTranslation } from 'react-i18next';
+import { eventsApi } from '../../../core/events';
+import {
+  Button,
+  Notice,
+  Screen,
+  SingleChoice,
+  Stepper,
+  TextField,
+  useTasteOptions,
+} from '../../design';
+import { useIsOnline, useProblemText, type ScreenProps } from '../../runtime';
+import { useVenue } from '../../spots/useVenues';
+import { PlaceField } from '../form/PlaceField';
+import { useEventText } from '../useEventText';
+import { useCoffeeNow } from './useCoffeeNow';
+
+/** `cafe` is undefined while it is being looked for, and null when there is none. */
+function CoffeeNowForm({ cafe }: { cafe: Venue | null | undefined }) {
+  const { t } = useTranslation('events');
+  const { moods } = useTasteOptions();
+  const text = useEventText();
+  const problemText = useProblemText();
+  const isOnline = useIsOnline();
+  const { values, time, errors, choose, problem, goToOpenTable, ...form } = useCoffeeNow(cafe);
+  const lacksCafe = cafe === null && !values.place;
+
+  return (
+    <Screen
+      modal
+      title={t('now.name')}
+      footer={
+        <>
+          {errors && <Notice tone="danger" message={t('form.fix')} />}
+          {problem && (
+            <Notice
+              tone="danger"
+              message={problemText(problem)}
+              action={goToOpenTable && { label: t('now.openTable'), onPress: goToOpenTable }}
+            />
+          )}
+          <Button
+            icon="zap"
+            label={t('now.submit')}
+            busy={form.isSubmitting}
+            disabled={!isOnline}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <TextField
+        label={t('form.title')}
+        limit={EVENT_TITLE_LENGTH.max}
+        value={values.title}
+        error={errors?.title?.[0]}
+        onChangeText={(title) => choose({ title })}
+      />
+      <PlaceField
+        value={values.place}
+        startsAt={time.startsAt}
+        hint={t(lacksCafe ? 'now.noCafeNear' : 'now.privacy')}
+        error={errors?.place && (values.place ? errors.place[0] : t('place.missing'))}
+        onChange={(place) => choose({ place })}
+      />
+      <SingleChoice
+        label={t('now.start')}
+        hint={t('now.runs', { from: text.clock(time.startsAt), to: text.clock(time.endsAt) })}
+        options={COFFEE_NOW_START_MINUTES.choices.map((minutes) => ({
+          value: minutes,
+          label: minutes === 0 ? t('now.startNow') : t('now.startIn', { minutes }),
+        }))}
+        value={values.startsInMinutes}
+        onChange={(startsInMinutes) => choose({ startsInMinutes })}
+      />
+      <Stepper
+        label={t('form.seats')}
+        value={values.capacity}
+        min={COFFEE_NOW_SEATS.min}
+        max={COFFEE_NOW_SEATS.max}
+        onChange={(capacity) => choose({ capacity })}
+      />
+      <SingleChoice
+        label={t('filter.mood')}
+        options={moods}
+        value={values.mood}
+        onChange={(mood) => choose({ mood })}
+      />
+    </Screen>
+  );
+}
+
+function AtVenue({ venueId }: { venueId: string }) {
+  return <CoffeeNowForm cafe={useVenue(venueId).venue} />;
+}
+
+function AtNearestCafe() {
+  return (
+    <CoffeeNowForm cafe={eventsApi.useCoffeeNowCafeQuery(COFFEE_NOW_START_MINUTES.usual).data} />
+  );
+}
+
+export function CoffeeNowScreen({ route }: ScreenProps<'CoffeeNow'>) {
+  const venueId = route.params?.venueId;
+  return venueId ? <AtVenue venueId={venueId} /> : <AtNearestCafe />;
+}
