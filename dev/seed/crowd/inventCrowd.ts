@@ -13,7 +13,7 @@ import type { MemberSpec } from '../account';
 import { FIRST_NAMES } from './names';
 import { readSurvey, type Respondent } from './survey';
 
-const ISTANBUL = '34';
+export const CROWD_CITY_ID = '34';
 const COFFEE_DISTRICTS = ['Kadıköy', 'Beşiktaş', 'Beyoğlu', 'Şişli', 'Üsküdar'];
 const DISTRICT_SPAN_DEGREES = 0.03;
 
@@ -63,7 +63,7 @@ function inventMember(
   now: number,
 ): MemberSpec {
   const { draw, is, oneOf } = drawsOf(id);
-  const districts = districtsOf(ISTANBUL);
+  const districts = districtsOf(CROWD_CITY_ID);
   const district = oneOf(
     'district',
     is('inCoffeeDistrict')
@@ -80,6 +80,7 @@ function inventMember(
     displayName: oneOf('name', FIRST_NAMES),
     birthYear: toIstanbulClock(now).getFullYear() - youngestAge - Math.floor(draw('age') * 7),
     language: 'tr',
+    cityId: CROWD_CITY_ID,
     district: district?.name,
     lastActiveAt,
     ...(is('setsMood') && { mood: oneOf('mood', MOODS), moodSetAt: lastActiveAt }),
