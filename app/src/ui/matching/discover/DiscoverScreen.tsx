@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useOwnProfile } from '../../account';
-import { Icon, Row, Screen, space, Text } from '../../design';
+import { Icon, IconButton, Row, Screen, space, Text } from '../../design';
+import { useAppNavigation } from '../../runtime';
 import { InvitesButton } from '../invites/InvitesButton';
 import { Deck } from './Deck';
 import { FiltersButton } from './FiltersButton';
@@ -29,6 +30,7 @@ function TitleAndCounters() {
 
 export function DiscoverScreen() {
   const { t } = useTranslation('matching');
+  const navigation = useAppNavigation();
   const { paused, hidden } = useOwnProfile();
 
   return (
@@ -38,6 +40,11 @@ export function DiscoverScreen() {
       toolbar={!paused && <MoodBar />}
       actions={
         <>
+          <IconButton
+            icon="scan"
+            label={t('discover.scan')}
+            onPress={() => navigation.navigate('Scanner')}
+          />
           <InvitesButton />
           <FiltersButton />
         </>

@@ -5,10 +5,32 @@ import { matchingApi, newcomerNotice, setDeckFilters } from '../../../core/match
 import { useOwnProfile } from '../../account';
 import { Button, EmptyState, Notice } from '../../design';
 import { PushPrompt } from '../../notifications';
-import { useAppDispatch, useAttempt, useLive, usePorts } from '../../runtime';
+import { useAppDispatch, useAppNavigation, useAttempt, useLive, usePorts } from '../../runtime';
 import { ProfileLimit } from '../member/ProfileLimit';
 
 const useCityName = () => cityById(useOwnProfile().cityId).name;
+
+function HostButton() {
+  const { t } = useTranslation('matching');
+  const navigation = useAppNavigation();
+  return (
+    <Button
+      label={t('empty.host')}
+      icon="calendar"
+      variant="tonal"
+      compact
+      onPress={() => navigation.navigate('EventForm', {})}
+    />
+  );
+}
+
+function Limit() {
+  return (
+    <ProfileLimit>
+      <HostButton />
+    </ProfileLimit>
+  );
+}
 
 function Filtered() {
   const { t } = useTranslation('matching');
@@ -54,6 +76,7 @@ function Nobody() {
           <PushPrompt kind="newcomer" reason={t('empty.nobody.pushReason')} />
         </>
       )}
+      <HostButton />
       <Button label={t('empty.share')} icon="share" variant="tonal" compact onPress={share} />
     </EmptyState>
   );
@@ -79,4 +102,4 @@ function Paused() {
 }
 
 /** Each reason for an empty deck, with its next step. */
-export const DECK_ENDS = { limit: ProfileLimit, filters: Filtered, nobody: Nobody, paused: Paused };
+export const DECK_ENDS = { limit: Limit, filters: Filtered, nobody: Nobody, paused: Paused };
