@@ -85,8 +85,9 @@ const deal =
 /** One round of whatever is due. Its end is an action, which starts the next round if one is due. */
 const syncDeck: UseCase<Promise<void>> = async (dispatch, getState, { clock, crashes }) => {
   const state = getState();
-  const isTierKnown = ownEntitlement.select(state).data !== undefined;
-  if (state.dealing.isBusy || !state.session.isOnline || !selectIsMember(state) || !isTierKnown)
+  const entitlement = ownEntitlement.select(state);
+  const isTierComing = entitlement.data === undefined && !entitlement.problem;
+  if (state.dealing.isBusy || !state.session.isOnline || !selectIsMember(state) || isTierComing)
     return;
   const need = selectNeed(state, clock.now());
   if (!need && Object.keys(state.deck.unsavedSkips).length === 0) return;

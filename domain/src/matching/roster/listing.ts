@@ -16,13 +16,14 @@ export const ROSTER_LOTS = 16;
 /** All that ranking and filtering need to know of a member. It never leaves the server. */
 export interface RosterListing extends Pick<
   Profile,
-  'id' | 'isBarista' | 'mood' | 'moodSetAt' | 'cell' | 'lastActiveAt'
+  'id' | 'mood' | 'moodSetAt' | 'cell' | 'lastActiveAt'
 > {
-  /** The member's taste signature and lot, as one number. */
+  /** Barista or not, taste signature and lot, as one number that sorts in that order. */
   group: number;
 }
 
 const TRAITS = [...TASTE_NOTES, ...BREW_METHODS];
+const FIRST_BARISTA_GROUP = 2 ** TRAITS.length * ROSTER_LOTS;
 const bitOf = (trait: (typeof TRAITS)[number]) => 1 << TRAITS.indexOf(trait);
 
 /** Methods take the high bits: they weigh most, so tastes that score alike sort together. */
@@ -37,15 +38,18 @@ export function tasteOfSignature(signature: number): Taste {
   };
 }
 
-export const signatureIn = (group: number) => Math.floor(group / ROSTER_LOTS);
+export const isBaristaGroup = (group: number) => group >= FIRST_BARISTA_GROUP;
+export const signatureIn = (group: number) =>
+  Math.floor((group % FIRST_BARISTA_GROUP) / ROSTER_LOTS);
 export const lotIn = (group: number) => group % ROSTER_LOTS;
 
 /** Null for a member whom strangers may not see. */
 export function rosterListingOf(profile: Profile): RosterListing | null {
   if (!isShownToStrangers(profile)) return null;
   const { id, isBarista, mood, moodSetAt, cell, lastActiveAt } = profile;
-  const group = signatureOf(profile) * ROSTER_LOTS + Math.floor(scatter(id) * ROSTER_LOTS);
-  return { id, group, isBarista, mood, moodSetAt, cell, lastActiveAt };
+  const lot = Math.floor(scatter(id) * ROSTER_LOTS);
+  const group = (isBarista ? FIRST_BARISTA_GROUP : 0) + signatureOf(profile) * ROSTER_LOTS + lot;
+  return { id, group, mood, moodSetAt, cell, lastActiveAt };
 }
 
 export function isRecentlyActive({ lastActiveAt }: Pick<Profile, 'lastActiveAt'>, now: number) {

@@ -6,6 +6,7 @@ import { memberDistance } from '../card';
 import type { DeckFilters } from '../filters';
 import { SCORE_WEIGHTS, scoreCompatibility } from '../score';
 import {
+  isBaristaGroup,
   isRecentlyActive,
   lotIn,
   ROSTER_LOTS,
@@ -47,7 +48,7 @@ export function deckRanking(viewer: Profile, filters: DeckFilters, now: number):
 
   function total(group: number, mood: Profile['mood']) {
     const forTaste = byTaste.ceiling(group);
-    if (forTaste === null) return null;
+    if (forTaste === null || (filters.baristasOnly && !isBaristaGroup(group))) return null;
     const score = forTaste + (ownMood && mood === ownMood ? SCORE_WEIGHTS.mood : 0);
     return score >= filters.minScore ? score : null;
   }
@@ -57,7 +58,6 @@ export function deckRanking(viewer: Profile, filters: DeckFilters, now: number):
     score(listing) {
       const mood = freshMood(listing, now);
       if (filters.mood && mood !== filters.mood) return null;
-      if (filters.baristasOnly && !listing.isBarista) return null;
       return isWithinReach(viewer, listing, filters) ? total(listing.group, mood) : null;
     },
   };

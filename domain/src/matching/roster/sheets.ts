@@ -1,7 +1,8 @@
 import { chunk, groupBy, sortBy, uniq } from 'es-toolkit';
 import { isRecentlyActive, type RosterListing } from './listing';
 
-const SHEET_CAPACITY = 800;
+/** About 60 KB once compressed. */
+const SHEET_CAPACITY = 1500;
 const GROUP_DIGITS = 5;
 
 type Place = Pick<RosterListing, 'group' | 'id'>;

@@ -6,7 +6,7 @@ import { rosterLogs, rosters, rosterSheets, type RosterLog } from '../collection
 import { pack, unpack } from './packed';
 
 /** Keeps a commit well below Firestore's 10 MB. */
-const SHEETS_PER_COMMIT = 100;
+const SHEETS_PER_COMMIT = 50;
 
 /** Moves logged edits onto their sheets. Searches are right without it; it keeps them cheap. */
 export async function foldRosterLogs(backend: Backend): Promise<void> {
