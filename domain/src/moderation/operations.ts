@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 import { brandFields, coffeeFields } from '../catalogue';
 import { defineOperations, idSchema, perDay, perHour, returns } from '../kernel';
-import { venueFields } from '../spots';
+import { venueFields, type Venue } from '../spots';
 import type { AuditRow } from './audit';
 import { decisionFields, resolutionFields } from './conduct';
 import type { DataExport } from './leaving';
@@ -49,6 +49,11 @@ export const moderationOperations = defineOperations({
     access: 'admin',
     input: z.object({ reportId: idSchema }),
     output: returns<{ webpBase64: string }>(),
+  },
+  listLikelyDuplicates: {
+    access: 'admin',
+    input: venueFields.pick({ name: true, position: true }),
+    output: returns<Venue[]>(),
   },
   resolveReport: {
     ...decision,

@@ -7,7 +7,7 @@ import { exportData } from './exportData';
 import { liftSuspension } from './liftSuspension';
 import { listAuditLog } from './listAuditLog';
 import { listSuspended } from './listSuspended';
-import { countQueues, listQueue, readReportPhoto } from './readQueues';
+import { countQueues, listLikelyDuplicates, listQueue, readReportPhoto } from './readQueues';
 import { resolveReport } from './resolveReport';
 import { reviewBrand, reviewCoffee, reviewVenue } from './review';
 import { steps } from './steps';
@@ -20,6 +20,7 @@ export const moderationContext: ServerContext = {
     countQueues,
     listQueue,
     readReportPhoto,
+    listLikelyDuplicates,
     resolveReport,
     reviewVenue,
     reviewCoffee,

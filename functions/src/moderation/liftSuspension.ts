@@ -1,16 +1,15 @@
 import { moderationOperations, Refusal } from '@bahane/domain';
 import { changeProfile } from '../account';
-import { queueNotice } from '../notifications';
 import { operation } from '../runtime';
 import { audit } from './audit';
 import { conductRecords } from './collections';
-import { reinstatementNotice } from './notices';
+import { mailStanding, reinstatementLetter } from './mailStanding';
 
 export const liftSuspension = operation(
   moderationOperations.liftSuspension,
   (backend, moderator, { memberId, reason }) =>
-    changeProfile(backend, memberId, ({ status }, change) => {
-      if (status !== 'suspended') throw new Refusal('already-decided');
+    changeProfile(backend, memberId, (member, change) => {
+      if (member.status !== 'suspended') throw new Refusal('already-decided');
       change.update(conductRecords(backend.db).doc(memberId), { suspension: null });
       audit(backend, change, {
         action: 'lift',
@@ -19,7 +18,7 @@ export const liftSuspension = operation(
         subjectId: memberId,
         moderatorId: moderator.id,
       });
-      queueNotice(backend, change, [memberId], reinstatementNotice);
+      change.afterCommit(() => mailStanding(backend, member, reinstatementLetter));
       return { status: 'active' };
     }),
 );

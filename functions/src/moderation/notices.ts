@@ -29,16 +29,11 @@ export const rejectionNotice = (name: string, reason: string, path: string) =>
     en: { title: 'We couldn’t add your suggestion', body: `${name}: ${reason}` },
   });
 
-// These three show on a lock screen, so the particulars stay in the app.
+// These two show on a lock screen, so the particulars stay in the app.
 
 export const sanctionNotice = notice('review', '/profile', {
   tr: { title: 'Moderatörlerden bir mesajın var', body: 'Okumak için Bahane’yi aç.' },
   en: { title: 'A message from the moderators', body: 'Open Bahane to read it.' },
-});
-
-export const reinstatementNotice = notice('review', '/discover', {
-  tr: { title: 'Hesabın yeniden açıldı', body: 'Kaldığın yerden devam edebilirsin.' },
-  en: { title: 'Your account is open again', body: 'You can pick up where you left off.' },
 });
 
 export const reportOutcomeNotice = (wasUpheld: boolean) =>

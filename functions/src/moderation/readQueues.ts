@@ -1,6 +1,7 @@
 import { moderationOperations, Refusal, type QueueEntry } from '@bahane/domain';
 import { operation } from '../runtime';
 import { reportPhotos } from '../safety';
+import { likelyDuplicatesOf } from '../spots';
 import { countWaiting, QUEUES } from './queues';
 
 export const countQueues = operation(moderationOperations.countQueues, ({ db }) =>
@@ -28,4 +29,9 @@ export const readReportPhoto = operation(
     if (!photo) throw new Refusal('not-found');
     return { webpBase64: photo.webp.toString('base64') };
   },
+);
+
+export const listLikelyDuplicates = operation(
+  moderationOperations.listLikelyDuplicates,
+  ({ db }, _caller, venue) => likelyDuplicatesOf(db, venue),
 );

@@ -3,6 +3,7 @@ import { writeProfile } from '../account';
 import { queueNotice } from '../notifications';
 import { profiles, type Backend, type Change } from '../runtime';
 import { conductRecords } from './collections';
+import { mailStanding, suspensionLetter } from './mailStanding';
 import { sanctionNotice } from './notices';
 
 /** Puts a sanction on its member's record. Content without an author can only be removed. */
@@ -26,4 +27,5 @@ export async function imposeSanction(
   // Otherwise one moderator could lock all the others out.
   if (before.role === 'admin') throw new Refusal('is-moderator');
   await writeProfile(backend, change, { before, after: { ...before, status: 'suspended' } });
+  change.afterCommit(() => mailStanding(backend, before, suspensionLetter(sanction.reason)));
 }

@@ -10,7 +10,7 @@ import {
   type QueueKind,
   type SuspendedMember,
 } from '@bahane/domain';
-import { api, problemOf, running, type Ports } from '../runtime';
+import { api, problemOf, running, type PageRequest, type Ports } from '../runtime';
 
 /** A role can be newer than the token, so a refusal is believed only of a fresh one. */
 async function callAsModerator<Op extends Operation>(
@@ -41,7 +41,7 @@ const deciding = <Op extends Operation>(operation: Op) => ({
 const paging = <Row, Arg>(
   list: (ports: Ports, after: After, arg: Arg) => Promise<ModerationPage<Row>>,
 ) => ({
-  ...running(({ queryArg, pageParam }: { queryArg: Arg; pageParam: After }, ports) =>
+  ...running(({ queryArg, pageParam }: PageRequest<Arg, After>, ports) =>
     list(ports, pageParam, queryArg),
   ),
   infiniteQueryOptions: {
@@ -65,6 +65,7 @@ export const moderationApi = api.enhanceEndpoints<string>({ addTagTypes: [TAG] }
     auditLog: build.infiniteQuery<ModerationPage<AuditRow>, undefined, After>(
       paging((ports, after) => callAsModerator(ports, operations.listAuditLog, { after })),
     ),
+    likelyDuplicates: build.query(moderating(operations.listLikelyDuplicates)),
     reportPhoto: build.query({ ...moderating(operations.readReportPhoto), keepUnusedDataFor: 0 }),
     resolveReport: build.mutation(deciding(operations.resolveReport)),
     reviewVenue: build.mutation(deciding(operations.reviewVenue)),

@@ -29,7 +29,7 @@ export const tr: typeof en = {
       invite: 'Daveti şikâyet et',
       message: 'Mesajı şikâyet et',
       event: 'Etkinliği şikâyet et',
-      tip: 'İpucunu şikâyet et',
+      tip: 'Tüyoyu şikâyet et',
       venue: 'Mekânı şikâyet et',
       coffee: 'Kahveyi şikâyet et',
       brand: 'Markayı şikâyet et',
