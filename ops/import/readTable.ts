@@ -78,9 +78,11 @@ export async function* readTable<Column extends string>(
   const filterPlace = wanted ? found.indexOf(plain(heading)) : -1;
   const isSkipped = (values: string[]) =>
     filterPlace >= 0 && !wanted?.test(values[filterPlace] ?? '');
+  const repeatsHeader = (values: string[]) =>
+    values.every((value, at) => plain(value) === found[at]);
   try {
     for await (const { line, values } of recordsOf(file, { delimiter, quote: !isUnquoted })) {
-      if (line <= header.line || !values.some(Boolean)) continue;
+      if (line <= header.line || !values.some(Boolean) || repeatsHeader(values)) continue;
       const cells = mapValues(
         places,
         (own) => own.map((place) => values[place]).find(Boolean) ?? '',

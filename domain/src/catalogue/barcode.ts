@@ -43,24 +43,19 @@ export function checkDigitOf(body: string): number {
 const isChecked = (code: string) =>
   Number(code) > 0 && checkDigitOf(code.slice(0, -1)) === Number(code.slice(-1));
 
-const UPC_E_EXPANSIONS: [RegExp, (head: string, tail: string, mode: string) => string][] = [
-  [/^(\d{3})(\d{3})([0-2])/, (head, tail, mode) => `${head}${mode}0000${tail}`],
-  [/^(\d{4})(\d{2})(3)/, (head, tail) => `${head}00000${tail}`],
-  [/^(\d{5})(\d)(4)/, (head, tail) => `${head}00000${tail}`],
-  [/^(\d{6})()([5-9])/, (head, _, mode) => `${head}0000${mode}`],
-];
-
 /** UPC-E is a UPC-A with its run of zeros left out; the seventh digit says where they were. */
-function expandUpcE(code: string): string[] {
-  return UPC_E_EXPANSIONS.filter(([pattern]) => pattern.test(code)).map(([pattern, expand]) =>
-    code.replace(pattern, expand),
-  );
+function expandUpcE(code: string): string {
+  const mode = Number(code[6]);
+  const check = code.slice(7);
+  if (mode <= 2) return `${code.slice(0, 3)}${mode}0000${code.slice(3, 6)}${check}`;
+  if (mode <= 4) return `${code.slice(0, mode + 1)}00000${code.slice(mode + 1, 6)}${check}`;
+  return `${code.slice(0, 6)}0000${mode}${check}`;
 }
 
 function readingsOf(digits: string, symbology?: Symbology): string[] {
   if (digits.length !== SHORT_LENGTH || symbology === 'ean8') return [digits];
-  if (symbology === 'upc_e') return expandUpcE(digits);
-  return digits.startsWith('0') ? [...expandUpcE(digits), digits] : [digits];
+  if (symbology === 'upc_e') return [expandUpcE(digits)];
+  return digits.startsWith('0') ? [expandUpcE(digits), digits] : [digits];
 }
 
 export function hintOfGtin(gtin: string): BarcodeHint | null {

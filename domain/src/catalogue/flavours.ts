@@ -18,8 +18,8 @@ const FLAVOUR_WORDS: Record<TasteNote, string> = {
   floral: `cicek* ciceg* yasemin* gul lavanta* bergamot* hanimeli* papatya* menekse* ihlamur* hibiskus*
     cay cayi floral* flower* blossom* jasmin* rose roses lavender* honeysuckle* chamomile* violet*
     hibiscus* elderflower* lemongrass tea`,
-  bold: `yogun* sert* guclu* govde* dolgun* baharat* tutun* toprak* isli duman* sedir* odun* karabiber*
-    tarcin* karanfil* kakule* bold* intense* strong* body bodied spic* tobacco* earth* smok* cedar*
+  bold: `yogun* sert* guclu* dolgun* baharat* tutun* toprak* isli duman* sedir* odun* karabiber*
+    tarcin* karanfil* kakule* bold* intense* strong* full heavy spic* tobacco* earth* smok* cedar*
     wood* pepper* cinnamon* clove cloves cardamom* nutmeg leather* roasty`,
 };
 

@@ -15,6 +15,8 @@ export interface StoredCoffee extends Coffee {
   /** Its regions and their countries. */
   originIds: string[];
   isSingleOrigin: boolean;
+  /** The same for every spelling of its brand and its name. */
+  nameKey: string;
   companyPrefixes: string[];
 }
 

@@ -2,12 +2,10 @@ import {
   COFFEE_LIMITS,
   fieldsOfCoffee,
   mergeCoffeeFields,
-  sortKeyOf,
   type Coffee,
   type CoffeeFields,
 } from '@bahane/domain';
-import type { Firestore } from 'firebase-admin/firestore';
-import { readAll, type Backend, type Change } from '../runtime';
+import type { Backend, Change } from '../runtime';
 import { brands, coffees } from './collections';
 import { describeCoffee } from './describeCoffee';
 import { pendingCoffees, pendingSuggestionsOf, type Decision, type Verdict } from './pending';
@@ -16,15 +14,14 @@ import { saveCoffee, type CoffeeContent } from './saveCoffee';
 
 /** The same roaster's coffee of the same name: the suggestion is another pack of it. */
 async function findTwin(
-  db: Firestore,
+  change: Change,
   { name, brandName }: CoffeeFields,
 ): Promise<Coffee | undefined> {
-  const twins = coffees(db)
-    .where('status', '==', 'approved')
-    .where('brand.id', '==', idOfNames(brandName))
-    .where('sortKey', '>=', sortKeyOf(name, ''))
-    .where('sortKey', '<', sortKeyOf(name, '~'));
-  return (await readAll(twins.limit(1))).find(({ gtins }) => gtins.length < COFFEE_LIMITS.barcodes);
+  if (!brandName) return undefined;
+  const namesakes = coffees(change.db).where('nameKey', '==', idOfNames(brandName, name));
+  const [found] = (await namesakes.where('status', '==', 'approved').limit(1).get()).docs;
+  const twin = found && (await change.read(found.ref));
+  return twin && twin.gtins.length < COFFEE_LIMITS.barcodes ? twin : undefined;
 }
 
 async function approve(
@@ -33,7 +30,7 @@ async function approve(
   fields: CoffeeFields,
   now: number,
 ): Promise<CoffeeContent> {
-  const twin = await findTwin(change.db, fields);
+  const twin = await findTwin(change, fields);
   if (!twin) return { ...pending, ...(await describeCoffee(change, fields, 'approved', now)) };
 
   change.delete(coffees(change.db).doc(pending.id));

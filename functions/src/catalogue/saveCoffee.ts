@@ -9,6 +9,7 @@ import {
 import { difference, isEqual, uniq } from 'es-toolkit';
 import type { Change } from '../runtime';
 import { barcodes, coffees, type StoredCoffee } from './collections';
+import { idOfNames } from './saveBrand';
 
 export type CoffeeContent = Omit<Coffee, 'sortKey'>;
 
@@ -20,6 +21,7 @@ function withQueryFields(coffee: CoffeeContent): StoredCoffee {
     terms: searchTermsOf(searchedTextsOf(coffee)),
     originIds: uniq(origins.flatMap((origin) => [origin.id, origin.countryId])),
     isSingleOrigin: isSingleOrigin(coffee),
+    nameKey: idOfNames(coffee.brand?.name ?? '', name),
     companyPrefixes: uniq(gtins.flatMap((gtin) => companyPrefixOf(gtin) ?? [])),
   };
 }

@@ -49,8 +49,13 @@ async function locate(change: Change, drafts: Map<string, CoffeeContent>, row: C
   if (holder) return { id: holder.id, known: await current(holder.id) };
 
   const sibling = await current(sharedIdOf(row));
-  const isFull = sibling && union(sibling.gtins, row.gtins).length > COFFEE_LIMITS.barcodes;
-  return isFull ? { id: row.gtins[0], known: undefined } : { id: sharedIdOf(row), known: sibling };
+  const takesRow =
+    !sibling ||
+    (idOfNames(sibling.name) === idOfNames(row.name) &&
+      union(sibling.gtins, row.gtins).length <= COFFEE_LIMITS.barcodes);
+  return takesRow
+    ? { id: sharedIdOf(row), known: sibling }
+    : { id: row.gtins[0], known: undefined };
 }
 
 /** What a row states replaces what was known; an empty cell erases nothing. */

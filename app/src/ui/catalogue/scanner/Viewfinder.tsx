@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
@@ -28,11 +29,17 @@ function Beam() {
 
 /** A clear window in a dimmed picture. It closes in and turns green while it holds a code. */
 export function Viewfinder({ isLocked }: { isLocked: boolean }) {
+  const { t } = useTranslation('catalogue');
   const closing = useAnimatedStyle(() => ({
     transform: [{ scale: withSpring(isLocked ? LOCKED_SCALE : 1) }],
   }));
   return (
-    <Animated.View aria-hidden style={[styles.frame, closing]}>
+    <Animated.View
+      accessible
+      role="img"
+      aria-label={t(isLocked ? 'scanner.locked' : 'scanner.searching')}
+      style={[styles.frame, closing]}
+    >
       <View style={styles.shade} />
       <Svg {...FRAME} style={StyleSheet.absoluteFill}>
         <Path

@@ -4,6 +4,8 @@ export const enScanning = {
     aim: 'Point at the barcode',
     promise: 'See how the coffee suits you, and who nearby loves it.',
     type: 'Type the code',
+    searching: 'Looking for a barcode',
+    locked: 'Barcode in view',
     torchOn: 'Turn the torch on',
     torchOff: 'Turn the torch off',
   },

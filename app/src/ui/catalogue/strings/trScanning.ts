@@ -6,6 +6,8 @@ export const trScanning: typeof enScanning = {
     aim: 'Barkodu çerçeveye getir',
     promise: 'Kahve damağına uyuyor mu, şehrinde kimler seviyor, hemen gör.',
     type: 'Kodu elle yaz',
+    searching: 'Barkod aranıyor',
+    locked: 'Barkod çerçevede',
     torchOn: 'Feneri aç',
     torchOff: 'Feneri kapat',
   },
