@@ -7,7 +7,7 @@ export const MATCHES_LISTED = 1000;
 export interface Match {
   id: string;
   memberIds: string[];
-  /** One who deletes their account is gone from here at once. */
+  /** An unmatch or a block empties it, and one who deletes their account leaves it at once. */
   members: Record<string, MemberSummary>;
   /**
    * Who still has the chat: both while it is active, nobody after an unmatch or a block, and the

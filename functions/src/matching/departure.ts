@@ -52,7 +52,7 @@ function eraseFromOthers(backend: Backend, memberId: string) {
   const removal = FieldValue.arrayRemove(memberId);
   return Promise.all([
     changeEach(matchesOf(db, memberId), (change, { memberIds }, ref) => {
-      if (memberIds.length > 1) change.update(ref, { memberIds: removal });
+      if (without(memberIds, memberId).length > 0) change.update(ref, { memberIds: removal });
       else change.delete(ref);
     }),
     changeEach(pairsOf(backend, memberId), (change, { memberIds }, ref) => {

@@ -18,6 +18,11 @@ export async function part(
 
   const match = matchId && (await change.read(matches(db).doc(matchId)));
   if (!match) return;
-  change.update(matches(db).doc(match.id), { status: 'ended', listedFor: [] });
+  change.update(matches(db).doc(match.id), {
+    status: 'ended',
+    listedFor: [],
+    members: {},
+    notes: [],
+  });
   for (const { matchEnded } of backend.steps) await matchEnded?.(backend, change, match);
 }

@@ -22,6 +22,7 @@ function spread(db: Firestore, summary: MemberSummary) {
       change.update(ref, { to: summary });
     }),
     changeEach(matchesOf(db, id).where('status', '==', 'active'), (change, match, ref) => {
+      if (!(id in match.members)) return;
       change.set(ref, { ...match, members: { ...match.members, [id]: summary } });
     }),
   ]);

@@ -23,6 +23,7 @@ it('ends the Match and empties both decks on a block, and an unblock makes them 
   await addMatch(stage, ada, bora);
   await block(ada, bora);
   expect(await all('matches')).toMatchObject([{ status: 'ended', listedFor: [] }]);
+  expect(partnerIn((await all('matches'))[0], bora.id)).toBeNull();
   expect([await deckOf(ada), await deckOf(bora)]).toEqual([[], []]);
   await unblock(ada, bora);
   expect([await deckOf(ada), await deckOf(bora)]).toEqual([[bora.id], [ada.id]]);
@@ -88,7 +89,8 @@ it('leaves the other member a nameless chat after a deletion, and no trace of wh
   expect(match).toMatchObject({ status: 'ended', listedFor: [partner.id] });
   expect(partnerIn(match, partner.id)).toBeNull();
 
-  await steps.erase(stage.backend, leaver.id);
+  await Promise.all(alike(2).map(() => steps.erase(stage.backend, leaver.id)));
+  expect(await all('matches')).toMatchObject([{ memberIds: [partner.id] }]);
   await stage.db.doc(`profiles/${leaver.id}`).delete();
   const stored = await Promise.all((await stage.db.listCollections()).map((each) => each.get()));
   const readable = (value) => (Buffer.isBuffer(value) ? unpack(value) : value);

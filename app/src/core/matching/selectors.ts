@@ -12,19 +12,22 @@ export function selectIsLimited(state: State, now: number): boolean {
   return data !== undefined && tierOf(data, now) === 'free';
 }
 
-const selectProblem = (state: State) =>
-  selectIsOnline(state) ? (state.dealing.problem ?? null) : OFFLINE;
+const selectProblem = (state: State) => (selectIsOnline(state) ? state.dealing.problem : OFFLINE);
 
 /** With no cards, `end` says why, or else `problem` does; with neither, cards are on their way. */
-export const selectDeck = createSelector([(state: State) => state.deck, selectProblem], (deck, problem) => ({
-  cards: deck.cards,
-  filters: deck.filters,
-  end: deck.end,
-  problem,
-  canUndo: deck.lastSkipped !== null,
-}));
+export const selectDeck = createSelector(
+  [(state: State) => state.deck, selectProblem],
+  (deck, problem) => ({
+    cards: deck.cards,
+    filters: deck.filters,
+    end: deck.end,
+    problem,
+    canUndo: deck.lastSkipped !== null,
+  }),
+);
 
-const selectUsage = (state: State, now: number) => usageToday(ownUsage.select(state).data, selectMemberId(state), now);
+const selectUsage = (state: State, now: number) =>
+  usageToday(ownUsage.select(state).data, selectMemberId(state), now);
 
 /** The deal's own count comes with its cards, so the counter never jumps while the two travel. */
 function selectProfilesLeft(state: State, now: number) {
@@ -35,7 +38,11 @@ function selectProfilesLeft(state: State, now: number) {
 
 /** What a Free member has left today. Null for the others. */
 export const selectAllowance = createSelector(
-  [selectIsLimited, (state: State, now: number) => freeInvitesLeft(selectUsage(state, now)), selectProfilesLeft],
+  [
+    selectIsLimited,
+    (state: State, now: number) => freeInvitesLeft(selectUsage(state, now)),
+    selectProfilesLeft,
+  ],
   (isLimited, invitesLeft, profilesLeft) => (isLimited ? { invitesLeft, profilesLeft } : null),
   { argsMemoize: lruMemoize },
 );
