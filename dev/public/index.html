@@ -45,6 +45,10 @@
       #root {
         display: flex;
       }
+      /* Grows with its text, as on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       * {
         scrollbar-width: none;
       }

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import express from 'express';
 import { startEmulators, type EmulatorOptions } from './emulators';
 import { bundleDevFunctions } from './functionsBundle';
+import { identityProvider } from './identityProvider';
 import { startInbox } from './inbox';
 import { confineToLoopback } from './loopback';
 import { localPath } from './paths';
@@ -40,6 +41,7 @@ export async function startStack(options: StackOptions) {
 
     const routes = express.Router();
     const consoleServer = express()
+      .use('/identity', identityProvider)
       .use(routes)
       .get('/inbox', (_, response) => response.json(inbox.messages))
       .delete('/inbox', (_, response) => response.json(inbox.messages.splice(0)));
@@ -50,12 +52,16 @@ export async function startStack(options: StackOptions) {
       cleanUps.push(await bundleDevFunctions(join(folder, 'functions'), { watch }));
     }
 
-    const env = { ...loopback.env, SMTP_PORT: String(ports.smtp) };
+    const { auth, firestore, functions } = ports;
+    const addresses = { host: LOOPBACK, auth, firestore, functions, console: ports.console };
+    const env = {
+      ...loopback.env,
+      SMTP_PORT: String(ports.smtp),
+      EXPO_PUBLIC_DEV_STACK: JSON.stringify(addresses),
+    };
     const emulators = await startEmulators(options, { folder, ports, env });
     cleanUps.push(emulators.stop);
 
-    const { auth, firestore, functions } = ports;
-    const addresses = { host: LOOPBACK, auth, firestore, functions, console: ports.console };
     return {
       addresses,
       /** Points a Node process at this stack, and at nothing else. */
@@ -63,7 +69,6 @@ export async function startStack(options: StackOptions) {
         ...env,
         FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${firestore}`,
         FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${auth}`,
-        EXPO_PUBLIC_DEV_STACK: JSON.stringify(addresses),
       },
       /** Takes further routes to serve on the console's port. */
       routes,

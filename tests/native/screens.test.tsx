@@ -34,6 +34,7 @@ const ports = {
     BAHANE_FIREBASE_API_KEY: 'any',
     BAHANE_MAPBOX_TOKEN: 'pk.any',
     BAHANE_SENTRY_DSN: 'http://any@127.0.0.1/1',
+    BAHANE_DOWNLOAD_URL: 'https://bahane.test',
     BAHANE_PUBLISHER: 'Bahane',
     BAHANE_CONTACT_EMAIL: 'merhaba@bahane.test',
   }),
