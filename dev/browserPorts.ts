@@ -1,6 +1,7 @@
 import { serverClock, type Ports } from '@bahane/app/src/core/runtime';
 import { expoDevice } from '@bahane/app/src/platform/device/expoDevice';
 import { expoPhotoPicker } from '@bahane/app/src/platform/photos/expoPhotoPicker';
+import { relayAuthoriser } from '@bahane/app/src/platform/signIn/relayAuthoriser';
 import { noop } from 'es-toolkit';
 import { browserSessionPersistence } from 'firebase/auth';
 import { withAirplaneMode } from './standIns/airplaneMode';
@@ -34,6 +35,7 @@ export function browserPorts(): Ports {
     MapView: LibreMapView,
     camera: webcam(),
     DateTimeInput: BrowserDateTimeInput,
+    authoriser: relayAuthoriser(connection.functionsUrl, `${window.location.origin}/sign-in`),
     photoPicker: expoPhotoPicker,
   };
 }

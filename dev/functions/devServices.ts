@@ -7,6 +7,8 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { DEV_PROJECT } from '../addresses';
 import { tapFirestore } from '../stack/firestore/tap';
+import { DEV_PUBLISHER } from '../standIns/publisher';
+import { devProviders } from './devProviders';
 import { fakePushService } from './fakePushService';
 import { fakeStore } from './fakeStore';
 
@@ -27,7 +29,9 @@ export function devServices(projectId = DEV_PROJECT) {
     random: cryptoRandom,
     mail: smtpMailer({ url: `smtp://127.0.0.1:${SMTP_PORT}`, from: 'Bahane <kod@bahane.test>' }),
     push: fakePushService(db),
-    stores: { apple: fakeStore },
+    stores: { apple: fakeStore, google: fakeStore },
+    providers: devProviders(),
+    publisher: DEV_PUBLISHER,
     hashSecret: 'known-to-every-developer',
   };
   return { services, meter };

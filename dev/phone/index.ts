@@ -4,6 +4,7 @@ import { mapboxView } from '@bahane/app/src/platform/map/mapboxView';
 import { phonePorts } from '@bahane/app/src/platform/phonePorts';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
+import { devStack, functionsUrlOf } from '../addresses';
 import { emulatedFirebase } from '../standIns/emulatedFirebase';
 import { DEV_PUBLISHER } from '../standIns/publisher';
 
@@ -13,7 +14,7 @@ const mapToken: unknown = Constants.expoConfig?.extra?.BAHANE_MAPBOX_TOKEN;
 registerRootComponent(
   createApp({
     ...emulatedFirebase(keychainPersistence).ports,
-    ...phonePorts(),
+    ...phonePorts(functionsUrlOf(devStack())),
     crashes: { report: console.error },
     publisher: DEV_PUBLISHER,
     MapView: typeof mapToken === 'string' ? mapboxView(mapToken) : () => null,

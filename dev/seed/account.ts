@@ -1,6 +1,6 @@
 import { DAY, type Position, type Profile, type Tier } from '@bahane/domain';
 import { newProfile, writeProfile } from '@bahane/functions/src/account';
-import { entitlements } from '@bahane/functions/src/membership';
+import { writeEntitlement } from '@bahane/functions/src/membership';
 import { commitIfUnchanged, profiles, type Backend } from '@bahane/functions/src/runtime';
 
 export type MemberSpec = Partial<Profile> & { tier?: Tier; position?: Position };
@@ -32,9 +32,9 @@ export function inventProfile(
   return { ...profile, ...fields };
 }
 
-export async function setTier({ db, clock }: Backend, userId: string, tier: Tier, days = 30) {
-  const expiresAt = clock.now() + days * DAY;
-  await entitlements(db).doc(userId).set({ userId, tier, expiresAt, source: 'seed' });
+export function setTier(backend: Backend, userId: string, tier: Tier, days = 30) {
+  const entitlement = { userId, tier, expiresAt: backend.clock.now() + days * DAY, source: 'seed' };
+  return commitIfUnchanged(backend.db, (change) => writeEntitlement(backend, change, entitlement));
 }
 
 /** A member with an account, a Profile and all that other contexts derive from it. */

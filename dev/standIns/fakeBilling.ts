@@ -1,15 +1,36 @@
-import type { Billing } from '@bahane/app/src/core/membership';
-import { Failure } from '@bahane/app/src/core/runtime';
-import { DAY, SECOND, type Receipt } from '@bahane/domain';
+import type { Billing, OwnedPurchase } from '@bahane/app/src/core/membership';
+import { DAY, SECOND, type PaidTier } from '@bahane/domain';
 import { delay } from 'es-toolkit';
 import { readSwitches } from './switches';
 
-const OWNED = 'bahane.purchase';
-const SLOW_STORE = 4 * SECOND;
+const SLOW_STORE = 3 * SECOND;
+const UPDATED = 'bahane:store';
 
-const receiptFor = (token: string): Receipt => ({ store: 'apple', token });
+/** The store account's purchase is shared by all tabs; each tab knows of it only once it has asked. */
+const slot = (storage: () => Storage, key: string) => ({
+  read: () => JSON.parse(storage().getItem(key) ?? 'null') as OwnedPurchase | null,
+  write: (purchase: OwnedPurchase | null) => storage().setItem(key, JSON.stringify(purchase)),
+});
+const inAccount = slot(() => localStorage, 'bahane.purchase');
+const onPhone = slot(() => sessionStorage, 'bahane.purchase');
+const awaitingApproval = slot(() => sessionStorage, 'bahane.pendingPurchase');
 
-/** A store whose next answer the dev console chooses. All tabs share its account. */
+function invent(tier: PaidTier, accountToken: string): OwnedPurchase {
+  const token = `fake:${accountToken}:${tier}:${Date.now() + 30 * DAY}`;
+  return { receipt: { store: 'apple', token }, tier, isFinished: false };
+}
+
+function own(purchase: OwnedPurchase | null) {
+  inAccount.write(purchase);
+  onPhone.write(purchase);
+}
+
+export function approvePendingPurchase() {
+  own(awaitingApproval.read() ?? inAccount.read());
+  window.dispatchEvent(new Event(UPDATED));
+}
+
+/** A store whose next answer the dev console chooses. */
 export const fakeBilling: Billing = {
   getOffers: () =>
     Promise.resolve([
@@ -17,21 +38,32 @@ export const fakeBilling: Billing = {
       { tier: 'business', price: '₺799,99' },
     ]),
 
-  async purchase(tier) {
+  async purchase(tier, accountToken) {
     const { billing: script } = readSwitches();
-    if (script === 'failure') throw new Failure('unavailable');
-    if (script === 'cancel') return { status: 'cancelled' };
-    if (script === 'pending') return { status: 'pending' };
+    if (script === 'failure') throw new Error('The store is scripted to fail');
+    if (script === 'cancel') return 'cancelled';
+    if (script === 'pending') {
+      awaitingApproval.write(invent(tier, accountToken));
+      return 'pending';
+    }
     if (script === 'delay') await delay(SLOW_STORE);
-    const token = `fake:${crypto.randomUUID()}:${tier}:${Date.now() + 30 * DAY}`;
-    localStorage.setItem(OWNED, token);
-    return { status: 'purchased', receipt: receiptFor(token) };
+    own(invent(tier, accountToken));
+    return 'purchased';
   },
 
-  restore() {
-    const token = localStorage.getItem(OWNED);
-    return Promise.resolve(token ? receiptFor(token) : null);
+  restore: () => Promise.resolve(onPhone.write(inAccount.read())),
+  currentEntitlement: () => Promise.resolve(onPhone.read()),
+
+  finish() {
+    const purchase = onPhone.read();
+    return Promise.resolve(own(purchase && { ...purchase, isFinished: true }));
   },
 
-  currentEntitlement: () => Promise.resolve(null),
+  manage: () =>
+    Promise.resolve(window.alert('On a phone, the store’s subscriptions page opens here.')),
+
+  watch(onUpdate) {
+    window.addEventListener(UPDATED, onUpdate);
+    return () => window.removeEventListener(UPDATED, onUpdate);
+  },
 };

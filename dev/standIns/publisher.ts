@@ -1,6 +1,4 @@
-import type { Publisher } from '@bahane/domain';
-
-export const DEV_PUBLISHER: Publisher = {
+export const DEV_PUBLISHER = {
   name: 'Örnek Kahve Teknolojileri A.Ş.',
   email: 'destek@bahane.test',
   downloadUrl: 'https://bahane.test',

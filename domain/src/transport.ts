@@ -14,3 +14,10 @@ export const CALL_TIMEOUT = 15 * SECOND;
 export function callableFor(operation: Pick<Operation, 'name' | 'access'>): string {
   return operation.access === 'anyone' ? operation.name : 'api';
 }
+
+export const deployedFunctionsUrl = (projectId: string) =>
+  `https://${REGION}-${projectId}.cloudfunctions.net`;
+
+/** The HTTPS function that Apple and Google sign-in pass through, and where it returns to. */
+export const SIGN_IN_RELAY = 'signInRelay';
+export const SIGN_IN_RETURN_URL = `${LINK_PREFIX}sign-in`;

@@ -54,3 +54,24 @@ test('a returning member signs in through trouble, edits, changes language and s
   await shot(page, 'welcome-tr');
   expect(await page.evaluate(() => JSON.stringify(sessionStorage))).not.toContain('Deniz');
 });
+
+test('cancelling at Google changes nothing; Apple opens the account of the same address', async ({
+  phone,
+  stage,
+}) => {
+  const member = await stage.addMember();
+  const page = await phone(null);
+  const visit = async (provider) => {
+    const opening = page.waitForEvent('popup');
+    await button(page, `Continue with ${provider}`).click();
+    return opening;
+  };
+
+  const google = await visit('Google');
+  await Promise.all([google.waitForEvent('close'), button(google, 'Cancel').click()]);
+
+  const apple = await visit('Apple');
+  await apple.getByLabel('E-mail').fill(emailOf(member.id));
+  await button(apple, 'Allow').click();
+  await expect(page.getByRole('heading', { name: 'Discover', exact: true })).toBeVisible();
+});

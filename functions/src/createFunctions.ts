@@ -1,14 +1,17 @@
-import { callableFor, REGION } from '@bahane/domain';
+import { callableFor, REGION, SIGN_IN_RELAY } from '@bahane/domain';
 import { mapValues, once, uniq } from 'es-toolkit';
+import type { Response } from 'express';
 import { onInit } from 'firebase-functions/core';
 import { onDocumentWritten } from 'firebase-functions/firestore';
-import { onCall, onRequest } from 'firebase-functions/https';
+import { onCall, onRequest, type Request } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
-import { servePhoto } from './account';
+import { relaySignIn, serveLegalPage, servePhoto } from './account';
 import { answerCall } from './answerCall';
 import { createServer, OPERATIONS, TRIGGERS } from './createServer';
-import { CADENCES } from './runtime';
+import { CADENCES, type Backend } from './runtime';
 import type { Services } from './services';
+
+type Page = (backend: Backend, request: Request, response: Response) => Promise<void> | void;
 
 const JOB_TIMEOUT_SECONDS = 540;
 
@@ -27,13 +30,17 @@ export function createFunctions(connect: () => Services, secrets: string[] = [])
     );
     return [name, trigger] as const;
   });
+  const serve = (page: Page) =>
+    onRequest({ ...options, cors: true }, (request, response) =>
+      page(server().backend, request, response),
+    );
 
   return {
     ...Object.fromEntries(callables),
     ...Object.fromEntries(triggers),
-    photo: onRequest({ ...options, cors: true }, (request, response) =>
-      servePhoto(server().backend, request, response),
-    ),
+    photo: serve(servePhoto),
+    legal: serve(serveLegalPage),
+    [SIGN_IN_RELAY]: serve(relaySignIn),
     ...mapValues(CADENCES, (schedule, cadence) =>
       onSchedule({ ...options, schedule, timeoutSeconds: JOB_TIMEOUT_SECONDS }, () =>
         server().runJobs(cadence),

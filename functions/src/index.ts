@@ -1,4 +1,5 @@
 import { createFunctions } from './createFunctions';
-import { productionServices, SECRET_NAMES } from './productionServices';
+import { productionServices } from './productionServices';
+import { SECRET_NAMES } from './settings';
 
 export = createFunctions(() => productionServices(process.env), SECRET_NAMES);

@@ -44,7 +44,7 @@ export function fakeHardware({ position }) {
       dismiss: asyncNoop,
       nameChannels: asyncNoop,
     },
-    billing: { currentEntitlement: async () => null },
+    billing: { currentEntitlement: async () => null, watch: () => noop },
   };
   return { disk, connection, foreground, ports };
 }

@@ -1,4 +1,4 @@
-import { readSettings, REGION } from '@bahane/domain';
+import { deployedFunctionsUrl, readSettings } from '@bahane/domain';
 import { z } from 'zod/v3';
 import type { Ports } from '../core/runtime';
 import { sentryReporter } from './crashes/sentryReporter';
@@ -24,7 +24,7 @@ export function productionPorts(configuration: unknown): Ports {
   const crashes = sentryReporter(settings.BAHANE_SENTRY_DSN);
   const firebase = connectFirebase({
     options: { projectId, apiKey: settings.BAHANE_FIREBASE_API_KEY },
-    functionsUrl: `https://${REGION}-${projectId}.cloudfunctions.net`,
+    functionsUrl: deployedFunctionsUrl(projectId),
     persistence: keychainPersistence,
   });
   const publisher = {
@@ -34,7 +34,7 @@ export function productionPorts(configuration: unknown): Ports {
   };
   return {
     ...firebasePorts(firebase),
-    ...phonePorts(),
+    ...phonePorts(firebase.functionsUrl),
     crashes,
     publisher,
     MapView: mapboxView(settings.BAHANE_MAPBOX_TOKEN),

@@ -1,5 +1,13 @@
 import { z } from 'zod/v3';
-import { choiceOf, defineOperations, LANGUAGES, perHour, problem, publicText, returns } from '../kernel';
+import {
+  choiceOf,
+  defineOperations,
+  LANGUAGES,
+  perHour,
+  problem,
+  publicText,
+  returns,
+} from '../kernel';
 import { cityIdSchema, districtsOf, positionSchema } from '../places';
 import { photoUploadSchema } from './photo';
 import type { Profile } from './profile';
@@ -45,6 +53,14 @@ export const accountOperations = defineOperations({
     input: z.object({ email: emailSchema, code: codeSchema }),
     output: returns<{ token: string }>(),
     refusals: ['wrong-code', 'code-expired', 'out-of-tries'],
+    rate: GUESSES_PER_CALLER,
+  },
+  /** Trades what the sign-in relay sent back for a token of Apple's or Google's. */
+  redeemGrant: {
+    access: 'anyone',
+    input: z.object({ grant: z.string().max(4096), verifier: z.string().max(128) }),
+    output: returns<{ idToken: string }>(),
+    refusals: ['provider-refused', 'email-unproven'],
     rate: GUESSES_PER_CALLER,
   },
   createProfile: {

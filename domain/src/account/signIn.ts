@@ -20,3 +20,8 @@ export const emailSchema = z
   .refine((email) => address.safeParse(email).success, problem('email'));
 
 export const codeSchema = z.string().length(CODE_LENGTH).regex(/^\d+$/);
+
+export const SIGN_IN_PROVIDERS = ['apple', 'google'] as const;
+export type SignInProvider = (typeof SIGN_IN_PROVIDERS)[number];
+
+export const firebaseProviderId = (provider: SignInProvider) => `${provider}.com`;

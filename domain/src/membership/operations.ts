@@ -12,11 +12,23 @@ const receiptSchema = z.object({
 export type Receipt = z.infer<typeof receiptSchema>;
 
 export const membershipOperations = defineOperations({
+  /** The UUID that the store keeps with a purchase, to say whose it is. */
+  beginPurchase: {
+    access: 'member',
+    input: z.object({}),
+    output: returns<{ accountToken: string }>(),
+    rate: perHour(30),
+  },
   redeemPurchase: {
     access: 'member',
     input: receiptSchema,
     output: returns<Entitlement>(),
-    refusals: ['purchase-not-valid', 'purchase-of-another-member'],
+    refusals: [
+      'purchase-not-valid',
+      'purchase-pending',
+      'store-unreachable',
+      'purchase-of-another-member',
+    ],
     rate: perHour(30),
   },
 });

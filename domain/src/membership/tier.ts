@@ -27,10 +27,3 @@ export function tierOf(
 export function includesTier(held: Tier, needed: Tier): boolean {
   return TIERS.indexOf(held) >= TIERS.indexOf(needed);
 }
-
-/** Whether `a` is worth more now than `b`: a higher tier, or the same one for longer. */
-export function outranks(a: Entitlement, b: Entitlement, now: number): boolean {
-  const [tierA, tierB] = [tierOf(a, now), tierOf(b, now)];
-  if (tierA !== tierB) return includesTier(tierA, tierB);
-  return (a.expiresAt ?? Infinity) > (b.expiresAt ?? Infinity);
-}

@@ -16,3 +16,7 @@ export type EncodedPhoto = Record<PhotoSize, Buffer>;
 
 export const signInCodes = collection<SignInCode>('signInCodes');
 export const photos = collection<EncodedPhoto & { ownerId: string }>('photos');
+
+/** By member. Apple wants the token revoked when the account is deleted. */
+export const appleGrants = collection<{ refreshToken: string }>('appleGrants');
+export const appleRevocations = collection<{ refreshToken: string }>('appleRevocations');

@@ -2,6 +2,8 @@ import type { ServerContext } from '../runtime';
 import { checkIn } from './checkIn';
 import { createProfile } from './createProfile';
 import { editProfile } from './editProfile';
+import { revokeAppleTokens } from './providers/appleRevocation';
+import { redeemGrant } from './providers/redeemGrant';
 import { requestCode } from './requestCode';
 import { setMood } from './setMood';
 import { steps } from './steps';
@@ -10,10 +12,13 @@ import { verifyCode } from './verifyCode';
 export { changeProfile, writeProfile } from './changeProfile';
 export { photos } from './collections';
 export { newProfile } from './createProfile';
+export { relaySignIn } from './providers/relaySignIn';
 export { readProfiles } from './readProfiles';
+export { serveLegalPage } from './serveLegalPage';
 export { servePhoto } from './servePhoto';
 
 export const accountContext: ServerContext = {
-  operations: [requestCode, verifyCode, createProfile, editProfile, setMood, checkIn],
+  operations: [requestCode, verifyCode, redeemGrant, createProfile, editProfile, setMood, checkIn],
+  jobs: { everyHour: [revokeAppleTokens] },
   steps,
 };

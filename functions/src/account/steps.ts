@@ -1,6 +1,7 @@
 import { deleteAll, profiles, type ReportTarget, type Steps } from '../runtime';
 import { changeProfile } from './changeProfile';
 import { photos } from './collections';
+import { queueAppleRevocation } from './providers/appleRevocation';
 
 const NEUTRAL_NAMES = { tr: 'Kahvesever', en: 'Coffee lover' };
 
@@ -24,7 +25,9 @@ export const steps: Steps = {
     }
   },
 
-  async erase({ db, auth }, memberId) {
+  async erase(backend, memberId) {
+    const { db, auth } = backend;
+    await queueAppleRevocation(backend, memberId);
     await auth.deleteUsers([memberId]);
     await deleteAll(photos(db).where('ownerId', '==', memberId));
     await profiles(db).doc(memberId).delete();

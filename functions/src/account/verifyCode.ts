@@ -1,5 +1,6 @@
 import { accountOperations, Refusal } from '@bahane/domain';
 import { commitIfUnchanged, fingerprint, operation, type Backend } from '../runtime';
+import { accountFor } from './accountFor';
 import { signInCodes } from './collections';
 
 export const verifyCode = operation(
@@ -24,12 +25,4 @@ function spendTry(backend: Backend, email: string, code: string) {
     change.update(ref, { triesLeft, codeHash: isRight ? null : sent.codeHash });
     return { isRight, triesLeft };
   });
-}
-
-async function accountFor({ auth }: Backend, email: string): Promise<string> {
-  const [user] = (await auth.getUsers([{ email }])).users;
-  if (user?.emailVerified) return user.uid;
-  // Whoever put this address on an account without proving it must not share its owner's.
-  if (user) await auth.updateUser(user.uid, { email: `${user.uid}@unverified.invalid` });
-  return (await auth.createUser({ email, emailVerified: true })).uid;
 }

@@ -1,30 +1,25 @@
-import { membershipOperations, outranks, Refusal, type Entitlement } from '@bahane/domain';
-import { commitIfUnchanged, operation } from '../runtime';
-import { entitlements, purchases } from './collections';
+import { membershipOperations, Refusal, scheduleOf } from '@bahane/domain';
+import { warn } from 'firebase-functions/logger';
+import { operation } from '../runtime';
+import { buyerOf, recordSubscription } from './recordSubscription';
 
 export const redeemPurchase = operation(
   membershipOperations.redeemPurchase,
-  async ({ db, clock, stores }, caller, { store, token }) => {
-    const subscription = await stores[store]?.lookUp(token);
-    if (!subscription || subscription.expiresAt <= clock.now()) {
-      throw new Refusal('purchase-not-valid');
-    }
-    const { id, tier, expiresAt } = subscription;
-    const bought: Entitlement = { userId: caller.id, tier, expiresAt, source: store };
-    const purchaseRef = purchases(db).doc(`${store}_${encodeURIComponent(id)}`);
-    const entitlementRef = entitlements(db).doc(caller.id);
-
-    return commitIfUnchanged(db, async (change) => {
-      const [purchase, held] = await Promise.all([
-        change.read(purchaseRef),
-        change.read(entitlementRef),
-      ]);
-      if (!purchase) change.set(purchaseRef, { memberId: caller.id });
-      else if (purchase.memberId !== caller.id) throw new Refusal('purchase-of-another-member');
-
-      if (held && outranks(held, bought, clock.now())) return held;
-      change.set(entitlementRef, bought);
-      return bought;
+  async (backend, caller, { store, token }) => {
+    const subscription = await backend.stores[store].lookUp(token).catch((error: unknown) => {
+      warn('A store could not be reached', error);
+      throw new Refusal('store-unreachable');
     });
+    if (!subscription) throw new Refusal('purchase-not-valid');
+    const buyerId = await buyerOf(backend, subscription);
+    if (buyerId && buyerId !== caller.id) throw new Refusal('purchase-of-another-member');
+
+    // Recorded whatever its state: a refund takes effect now, and a pending one is watched.
+    const holder = { memberId: caller.id, isBuyer: buyerId !== undefined };
+    const entitlement = await recordSubscription(backend, store, subscription, holder);
+    if (subscription.state === 'pending') throw new Refusal('purchase-pending');
+    const now = backend.clock.now();
+    if (scheduleOf(subscription, now).grantedUntil <= now) throw new Refusal('purchase-not-valid');
+    return entitlement;
   },
 );

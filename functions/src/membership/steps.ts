@@ -1,8 +1,14 @@
-import { deleteAll, type Backend, type Steps } from '../runtime';
-import { entitlements, purchases } from './collections';
+import { pick } from 'es-toolkit';
+import { deleteAll, readAll, type Backend, type Steps } from '../runtime';
+import { billingAccounts, entitlements, purchases } from './collections';
 
-const releasePurchases = ({ db }: Backend, memberId: string) =>
-  deleteAll(purchases(db).where('memberId', '==', memberId));
+const purchasesOf = ({ db }: Backend, memberId: string) =>
+  purchases(db).where('memberId', '==', memberId);
+
+async function releasePurchases(backend: Backend, memberId: string) {
+  await deleteAll(purchasesOf(backend, memberId));
+  await billingAccounts(backend.db).doc(memberId).delete();
+}
 
 export const steps: Steps = {
   // At once, so that a member who starts over can restore what they paid for.
@@ -15,7 +21,13 @@ export const steps: Steps = {
     await entitlements(backend.db).doc(memberId).delete();
   },
 
-  async exportData({ db }, memberId) {
-    return { entitlement: (await entitlements(db).doc(memberId).get()).data() ?? null };
+  async exportData(backend, memberId) {
+    const bought = await readAll(purchasesOf(backend, memberId));
+    return {
+      entitlement: (await entitlements(backend.db).doc(memberId).get()).data() ?? null,
+      subscriptions: bought.map((purchase) =>
+        pick(purchase, ['source', 'tier', 'state', 'paidUntil', 'renews']),
+      ),
+    };
   },
 };

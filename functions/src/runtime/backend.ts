@@ -1,4 +1,4 @@
-import type { Profile } from '@bahane/domain';
+import type { Entitlement, Profile } from '@bahane/domain';
 import type { Services } from '../services';
 import type { Change } from './change';
 
@@ -36,6 +36,7 @@ export interface ReportTarget {
 export interface Steps {
   /** Part of every commit to a Profile: edits, mood, pause, suspension and deletion alike. */
   profileChanged?: StepInChange<ProfileChange>;
+  entitlementChanged?: StepInChange<Entitlement>;
   blocked?: StepInChange<BlockedPair>;
   unblocked?: StepInChange<BlockedPair>;
   /** Nobody has the chat any more: an unmatch or a block. */

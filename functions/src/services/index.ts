@@ -1,6 +1,7 @@
-import type { Clock } from '@bahane/domain';
+import type { Clock, Publisher } from '@bahane/domain';
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
+import type { IdentityProviders } from './identity/identityProviders';
 import type { Mailer } from './mail/mailer';
 import type { PushSender } from './push/pushSender';
 import type { Random } from './random';
@@ -15,6 +16,8 @@ export interface Services {
   mail: Mailer;
   push: PushSender;
   stores: Stores;
+  providers: IdentityProviders;
+  publisher: Publisher;
   /** Keys the stored hashes of sign-in codes, e-mail addresses and IP addresses. */
   hashSecret: string;
 }

@@ -7,6 +7,8 @@ export const rows: Row[] = [
     allow: { get: ['owner'] },
   },
   serverOnly('photos'),
+  serverOnly('appleGrants'),
+  serverOnly('appleRevocations'),
   serverOnly('signInCodes'),
   serverOnly('rateWindows'),
 ];

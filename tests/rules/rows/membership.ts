@@ -7,4 +7,5 @@ export const rows: Row[] = [
     allow: { get: ['owner'] },
   },
   serverOnly('purchases'),
+  serverOnly('billingAccounts'),
 ];

@@ -1,4 +1,4 @@
-import { accountOperations as operations, type InputOf } from '@bahane/domain';
+import { accountOperations as operations, type InputOf, type SignInProvider } from '@bahane/domain';
 import { api, calling, running } from '../runtime';
 import { ownProfile } from './ownProfile';
 
@@ -9,6 +9,15 @@ export const accountApi = api.injectEndpoints({
       running(async (input: InputOf<typeof operations.verifyCode>, { server, identity }) => {
         const { token } = await server.call(operations.verifyCode, input);
         await identity.signIn(token);
+      }),
+    ),
+    signInWithProvider: build.mutation(
+      running(async (provider: SignInProvider, { authoriser, server, identity }) => {
+        const consent = await authoriser.authorise(provider);
+        if (!consent) return;
+        const { rawNonce, ...proof } = consent;
+        const { idToken } = await server.call(operations.redeemGrant, proof);
+        await identity.signInWith(provider, { idToken, rawNonce });
       }),
     ),
     createProfile: build.mutation(

@@ -1,14 +1,22 @@
-import type { Publisher } from '@bahane/domain';
+import type { Publisher, SignInProvider } from '@bahane/domain';
 import type { Stop } from '../runtime';
 
 export interface Identity {
   /** Reports who is signed in once the saved session has been read, then each change. */
   watch(onChange: (memberId: string | null) => void): Stop;
   signIn(token: string): Promise<void>;
+  signInWith(provider: SignInProvider, proof: { idToken: string; rawNonce: string }): Promise<void>;
   signOut(): Promise<void>;
   email(): string | null;
   /** Fetches a new token, with whatever claims the account has now. */
   refreshClaims(): Promise<void>;
+}
+
+export interface Authoriser {
+  /** Null if the member backs out. */
+  authorise(
+    provider: SignInProvider,
+  ): Promise<{ grant: string; verifier: string; rawNonce: string } | null>;
 }
 
 export interface PhotoPicker {
@@ -19,7 +27,9 @@ export interface PhotoPicker {
 declare module '../runtime/ports' {
   interface Ports {
     identity: Identity;
-    publisher: Publisher;
+    authoriser: Authoriser;
+    /** `downloadUrl` is where someone without the app can get it. */
+    publisher: Publisher & { downloadUrl: string };
     photoPicker: PhotoPicker;
   }
 }

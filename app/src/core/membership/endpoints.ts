@@ -1,36 +1,55 @@
-import { membershipOperations, type PaidTier, type Receipt } from '@bahane/domain';
+import {
+  membershipOperations as operations,
+  Refusal,
+  tierOf,
+  type PaidTier,
+  type Tier,
+} from '@bahane/domain';
 import { api, running, type UseCase } from '../runtime';
 import { ownEntitlement } from './ownEntitlement';
+import type { OwnedPurchase } from './ports';
 
-/** Resolves to whether there was anything to redeem. */
+const storeFailed = () => Promise.reject(new Refusal('store-unreachable'));
+
+/** Resolves to the member's tier afterwards. The store hears of it only once the server has. */
 const redeem =
-  (receipt: Receipt | null): UseCase<Promise<boolean>> =>
-  async (dispatch, _getState, { server }) => {
-    if (!receipt) return false;
-    dispatch(ownEntitlement.put(await server.call(membershipOperations.redeemPurchase, receipt)));
-    return true;
+  ({ receipt }: OwnedPurchase): UseCase<Promise<Tier>> =>
+  async (dispatch, _getState, { server, billing }) => {
+    const entitlement = await server.call(operations.redeemPurchase, receipt);
+    dispatch(ownEntitlement.put(entitlement));
+    await billing.finish(receipt);
+    return entitlement.tier;
   };
 
 export const membershipApi = api.injectEndpoints({
   endpoints: (build) => ({
-    offers: build.query(running((_: void, { billing }) => billing.getOffers())),
+    offers: build.query(running((_: void, { billing }) => billing.getOffers().catch(storeFailed))),
+
     purchase: build.mutation(
-      running(async (tier: PaidTier, { billing }, { dispatch }) => {
-        const result = await billing.purchase(tier);
-        if (result.status === 'purchased') await dispatch(redeem(result.receipt));
-        return result.status;
+      running(async (tier: PaidTier, { server, billing }, { dispatch }) => {
+        const { accountToken } = await server.call(operations.beginPurchase, {});
+        const status = await billing.purchase(tier, accountToken).catch(storeFailed);
+        if (status !== 'purchased') return status;
+        const owned = await billing.currentEntitlement().catch(storeFailed);
+        return owned ? dispatch(redeem(owned)) : 'pending';
       }),
     ),
+
     restorePurchase: build.mutation(
-      running(async (_: void, { billing }, { dispatch }) =>
-        dispatch(redeem(await billing.restore())),
-      ),
+      running(async (_: void, { billing }, { dispatch }) => {
+        await billing.restore().catch(storeFailed);
+        const owned = await billing.currentEntitlement().catch(storeFailed);
+        return owned && dispatch(redeem(owned));
+      }),
     ),
-    /** Catches up on a purchase that was cut short before the server heard of it. */
+
+    /** Catches up on a purchase that the server has not heard of: cut short, approved late or renewed. */
     syncPurchase: build.mutation(
-      running(async (_: void, { billing }, { dispatch }) =>
-        dispatch(redeem(await billing.currentEntitlement())),
-      ),
+      running(async (_: void, { billing, clock }, { dispatch, getState }) => {
+        const owned = await billing.currentEntitlement().catch(storeFailed);
+        const held = tierOf(ownEntitlement.select(getState()).data, clock.now());
+        if (owned && (!owned.isFinished || owned.tier !== held)) await dispatch(redeem(owned));
+      }),
     ),
   }),
 });

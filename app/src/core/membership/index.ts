@@ -1,5 +1,5 @@
 import { wheneverMemberArrives } from '../account';
-import type { CoreContext } from '../runtime';
+import { api, listen, type CoreContext, type State } from '../runtime';
 import { membershipApi } from './endpoints';
 import { ownEntitlement } from './ownEntitlement';
 
@@ -7,10 +7,22 @@ export { membershipApi } from './endpoints';
 export { ownEntitlement } from './ownEntitlement';
 export type * from './ports';
 
+function tierChanged(_action: unknown, now: State, before: State): boolean {
+  const [was, is] = [ownEntitlement.select(before).data, ownEntitlement.select(now).data];
+  return was !== undefined && was?.tier !== is?.tier;
+}
+
 export const membershipCore: CoreContext = {
-  start(dispatch) {
-    const { syncPurchase } = membershipApi.endpoints;
-    dispatch(wheneverMemberArrives(syncPurchase.initiate(undefined, { track: false })));
-    return [dispatch(ownEntitlement.watch())];
+  start(dispatch, _getState, { billing }) {
+    const sync = membershipApi.endpoints.syncPurchase.initiate(undefined, { track: false });
+    dispatch(wheneverMemberArrives(sync));
+    // What the server shows depends on the tier, so every open screen refreshes.
+    dispatch(
+      listen({
+        predicate: tierChanged,
+        effect: () => void dispatch(api.internalActions.onFocus()),
+      }),
+    );
+    return [dispatch(ownEntitlement.watch()), billing.watch(() => void dispatch(sync))];
   },
 };

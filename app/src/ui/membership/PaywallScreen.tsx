@@ -1,65 +1,92 @@
-import { FREE_INVITES_PER_DAY, FREE_PROFILES_PER_DAY, PAID_TIERS, type Tier } from '@bahane/domain';
+import { FREE_INVITES_PER_DAY, FREE_PROFILES_PER_DAY, PAID_TIERS } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, Card, Icon, Notice, Row, Screen, Segmented, Text } from '../design';
-import type { ScreenProps } from '../runtime';
+import { Brewer, Button, Notice, Row, Screen, Stack, Text } from '../design';
+import { useAppNavigation, useIsOnline, type ScreenProps } from '../runtime';
+import { Comparison } from './Comparison';
+import { PlanCard } from './PlanCard';
 import { usePaywall } from './usePaywall';
 
 const LIMITS = { invites: FREE_INVITES_PER_DAY, profiles: FREE_PROFILES_PER_DAY };
 
 export function PaywallScreen({ route: { params } }: ScreenProps<'Paywall'>) {
-  const { t } = useTranslation('membership');
+  const { t } = useTranslation(['membership', 'account']);
+  const navigation = useAppNavigation();
   const paywall = usePaywall(params?.reason);
-  const price = paywall.priceOf(paywall.chosen);
-  const footer = (
-    <>
-      {paywall.notice ? <Notice message={paywall.notice} /> : null}
-      {paywall.isStoreClosed && <Notice tone="warning" message={t('storeClosed')} />}
-      <Button
-        label={t('buy', { tier: t(`tier.${paywall.chosen}`) })}
-        disabled={!price || paywall.isHeld}
-        busy={paywall.isBuying}
-        onPress={paywall.buy}
-      />
-      <Button
-        variant="text"
-        label={t('restore')}
-        busy={paywall.isRestoring}
-        onPress={paywall.restore}
-      />
-    </>
-  );
 
   return (
-    <Screen modal title={t('title')} footer={footer}>
-      <Text variant="heading">{t(`reason.${params?.reason ?? 'none'}`, LIMITS)}</Text>
-      <Segmented
-        options={PAID_TIERS.map((value) => ({ value, label: t(`tier.${value}`) }))}
-        value={paywall.chosen}
-        onChange={paywall.choose}
-      />
-      <TierCard tier={paywall.chosen} price={price} held={paywall.held} />
-      <TierCard tier="free" held={paywall.held} />
+    <Screen modal title={t('title')} footer={<Checkout {...paywall} />}>
+      <Row gap="md">
+        <Text role="heading" variant="title" flex>
+          {t(`reason.${params?.reason ?? 'none'}`, LIMITS)}
+        </Text>
+        <Brewer method={paywall.chosen === 'business' ? 'espresso' : 'pourOver'} />
+      </Row>
+      <Row role="radiogroup" aria-label={t('title')} gap="xs" align="stretch">
+        {PAID_TIERS.map((tier) => (
+          <PlanCard
+            key={tier}
+            tier={tier}
+            price={paywall.priceOf(tier)}
+            isHeld={tier === paywall.held}
+            isChosen={tier === paywall.chosen}
+            onPress={() => paywall.choose(tier)}
+          />
+        ))}
+      </Row>
+      <Comparison chosen={paywall.chosen} />
+      <Stack gap="xs">
+        <Text tone="secondary">{t('renewalTerms')}</Text>
+        <Button
+          variant="tonal"
+          label={t('restore')}
+          busy={paywall.isRestoring}
+          onPress={paywall.restore}
+        />
+        <Row wrap justify="center">
+          {(['terms', 'privacy'] as const).map((page) => (
+            <Button
+              key={page}
+              compact
+              variant="text"
+              label={t(`account:legal.${page}`)}
+              onPress={() => navigation.navigate('Legal', { page })}
+            />
+          ))}
+        </Row>
+      </Stack>
     </Screen>
   );
 }
 
-function TierCard({ tier, price, held }: { tier: Tier; price?: string; held: Tier }) {
-  const { t } = useTranslation('membership');
+function Checkout(paywall: ReturnType<typeof usePaywall>) {
+  const { t } = useTranslation(['membership', 'design']);
+  const isOnline = useIsOnline();
+  const price = paywall.priceOf(paywall.chosen);
   return (
-    <Card gap="sm" glow={tier !== 'free'}>
-      <Row gap="xs" wrap>
-        <Text variant="heading" flex>
-          {t(`tier.${tier}`)}
+    <>
+      {paywall.notice ? <Notice tone="warning" message={paywall.notice} /> : null}
+      {paywall.hasNoPrices && (
+        <Notice
+          tone="warning"
+          message={t('noPrices')}
+          action={{ label: t('design:retry'), onPress: paywall.reloadPrices }}
+        />
+      )}
+      {paywall.chosen === paywall.held ? (
+        <Button icon="external-link" label={t('manage')} onPress={paywall.manage} />
+      ) : (
+        <Button
+          label={t('buy', { tier: t(`tier.${paywall.chosen}`) })}
+          disabled={!price || !isOnline}
+          busy={paywall.isBuying}
+          onPress={paywall.buy}
+        />
+      )}
+      {price ? (
+        <Text variant="caption" tone="secondary" align="center">
+          {t('renews', { price })}
         </Text>
-        {price ? <Text variant="subheading">{t('monthly', { price })}</Text> : null}
-        {tier === held && <Badge label={t('current')} />}
-      </Row>
-      {t(`perks.${tier}`, { ...LIMITS, returnObjects: true }).map((perk) => (
-        <Row key={perk} gap="xs">
-          <Icon name="check" size={16} tone="accent" />
-          <Text flex>{perk}</Text>
-        </Row>
-      ))}
-    </Card>
+      ) : null}
+    </>
   );
 }

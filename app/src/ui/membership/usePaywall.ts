@@ -1,9 +1,9 @@
-import { includesTier, type PaidTier } from '@bahane/domain';
+import type { PaidTier } from '@bahane/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { membershipApi } from '../../core/membership';
-import { showToast } from '../design';
-import { useAppNavigation, useProblemText } from '../runtime';
+import { showToast, useHaptics } from '../design';
+import { useAppNavigation, usePorts, useProblemText } from '../runtime';
 import { useTier } from './useTier';
 
 /** Why the Paywall opened, and the tier that answers it. */
@@ -22,18 +22,22 @@ export type PaywallReason = keyof typeof TIER_FOR_REASON;
 
 export function usePaywall(reason?: PaywallReason) {
   const { t } = useTranslation('membership');
+  const { billing } = usePorts();
   const navigation = useAppNavigation();
+  const haptics = useHaptics();
   const problemText = useProblemText();
   const held = useTier() ?? 'free';
   const offers = membershipApi.useOffersQuery();
   const [purchase, purchasing] = membershipApi.usePurchaseMutation();
   const [restore, restoring] = membershipApi.useRestorePurchaseMutation();
-  const [chosen, choose] = useState<PaidTier>(reason ? TIER_FOR_REASON[reason] : 'premium');
+  const [picked, choose] = useState<PaidTier | undefined>(reason && TIER_FOR_REASON[reason]);
   const [notice, setNotice] = useState<string>();
+  const chosen = picked ?? (held === 'free' ? 'premium' : held);
 
   const finish = (message: string) => {
+    haptics.play('success');
     showToast(message, { tone: 'success' });
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   };
 
   return {
@@ -42,20 +46,24 @@ export function usePaywall(reason?: PaywallReason) {
     choose,
     notice,
     priceOf: (tier: PaidTier) => offers.data?.find((offer) => offer.tier === tier)?.price,
-    isStoreClosed: offers.isError || offers.data?.length === 0,
-    isHeld: includesTier(held, chosen),
+    hasNoPrices: !offers.isFetching && !offers.data?.length,
+    reloadPrices: offers.refetch,
     isBuying: purchasing.isLoading,
     isRestoring: restoring.isLoading,
+    manage: () => billing.manage(),
     buy: async () => {
       setNotice(undefined);
-      const { data: status, error } = await purchase(chosen);
-      if (status === 'purchased') finish(t('welcome', { tier: t(`tier.${chosen}`) }));
-      else if (status !== 'cancelled') setNotice(error ? problemText(error) : t('pending'));
+      const { data: outcome, error } = await purchase(chosen);
+      const tier = t(`tier.${chosen}`);
+      if (error) setNotice(problemText(error));
+      else if (outcome === 'pending') setNotice(t('refusals.purchase-pending'));
+      else if (outcome !== 'cancelled')
+        finish(t(outcome === chosen ? 'welcome' : 'atRenewal', { tier }));
     },
     restore: async () => {
       setNotice(undefined);
-      const { data: isRestored, error } = await restore();
-      if (isRestored) finish(t('restored'));
+      const { data: tier, error } = await restore();
+      if (tier) finish(t('restored'));
       else setNotice(error ? problemText(error) : t('nothingToRestore'));
     },
   };

@@ -1,16 +1,19 @@
-import type { PaidTier, Receipt } from '@bahane/domain';
+import type { Receipt, SubscriptionTerms } from '@bahane/domain';
 
-export interface Subscription {
-  /** The same across renewals. */
+export interface Subscription extends SubscriptionTerms {
+  /** The same across renewals, and good for another look-up. */
   id: string;
-  tier: PaidTier;
-  expiresAt: number;
+  accountToken: string | null;
+  isSandbox: boolean;
+  /** An earlier subscription that this one has taken the place of. */
+  replaces?: string;
+  /** Present while the store waits to hear that the purchase was granted. */
+  acknowledge?: () => Promise<void>;
 }
 
 export interface Store {
-  /** What the store says a purchase token is worth, or null if it knows none such. */
+  /** What a token is worth in this app, or null for nothing. Rejects if the store cannot say. */
   lookUp(token: string): Promise<Subscription | null>;
 }
 
-/** The stores that this deployment sells through. A receipt from any other is worth nothing. */
-export type Stores = Partial<Record<Receipt['store'], Store>>;
+export type Stores = Record<Receipt['store'], Store>;

@@ -3,8 +3,9 @@ import { useWindowDimensions } from 'react-native';
 import { Button, Chip, Icon, Logo, Row, Screen, Stack, Text, WelcomeHero } from '../../design';
 import { useAppNavigation, useLanguage } from '../../runtime';
 import { LANGUAGE_NAMES } from '../languageNames';
+import { ProviderButtons } from './ProviderButtons';
 
-const HERO_SHARE = 0.38;
+const HERO_SHARE = 0.36;
 
 const PROMISES = [
   ['match', 'cup'],
@@ -29,11 +30,14 @@ export function WelcomeScreen() {
         />
       }
       footer={
-        <Button
-          icon="mail"
-          label={t('welcome.email')}
-          onPress={() => navigation.navigate('SignIn')}
-        />
+        <>
+          <Button
+            icon="mail"
+            label={t('welcome.email')}
+            onPress={() => navigation.navigate('SignIn')}
+          />
+          <ProviderButtons />
+        </>
       }
     >
       <Stack gap="xs">

@@ -2,10 +2,12 @@ export const en = {
   welcome: {
     motto: 'Coffee is the excuse.',
     lead: 'A first in Turkey: one community for specialty-coffee lovers, baristas and the third wave.',
-    match: 'Meet people in your city who share your taste',
-    meet: 'Join a cupping, or a coffee that starts right now',
-    scan: 'Scan a bag, read its story, find where it’s brewed',
+    match: 'Meet locals who share your taste',
+    meet: 'Join a cupping, or a coffee right now',
+    scan: 'Scan a bag and read its story',
     email: 'Continue with e-mail',
+    apple: 'Continue with Apple',
+    google: 'Continue with Google',
   },
   signIn: {
     title: 'What’s your e-mail?',
@@ -135,6 +137,8 @@ export const en = {
     'out-of-tries': 'Too many wrong tries. Ask for a new code.',
     'under-age': '$t(problems:under-age)',
     'unlikely-year': '$t(problems:unlikely-year)',
+    'provider-refused': 'That sign-in didn’t go through. Try again.',
+    'email-unproven': 'We couldn’t confirm this account’s address. Continue with e-mail instead.',
     'not-a-photo': 'We couldn’t read that photo. Try another.',
   },
 };

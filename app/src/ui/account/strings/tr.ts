@@ -5,9 +5,11 @@ export const tr: typeof en = {
     motto: 'Kahve bahane.',
     lead: 'Türkiye’de bir ilk: nitelikli kahve tutkunları, baristalar ve üçüncü dalga meraklıları tek bir toplulukta.',
     match: 'Şehrinde damak tadı sana uyanlarla tanış',
-    meet: 'Bir tadıma ya da birazdan başlayacak bir kahveye katıl',
-    scan: 'Paketi okut, hikâyesini ve nerede demlendiğini öğren',
+    meet: 'Tadımlara katıl ya da hemen buluş',
+    scan: 'Paketi okut, hikâyesini öğren',
     email: 'E-postayla devam et',
+    apple: 'Apple ile devam et',
+    google: 'Google ile devam et',
   },
   signIn: {
     title: 'E-posta adresin ne?',
@@ -133,6 +135,8 @@ export const tr: typeof en = {
     'out-of-tries': 'Çok fazla yanlış deneme yapıldı. Yeni bir kod iste.',
     'under-age': '$t(problems:under-age)',
     'unlikely-year': '$t(problems:unlikely-year)',
+    'provider-refused': 'Giriş tamamlanamadı. Yeniden dene.',
+    'email-unproven': 'Bu hesabın adresini doğrulayamadık. E-postayla devam et.',
     'not-a-photo': 'Bu fotoğrafı okuyamadık. Başka birini dene.',
   },
 };
