@@ -12,6 +12,7 @@ import { commitIfUnchanged, profiles, readAll } from '@bahane/functions/src/runt
 import { recommendations, writeVenues } from '@bahane/functions/src/spots';
 import { chunk } from 'es-toolkit';
 import { CAFES, TIPS } from './cafes';
+import { ROASTERS } from './catalogue';
 import { PERSONAS } from './personas';
 import type { Stage } from './stage';
 
@@ -77,9 +78,10 @@ export async function seedSpots(stage: Stage): Promise<void> {
       address,
       position: { lat, lng },
       methods: BREW_METHODS.filter(
-        (_, method) => method === 0 || (index + method * method) % 3 > 0,
+        (_, method) => method === 0 || ((index * 7 + 9) >> (method - 1)) % 2 === 1,
       ),
       hours: USUAL_HOURS[index % USUAL_HOURS.length] ?? null,
+      roasterIds: ROASTERS.filter((_, roaster) => (index + roaster) % 4 === 0).map(({ id }) => id),
       recommendCount: Math.min(fans.length, (21 + index * 17) % MOST_RECOMMENDATIONS),
       ...(index % 9 === 0 && featured),
     }),

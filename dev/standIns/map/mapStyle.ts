@@ -11,6 +11,22 @@ import { AVENUES_FROM_ZOOM, STREETS_FROM_ZOOM } from './streets';
 
 const DISTRICTS_FROM_ZOOM = 8.5;
 
+/** In degrees: about 200 m. */
+const WIDEST_CUT = 0.002;
+
+/** Cuts every corner off a ring, since the bundled coast has only a point or two per kilometre. */
+function rounded(ring: [number, number][]): [number, number][] {
+  const cuts = ring.slice(1).flatMap(([x, y], index) => {
+    const [fromX, fromY] = ring[index] ?? [x, y];
+    const share = Math.min(0.25, WIDEST_CUT / Math.hypot(x - fromX, y - fromY));
+    return [share, 1 - share].map((along): [number, number] => [
+      fromX + (x - fromX) * along,
+      fromY + (y - fromY) * along,
+    ]);
+  });
+  return [...cuts, ...cuts.slice(0, 1)];
+}
+
 const named = (places: { name: string; position: Position }[]): GeoJSONSourceSpecification => ({
   type: 'geojson',
   data: {
@@ -62,7 +78,9 @@ export const mapStyle = (): StyleSpecification => ({
       type: 'geojson',
       data: {
         type: 'MultiPolygon',
-        coordinates: sea.polygons.map((rings) => rings.map((ring) => decode(ring, sea.decimals))),
+        coordinates: sea.polygons.map((rings) =>
+          rings.map((ring) => rounded(rounded(decode(ring, sea.decimals)))),
+        ),
       },
     },
     streets: named([]),

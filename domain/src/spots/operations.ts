@@ -8,8 +8,6 @@ export const VENUES_PER_PAGE = 20;
 export const TIPS_PER_PAGE = 10;
 /** How far from the member the list reaches, and from its centre the map. */
 export const VENUE_REACH_KM = 50;
-/** A member who moves this far gets the list in a new order. */
-export const VENUE_REORDER_KM = 0.1;
 export const MAX_VENUES_ON_MAP = 1000;
 
 export type VenuePin = Pick<Venue, 'id' | 'name' | 'position' | 'featuredUntil'>;

@@ -35,7 +35,7 @@ describe('listVenues', () => {
   it('pages through exactly what sorting every venue would give, from anywhere and under any filter', async () => {
     const position = fc
       .record({
-        lat: fc.integer({ min: 40960, max: 41120 }),
+        lat: fc.integer({ min: 41030, max: 41180 }),
         lng: fc.integer({ min: 28400, max: 29300 }),
       })
       .map(({ lat, lng }) => ({ lat: lat / 1000, lng: lng / 1000 }));

@@ -21,6 +21,7 @@ it('reorders the list when the member is located, and keeps it offline without t
   phone.dispatch(deviceLocated({ lat: 40.987654, lng: 29.026543 }));
   await phone.until((state) => nearest(state) === 'Moda');
 
+  phone.setInFront(false);
   await phone.restart(() => phone.setOnline(false));
   await phone.dispatch(initiate({}));
   expect(nearest(phone.state())).toBe('Moda');

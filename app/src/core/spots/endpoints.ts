@@ -1,21 +1,15 @@
 import {
-  Refusal,
   spotsOperations as operations,
   type InputOf,
   type OutputOf,
   type RecommendationCursor,
 } from '@bahane/domain';
-import { selectViewpoint } from '../account';
-import { api, calling, running } from '../runtime';
+import { requirePosition } from '../account';
+import { api, calling, running, type PageRequest } from '../runtime';
 import { PEOPLE_TAG } from '../safety';
 
 /** The position is no part of it: it is neither saved with the reply nor a reason to miss it. */
 export type VenueQuery = Omit<InputOf<typeof operations.listVenues>, 'position' | 'offset'>;
-
-interface Page<Arg, Param> {
-  queryArg: Arg;
-  pageParam: Param;
-}
 
 type Cursor = RecommendationCursor | null;
 const byCursor = {
@@ -23,35 +17,39 @@ const byCursor = {
   getNextPageParam: <Next>({ next }: { next: Next }) => next,
 };
 
+type VenuePage = OutputOf<typeof operations.listVenues>;
+const venuePages = {
+  ...running(
+    ({ queryArg, pageParam: offset }: PageRequest<VenueQuery, number>, { server }, store) =>
+      server.call(operations.listVenues, {
+        ...queryArg,
+        position: requirePosition(store.getState()),
+        offset,
+      }),
+  ),
+  infiniteQueryOptions: {
+    initialPageParam: 0,
+    getNextPageParam: (page: VenuePage) => page.nextOffset,
+  },
+  providesTags: ['NearbyVenues', 'Recommendations'] as const,
+};
+
 export const spotsApi = api
-  .enhanceEndpoints<string>({ addTagTypes: ['NearbyVenues', 'Recommendations'] })
+  .enhanceEndpoints({ addTagTypes: ['NearbyVenues', 'Recommendations', PEOPLE_TAG] })
   .injectEndpoints({
     endpoints: (build) => ({
-      nearbyVenues: build.infiniteQuery<OutputOf<typeof operations.listVenues>, VenueQuery, number>(
-        {
-          ...running(
-            (
-              { queryArg, pageParam: offset }: Page<VenueQuery, number>,
-              { server },
-              { getState },
-            ) => {
-              const position = selectViewpoint(getState())?.position;
-              if (!position) throw new Refusal('no-profile');
-              return server.call(operations.listVenues, { ...queryArg, position, offset });
-            },
-          ),
-          infiniteQueryOptions: {
-            initialPageParam: 0,
-            getNextPageParam: (page) => page.nextOffset,
-          },
-          providesTags: ['NearbyVenues', 'Recommendations'],
-        },
-      ),
+      nearbyVenues: build.infiniteQuery<VenuePage, VenueQuery, number>(venuePages),
+      foundVenues: build.infiniteQuery<VenuePage, VenueQuery, number>({
+        ...venuePages,
+        keepUnusedDataFor: 0,
+      }),
       venuePins: build.query({ ...calling(operations.mapVenues), keepUnusedDataFor: 0 }),
       venueTips: build.infiniteQuery<OutputOf<typeof operations.listTips>, string, number | null>({
         ...running(
-          ({ queryArg: venueId, pageParam: before }: Page<string, number | null>, { server }) =>
-            server.call(operations.listTips, { venueId, before }),
+          (
+            { queryArg: venueId, pageParam: before }: PageRequest<string, number | null>,
+            { server },
+          ) => server.call(operations.listTips, { venueId, before }),
         ),
         infiniteQueryOptions: byCursor,
         providesTags: ['Recommendations', PEOPLE_TAG],
@@ -61,7 +59,7 @@ export const spotsApi = api
         undefined,
         Cursor
       >({
-        ...running(({ pageParam: after }: Page<undefined, Cursor>, { server }) =>
+        ...running(({ pageParam: after }: PageRequest<undefined, Cursor>, { server }) =>
           server.call(operations.listMyRecommendations, { after }),
         ),
         infiniteQueryOptions: byCursor,

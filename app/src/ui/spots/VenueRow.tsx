@@ -2,9 +2,9 @@ import type { Venue } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
 import { Card, Icon, ListRow, Row, Stack, Text } from '../design';
 import { useDistanceText } from '../places';
-import { useAppNavigation } from '../runtime';
-import { VenueThumb } from './Storefront';
-import { dotted, FeaturedBadge, OpenLine, useSharedMethods } from './venueFacts';
+import { dotted, useAppNavigation } from '../runtime';
+import { VenueThumb } from './artwork/VenueThumb';
+import { FeaturedBadge, OpenLine, useSharedMethods } from './venueFacts';
 
 /** A venue in one line, for pickers and other screens' lists. */
 export function VenueRow({ venue, onPress }: { venue: Venue; onPress: () => void }) {

@@ -1,27 +1,16 @@
 import type { Venue } from '@bahane/domain';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { uniqBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { liveVenue, selectListedVenue, spotsApi, type VenueQuery } from '../../core/spots';
-import { useAppSelector, useLive } from '../runtime';
-
-interface PagedQuery {
-  isError: boolean;
-  hasNextPage: boolean;
-  isFetchingNextPage: boolean;
-  refetch: () => unknown;
-  fetchNextPage: () => unknown;
-}
-
-export const pagingOf = (list: PagedQuery) => ({
-  failed: list.isError,
-  onRefresh: list.refetch,
-  onEndReached: list.hasNextPage ? list.fetchNextPage : undefined,
-  loadingMore: list.isFetchingNextPage,
-});
+import { pagingOf, useAppSelector, useLive } from '../runtime';
 
 /** Venues nearest first, shaped as PagedList takes them. */
 export function useNearbyVenues(query: VenueQuery) {
-  const list = spotsApi.useNearbyVenuesInfiniteQuery(query);
+  // Searches have an endpoint of their own, so that they don't crowd lists out of the saved cache.
+  const nearby = spotsApi.useNearbyVenuesInfiniteQuery(query.text ? skipToken : query);
+  const found = spotsApi.useFoundVenuesInfiniteQuery(query.text ? query : skipToken);
+  const list = query.text ? found : nearby;
   const pages = list.currentData?.pages;
   return {
     items: useMemo(

@@ -1,14 +1,12 @@
 import { isFeatured, type Venue } from '@bahane/domain';
-import { compact, intersection, union } from 'es-toolkit';
+import { intersection, union } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useOwnProfile } from '../account';
 import { Badge, MethodChip, Row, Stack, Text } from '../design';
-import { useNow } from '../runtime';
+import { dotted, useNow } from '../runtime';
 import { useHoursText } from './useHoursText';
 
 const STATUS_TONES = { open: 'success', closed: 'danger', unknown: 'secondary' } as const;
-
-export const dotted = (...facts: (string | null | false)[]) => compact(facts).join(' · ');
 
 /** "Open · until 22:00", then whatever else the line should say. */
 export function OpenLine({ venue, more = '' }: { venue: Venue; more?: string }) {

@@ -2,7 +2,7 @@ export const en = {
   distance: {
     metres: '{{value}}\u00a0m',
     kilometres: '{{value}}\u00a0km',
-    fromCentre: '{{distance}} from the centre',
+    fromCentre: '{{distance}} from the city centre',
     under: 'Under {{toKm}}\u00a0km',
     between: '{{fromKm}}–{{toKm}}\u00a0km',
     over: 'Over {{fromKm}}\u00a0km',

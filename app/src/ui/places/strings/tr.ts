@@ -4,7 +4,7 @@ export const tr: typeof en = {
   distance: {
     metres: '{{value}}\u00a0m',
     kilometres: '{{value}}\u00a0km',
-    fromCentre: 'Merkeze {{distance}}',
+    fromCentre: 'Şehir merkezine {{distance}}',
     under: '{{toKm}}\u00a0km’den yakın',
     between: '{{fromKm}}–{{toKm}}\u00a0km',
     over: '{{fromKm}}\u00a0km’den uzak',

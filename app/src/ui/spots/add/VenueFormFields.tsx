@@ -2,12 +2,14 @@ import type { VenueFields } from '@bahane/domain';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField, MultiChoice, useTasteOptions } from '../../design';
+import { HoursField } from './HoursField';
 import { PositionField } from './PositionField';
 
 /** The inputs of a form over `venueFields`. */
 export function VenueFormFields({ control }: { control: Control<VenueFields> }) {
   const { t } = useTranslation('spots');
   const methods = useController({ control, name: 'methods' });
+  const hours = useController({ control, name: 'hours' });
   return (
     <>
       <PositionField control={control} />
@@ -30,6 +32,11 @@ export function VenueFormFields({ control }: { control: Control<VenueFields> }) 
         name="address"
         label={t('add.address')}
         autoCapitalize="words"
+      />
+      <HoursField
+        initial={hours.field.value}
+        onChange={hours.field.onChange}
+        error={hours.fieldState.error?.message}
       />
     </>
   );

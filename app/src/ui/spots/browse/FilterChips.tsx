@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Chip, ChipBar, MultiChoice, Sheet, useSheet, useTasteOptions } from '../../design';
+import { useAppNavigation } from '../../runtime';
 import type { Spots } from './useSpots';
 
 export function FilterChips({ spots }: { spots: Spots }) {
   const { t } = useTranslation('spots');
+  const navigation = useAppNavigation();
   const sheet = useSheet();
   const options = useTasteOptions().methods;
   const { methods, openNow } = spots.query;
@@ -26,6 +28,7 @@ export function FilterChips({ spots }: { spots: Spots }) {
           selected={methods.length > 0}
           onPress={sheet.show}
         />
+        <Chip icon="mountain" label={t('origins')} onPress={() => navigation.navigate('Origins')} />
       </ChipBar>
       <Sheet
         {...sheet}

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Icon, Notice, Row, size, Spinner, Stack, Tappable, Text, useOffline } from '../../design';
 import { useDistanceText, type MapPin } from '../../places';
-import { useAppNavigation } from '../../runtime';
+import { dotted, useAppNavigation } from '../../runtime';
 import { useVenue } from '../useVenues';
 import { VenueActions } from '../VenueActions';
-import { dotted, FeaturedBadge, OpenLine, ServedMethods } from '../venueFacts';
+import { FeaturedBadge, OpenLine, ServedMethods } from '../venueFacts';
 
 export function VenuePreview({ pin }: { pin: MapPin }) {
   const { t } = useTranslation(['spots', 'design']);

@@ -1,5 +1,6 @@
 import { distanceKm, isFeatured, snapToGrid, VENUE_REACH_KM, type Position } from '@bahane/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
+import { isEqual } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import type { MapRegion } from '../../../core/places';
 import { spotsApi } from '../../../core/spots';
@@ -17,7 +18,6 @@ interface Area {
 
 const reachOf = ({ centre, northEast }: MapRegion) => distanceKm(centre, northEast);
 
-/** The map opens on the member, so its centre is snapped before it joins the saved cache. */
 const areaAround = (region: MapRegion): Area => ({
   position: snapToGrid(region.centre),
   radiusKm: Math.min(VENUE_REACH_KM, Math.ceil(reachOf(region) + MARGIN_KM)),
@@ -30,7 +30,9 @@ export function useSpotsMap({ query, list, isNarrowed }: Spots) {
   const now = useNow();
   const isOnline = useIsOnline();
   const [area, setArea] = useState<Area>();
-  const [selected, setSelected] = useState<MapPin | null>(null);
+  // A choice ends with the filters that it was made under: the next ones may leave it out.
+  const [choice, setChoice] = useState<{ pin: MapPin | null; query: typeof query }>();
+  if (choice && !isEqual(choice.query, query)) setChoice(undefined);
   const { data, currentData, isError, refetch } = spotsApi.useVenuePinsQuery(
     area ? { ...query, ...area } : skipToken,
   );
@@ -60,8 +62,8 @@ export function useSpotsMap({ query, list, isNarrowed }: Spots) {
     retry: isError && isOnline ? refetch : null,
     map: {
       pins,
-      selected,
-      onSelect: setSelected,
+      selected: choice?.pin,
+      onSelect: (pin: MapPin | null) => setChoice({ pin, query }),
       onRegionChange(region: MapRegion) {
         if (!area || !covers(area, region) || isPartial) setArea(areaAround(region));
       },

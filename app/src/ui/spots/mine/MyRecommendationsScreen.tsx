@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ownVenueSubmissions, spotsApi } from '../../../core/spots';
 import { EmptyState, PagedList, Screen, Section, Stack } from '../../design';
-import { useAppNavigation, useLive } from '../../runtime';
-import { pagingOf } from '../useVenues';
+import { pagingOf, useAppNavigation, useLive } from '../../runtime';
 import { VenueCard } from '../VenueRow';
 import { AddedVenues } from './AddedVenues';
 

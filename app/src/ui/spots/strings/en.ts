@@ -48,7 +48,7 @@ export const en = {
   },
   venue: {
     menu: 'More about this cafe',
-    events: 'Coming up here',
+    events: 'Meetups and events',
     plan: 'Plan a meetup here',
     roasters: 'Roasters served',
     where: 'Where it is',

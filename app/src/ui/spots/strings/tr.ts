@@ -50,7 +50,7 @@ export const tr: typeof en = {
   },
   venue: {
     menu: 'Bu mekânla ilgili seçenekler',
-    events: 'Yakında burada',
+    events: 'Buluşmalar ve etkinlikler',
     plan: 'Burada buluşma planla',
     roasters: 'Çekirdekler kimden',
     where: 'Nerede',

@@ -16,9 +16,8 @@ import {
   useSheet,
   type MenuAction,
 } from '../../design';
-import { useProblemText, useTimeText } from '../../runtime';
+import { dotted, useProblemText, useTimeText } from '../../runtime';
 import { SafetyMenu, useUnblocked } from '../../safety';
-import { dotted } from '../venueFacts';
 import { TipSheet } from './TipSheet';
 import { useRecommendation } from './useRecommendation';
 

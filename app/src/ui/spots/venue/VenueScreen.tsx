@@ -11,15 +11,17 @@ import {
   useSheet,
 } from '../../design';
 import { MiniMap, useDistanceText } from '../../places';
-import { useAppNavigation, useNow, type ScreenProps } from '../../runtime';
+import { dotted, useAppNavigation, useNow, type ScreenProps } from '../../runtime';
 import { SafetyMenu } from '../../safety';
 import { HoursTable } from '../HoursTable';
-import { Storefront } from '../Storefront';
+import { Storefront } from '../artwork/Storefront';
 import { useVenue } from '../useVenues';
 import { VenueActions } from '../VenueActions';
-import { dotted, FeaturedBadge, OpenLine, ServedMethods } from '../venueFacts';
+import { FeaturedBadge, OpenLine, ServedMethods } from '../venueFacts';
 import { RecommendCard } from './RecommendCard';
+import { Roasters } from './Roasters';
 import { Tips } from './Tips';
+import { UpcomingEvents } from './UpcomingEvents';
 
 function VenuePage({ venue }: { venue: Venue }) {
   const { t } = useTranslation('spots');
@@ -45,7 +47,9 @@ function VenuePage({ venue }: { venue: Venue }) {
         <ServedMethods venue={venue} />
       </Stack>
       <RecommendCard venue={venue} />
+      <UpcomingEvents venueId={venue.id} />
       <Tips venue={venue} />
+      <Roasters ids={venue.roasterIds} />
       {venue.hours && (
         <Section title={t('hours.title')}>
           <HoursTable hours={venue.hours} />
