@@ -5,6 +5,7 @@ import {
   safetyOperations,
 } from '@bahane/domain';
 import { range } from 'es-toolkit';
+import { devStack, functionsUrlOf } from '../../dev/addresses';
 import { addCrowd } from '../../dev/seed/matching';
 import { expect, setSwitches, shot, test } from '../support';
 import {
@@ -91,6 +92,14 @@ test('cards in hand go stale gently, and last through a lost connection', async 
   const viewer = await stage.addMember(VIEWER);
   const page = await phone(viewer, { permissions: { location: 'denied' } });
   await expectOnTop(page, 'Defne');
+
+  await test.step('an invite that does not get through says so and brings the card back', async () => {
+    await page.route(`${functionsUrlOf(devStack())}/**`, (route) => route.abort());
+    await button(page, 'Invite for coffee').click();
+    await expect(page.getByText('We couldn’t reach Bahane.')).toBeVisible();
+    await expectOnTop(page, 'Defne');
+    await page.unrouteAll();
+  });
 
   await test.step('an invite to someone who has since blocked or paused costs nothing', async () => {
     await stage.call(defne, safetyOperations.blockMember, { memberId: viewer.id });

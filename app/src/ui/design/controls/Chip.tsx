@@ -97,6 +97,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   pill: {
+    justifyContent: 'center',
     minHeight: 30,
     maxWidth: '100%',
     columnGap: 6,
@@ -104,7 +105,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xxs,
     borderRadius: radius.pill,
   },
-  roomy: { minHeight: 36, paddingHorizontal: 14 },
+  roomy: { minHeight: 36, paddingHorizontal: space.sm },
   label: { flexShrink: 1, fontWeight: '500' },
   bar: { flexGrow: 0, flexShrink: 0 },
   barContent: { gap: space.xs, paddingHorizontal: space.md, alignItems: 'center' },

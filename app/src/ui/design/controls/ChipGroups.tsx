@@ -1,7 +1,6 @@
 import { xor } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
 import { Row } from '../foundation/Stack';
-import { space } from '../tokens';
 import { Chip, type ChipProps } from './Chip';
 import { Field, type FieldProps } from './Field';
 
@@ -72,4 +71,4 @@ export function MultiChoice<const Value>({
   );
 }
 
-const styles = StyleSheet.create({ chips: { columnGap: space.xs } });
+const styles = StyleSheet.create({ chips: { columnGap: 6 } });

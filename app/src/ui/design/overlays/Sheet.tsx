@@ -1,15 +1,11 @@
-import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { use, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { use, useState } from 'react';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '../controls/IconButton';
-import { Row, Stack } from '../foundation/Stack';
 import { Surface } from '../foundation/Surface';
-import { Text } from '../foundation/Text';
-import { useBottomEdge } from '../layout/clearance';
 import { space, surfaces } from '../tokens';
+import { Dialog, type DialogProps } from './Dialog';
 import { SheetBackdrop, SheetBackground, SheetHandle, unannounced } from './sheetParts';
 import { usePresentation } from './usePresentation';
 
@@ -24,36 +20,11 @@ export interface Closable {
   onClose: () => void;
 }
 
-interface SheetProps extends Closable {
-  title: string;
-  children: ReactNode;
+interface SheetProps extends Closable, DialogProps {
   /** Cream over the light map. */
   surface?: 'raised' | 'cream';
   /** Full height whatever it holds, so that search results don't make it jump. */
   tall?: boolean;
-}
-
-function Dialog({ title, onClose, children }: SheetProps) {
-  const { t } = useTranslation('design');
-  const margins = { paddingHorizontal: space.md, paddingBottom: useBottomEdge() };
-  return (
-    <Stack
-      role="dialog"
-      aria-modal
-      aria-label={title}
-      onAccessibilityEscape={onClose}
-      gap="md"
-      style={margins}
-    >
-      <Row gap="sm">
-        <Text variant="heading" role="heading" aria-level={2} flex>
-          {title}
-        </Text>
-        <IconButton icon="x" label={t('close')} onPress={onClose} />
-      </Row>
-      {children}
-    </Stack>
-  );
 }
 
 function OpenSheet({ surface = 'raised', tall, ...dialog }: SheetProps) {
@@ -81,18 +52,13 @@ function OpenSheet({ surface = 'raised', tall, ...dialog }: SheetProps) {
       backgroundStyle={{ backgroundColor: surfaces[surface].ground }}
       handleComponent={SheetHandle}
     >
-      <BottomSheetScrollView
-        keyboardShouldPersistTaps="handled"
-        showsVerticalScrollIndicator={false}
-      >
-        <NavigationContext value={navigation}>
-          <NavigationRouteContext value={route}>
-            <Surface name={surface}>
-              <Dialog {...dialog} />
-            </Surface>
-          </NavigationRouteContext>
-        </NavigationContext>
-      </BottomSheetScrollView>
+      <NavigationContext value={navigation}>
+        <NavigationRouteContext value={route}>
+          <Surface name={surface}>
+            <Dialog {...dialog} />
+          </Surface>
+        </NavigationRouteContext>
+      </NavigationContext>
     </BottomSheetModal>
   );
 }

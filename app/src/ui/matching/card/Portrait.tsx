@@ -6,6 +6,8 @@ import { Gradient, Row, space, Stack, TasteBackdrop, Text } from '../../design';
 import { usePhotoUrl } from '../../runtime';
 import { useCardText } from './useCardText';
 
+const LONG_TITLE = 18;
+
 interface PortraitProps {
   card: MemberCard;
   /** The colour that the picture fades into. */
@@ -35,7 +37,12 @@ export function Portrait({ card, ground, minHeight, score }: PortraitProps) {
       </View>
       <Row gap="sm" align="flex-start" style={styles.caption}>
         <Stack flex>
-          <Text variant="title" role="heading" aria-level={2} maxFontSizeMultiplier={1.5}>
+          <Text
+            variant={title.length > LONG_TITLE ? 'heading' : 'title'}
+            role="heading"
+            aria-level={2}
+            maxFontSizeMultiplier={1.5}
+          >
             {title}
           </Text>
           <Text tone="secondary">{facts}</Text>
@@ -49,7 +56,7 @@ export function Portrait({ card, ground, minHeight, score }: PortraitProps) {
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   picture: { flexGrow: 1, marginBottom: -space.md, pointerEvents: 'none' },
-  scrim: { top: '66%', bottom: -1 },
+  scrim: { top: '62%', bottom: -1 },
   caption: { paddingHorizontal: space.md },
   score: { marginTop: -space.lg },
 });

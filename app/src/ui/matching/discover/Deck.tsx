@@ -74,10 +74,10 @@ export function Deck() {
                 icon="x"
                 large
                 label={t('discover.skip')}
-                onPress={() => top && swipes.press(top, 'skip')}
+                onPress={() => top && swipes.swipe(top, 'skip')}
               />
             }
-            onInvite={() => top && swipes.press(top, 'invite')}
+            onInvite={() => top && swipes.swipe(top, 'invite')}
             onAddNote={() => top && addNote(top)}
           />
         </Stack>

@@ -1,6 +1,8 @@
 import type { MemberCard } from '@bahane/domain';
 import { uniqBy } from 'es-toolkit';
 import { useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { skipCard } from '../../../core/matching';
 import { useHaptics } from '../../design';
 import { useAppDispatch, useAppNavigation, useIsOnline } from '../../runtime';
@@ -16,6 +18,7 @@ interface Layer {
 
 /** What a swipe or its button does. The store moves on at once; the card flies off afterwards. */
 export function useSwipes(cards: readonly MemberCard[]) {
+  const { t } = useTranslation('matching');
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const haptics = useHaptics();
@@ -30,16 +33,19 @@ export function useSwipes(cards: readonly MemberCard[]) {
   const canInvite = (card: MemberCard) => isOnline && !needsPremium(card);
   const offerPremium = () => navigation.navigate('Paywall', { reason: 'invites' });
 
+  // A screen reader's focus stays on the button, so it would not notice the new card.
+  const announce = ({ displayName: name, score }: MemberCard) =>
+    AccessibilityInfo.announceForAccessibility(t('discover.next', { name, value: score.total }));
+
   function swipe(card: MemberCard, way: Swipe) {
     haptics.play('impact');
+    if (way === 'skip' || canInvite(card)) {
+      setFlying((layers) => [...layers, { card, leaving: way }]);
+      if (cards[1]) announce(cards[1]);
+    }
     if (way === 'skip') dispatch(skipCard(card.id));
     else if (needsPremium(card)) offerPremium();
     else void invite(card);
-  }
-
-  function press(card: MemberCard, way: Swipe) {
-    if (way === 'skip' || canInvite(card)) setFlying([...flying, { card, leaving: way }]);
-    swipe(card, way);
   }
 
   // Drawing the card beneath can wait until the new top card is on screen.
@@ -57,6 +63,5 @@ export function useSwipes(cards: readonly MemberCard[]) {
     offerPremium,
     canInvite,
     swipe,
-    press,
   };
 }

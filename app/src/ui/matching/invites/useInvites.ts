@@ -1,6 +1,8 @@
 import type { Invite } from '@bahane/domain';
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { receivedInvites, sentInvites } from '../../../core/matching';
+import { useSilencedPushes } from '../../notifications';
 import { useLive } from '../../runtime';
 import { useUnblocked } from '../../safety';
 import { useWaitingInvites } from './useWaitingInvites';
@@ -14,6 +16,7 @@ export function useInvites() {
   const outgoing = useUnblocked(sent.data, ({ toId }) => toId);
   const isReceived = box === 'received';
   const { isError, refetch } = isReceived ? received : sent;
+  useSilencedPushes('/invites', useIsFocused() && isReceived);
 
   return {
     box,

@@ -1,5 +1,6 @@
 import type { MemberCard, Relation } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import {
   colors,
   EmptyState,
@@ -26,12 +27,15 @@ function FullCard({ card, relation }: { card: MemberCard; relation: Relation }) 
   const { t } = useTranslation('matching');
   const navigation = useAppNavigation();
   const menu = useSheet();
+  const { height } = useWindowDimensions();
   const { score, displayName: name } = card;
   const ring = <ScoreRing value={score.total} parts={scoreParts(score)} size={80} />;
 
   return (
     <Screen
-      hero={<Portrait card={card} ground={colors.backdrop} minHeight={380} score={ring} />}
+      hero={
+        <Portrait card={card} ground={colors.backdrop} minHeight={height * 0.48} score={ring} />
+      }
       actions={
         <IconButton icon="more-horizontal" label={t('card.more', { name })} onPress={menu.show} />
       }
