@@ -60,7 +60,7 @@ function wordsOf(text: string): string {
 }
 
 /** Matches a term with its letters repeated or starred, and either spread out or with a suffix. */
-function patternOf(term: string, typedAs: Record<string, string>): string {
+function patternOf(term: string, typedAs: Record<string, string>): RegExp {
   const stem = term.replace('*', '');
   const letters = Array.from(stem, (letter, index) => {
     if (letter === ' ') return ' ?';
@@ -69,18 +69,17 @@ function patternOf(term: string, typedAs: Record<string, string>): string {
     return index > 0 && index < stem.length - 1 ? `(?:${typed}|\\*)` : typed;
   });
   const spreadOut = `${letters.join('[ *]?')}[ *]`;
-  return term.endsWith('*') ? `${letters.join('')}|${spreadOut}` : spreadOut;
+  const forms = term.endsWith('*') ? [letters.join(''), spreadOut] : [spreadOut];
+  return new RegExp(`[ *](?:${forms.join('|')})`);
 }
 
-const abusivePattern = once(() => {
-  const patterns = [
-    ...ABUSIVE_TERMS.map((term) => patternOf(term, TYPED_AS)),
-    ...ABUSIVE_SPELLINGS.map((term) => patternOf(term, { i: 'I' })),
-  ];
-  return new RegExp(`[ *](?:${patterns.join('|')})`);
-});
+const abusivePatterns = once(() => [
+  ...ABUSIVE_TERMS.map((term) => patternOf(term, TYPED_AS)),
+  ...ABUSIVE_SPELLINGS.map((term) => patternOf(term, { i: 'I' })),
+]);
 
 /** Whether a text holds profanity or a slur, in Turkish or English. A term must begin a word. */
 export function isAbusive(text: string): boolean {
-  return abusivePattern().test(wordsOf(text));
+  const words = wordsOf(text);
+  return abusivePatterns().some((pattern) => pattern.test(words));
 }

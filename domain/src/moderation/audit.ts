@@ -17,6 +17,8 @@ export function auditActionOf(verdict: ReviewVerdict<unknown>): AuditAction {
 export interface AuditEntry {
   id: string;
   action: AuditAction;
+  /** Whether the content came down along with a warning or a suspension. */
+  alsoRemoved: boolean;
   about: ReportTargetType | SubmissionKind;
   /** The item's name, or the reported text. */
   label: string;

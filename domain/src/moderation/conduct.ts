@@ -7,6 +7,8 @@ export type ReportAction = (typeof REPORT_ACTIONS)[number];
 
 export const DECISION_REASON_LENGTH = { min: 3, max: 300 };
 export const RESOLVED_REPORT_LIFETIME = 180 * DAY;
+/** What a sanction's push opens. The sanction itself shows over any screen. */
+export const SANCTION_PATH = '/profile';
 const MAX_KEPT_SANCTIONS = 50;
 
 export const decisionFields = z.object({

@@ -4,7 +4,7 @@ import type { Services } from '../services';
 import { auditLog } from './collections';
 
 type Decision = Pick<AuditEntry, 'action' | 'about' | 'moderatorId'> &
-  Partial<Pick<AuditEntry, 'label' | 'reason' | 'subjectId'>>;
+  Partial<Pick<AuditEntry, 'alsoRemoved' | 'label' | 'reason' | 'subjectId'>>;
 
 /** Logs a decision in the commit that makes it, so there is never one without the other. */
 export function audit(
@@ -14,6 +14,7 @@ export function audit(
 ): void {
   const entry = {
     id: random.id(),
+    alsoRemoved: false,
     label: '',
     reason: '',
     subjectId: null,

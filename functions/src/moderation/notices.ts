@@ -1,4 +1,4 @@
-import type { Language, NoticeText } from '@bahane/domain';
+import { SANCTION_PATH, type Language, type NoticeText } from '@bahane/domain';
 import type { Notice } from '../notifications';
 
 const notice = (
@@ -31,7 +31,7 @@ export const rejectionNotice = (name: string, reason: string, path: string) =>
 
 // These two show on a lock screen, so the particulars stay in the app.
 
-export const sanctionNotice = notice('review', '/profile', {
+export const sanctionNotice = notice('review', SANCTION_PATH, {
   tr: { title: 'Moderatörlerden bir mesajın var', body: 'Okumak için Bahane’yi aç.' },
   en: { title: 'A message from the moderators', body: 'Open Bahane to read it.' },
 });

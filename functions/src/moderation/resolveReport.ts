@@ -22,8 +22,9 @@ export const resolveReport = operation(
       change.update(reports(db).doc(reportId), { status: 'resolved', ...expiry });
       if (copy.hasPhoto) change.update(reportPhotos(db).doc(reportId), { ...expiry });
 
+      const alsoRemoved = alsoRemove && (action === 'warn' || action === 'suspend');
       if (action !== 'dismiss') {
-        const contentRemoved = action === 'remove' || alsoRemove;
+        const contentRemoved = action === 'remove' || alsoRemoved;
         await imposeSanction(backend, change, authorId, {
           action,
           about,
@@ -36,6 +37,7 @@ export const resolveReport = operation(
       audit(backend, change, {
         action,
         about,
+        alsoRemoved,
         label: copy.text,
         reason,
         subjectId: authorId,

@@ -11,7 +11,7 @@ interface LeadProps {
 /** The picture and the few words that open a screen. */
 export function Lead({ scene, title, message, level = 2 }: LeadProps) {
   return (
-    <Stack gap="xs" align="center">
+    <Stack gap="xs" padding="md" align="center">
       <Scene name={scene} />
       <Text variant="heading" role="heading" aria-level={level} align="center">
         {title}

@@ -39,7 +39,6 @@ export function ReasonField({
         {presets.map((preset) => (
           <Chip
             key={preset}
-            icon="corner-left-up"
             label={t(`preset.${preset}.label`)}
             onPress={() => field.onChange(t(`preset.${preset}.text`, { lng: language }))}
           />

@@ -1,10 +1,10 @@
 import type { AuditAction, AuditRow } from '@bahane/domain';
-import { compact, uniq } from 'es-toolkit';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { moderationApi } from '../../../core/moderation';
-import { Badge, Card, EmptyState, PagedList, Row, Screen, Stack, Text } from '../../design';
+import { Badge, Card, EmptyState, PagedList, Row, Screen, Text } from '../../design';
 import { useTimeText } from '../../runtime';
+import { Quote } from '../Quote';
 import { pagedRows } from './pagedRows';
 
 const LOOKS: Record<AuditAction, Omit<ComponentProps<typeof Badge>, 'label'>> = {
@@ -25,18 +25,19 @@ function AuditCard({ row }: { row: AuditRow }) {
   const time = useTimeText();
   const isByOperator = row.action === 'grant' || row.action === 'revoke';
   const by = row.moderatorName ?? t(isByOperator ? 'log.operator' : 'deletedMember');
+  const title = row.subjectName ?? (row.label || t('deletedMember'));
   return (
     <Card gap="xs">
       <Row wrap gap="xs">
         <Badge {...LOOKS[row.action]} label={t(`done.${row.action}`)} />
+        {row.alsoRemoved && <Badge {...LOOKS.remove} label={t('done.remove')} />}
         <Badge label={t(`about.${row.about}`)} />
       </Row>
-      <Stack>
-        <Text variant="subheading" numberOfLines={3}>
-          {uniq(compact([row.subjectName, row.label])).join(': ') || t('deletedMember')}
-        </Text>
-        {row.reason ? <Text tone="secondary">{row.reason}</Text> : null}
-      </Stack>
+      <Text variant="subheading" numberOfLines={2}>
+        {title}
+      </Text>
+      {row.label && row.label !== title ? <Quote text={row.label} lines={3} /> : null}
+      {row.reason ? <Text tone="secondary">{row.reason}</Text> : null}
       <Text variant="caption" tone="secondary">
         {`${by} · ${time.day(row.createdAt, 'date')} ${time.format(row.createdAt, 'time')}`}
       </Text>

@@ -2,7 +2,7 @@ import { fieldsOfCoffee, originName, printGtin, type Coffee } from '@bahane/doma
 import { useTranslation } from 'react-i18next';
 import { moderationApi } from '../../../core/moderation';
 import { BarcodeHintNotice, CoffeeFormFields, useCoffeeForm } from '../../catalogue';
-import { ListRow, RowGroup } from '../../design';
+import { Card, Stack, Text } from '../../design';
 import { useLanguage } from '../../runtime';
 import { SubmissionHeading } from './SubmissionHeading';
 import { SubmissionReview } from './SubmissionReview';
@@ -31,15 +31,18 @@ export function CoffeeReview({ coffee }: { coffee: Coffee }) {
       {coffee.gtins.map((gtin) => (
         <BarcodeHintNotice key={gtin} gtin={gtin} />
       ))}
-      <RowGroup>
+      <Card gap="md">
         {facts.map(([fact, values]) => (
-          <ListRow
-            key={fact}
-            title={t(`coffee.${fact}`)}
-            value={values.join(', ') || t('coffee.notGiven')}
-          />
+          <Stack key={fact}>
+            <Text variant="caption" tone="secondary">
+              {t(`coffee.${fact}`)}
+            </Text>
+            <Text variant="reading" selectable>
+              {values.join(', ') || t('coffee.notGiven')}
+            </Text>
+          </Stack>
         ))}
-      </RowGroup>
+      </Card>
     </SubmissionReview>
   );
 }

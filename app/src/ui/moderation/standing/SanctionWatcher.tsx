@@ -1,8 +1,9 @@
-import { unseenSanction } from '@bahane/domain';
+import { SANCTION_PATH, unseenSanction } from '@bahane/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ownConduct, ownStandingApi } from '../../../core/moderation';
 import { Button, Notice, Sheet, Text } from '../../design';
+import { useSilencedPushes } from '../../notifications';
 import { useLive } from '../../runtime';
 import { Quote } from '../Quote';
 
@@ -12,8 +13,10 @@ export function SanctionWatcher() {
   const { data: record } = useLive(ownConduct);
   const [acknowledge] = ownStandingApi.useAcknowledgeSanctionMutation();
   const [closedAt, setClosedAt] = useState<number>();
-  const sanction = record && unseenSanction(record);
-  if (!sanction || sanction.at === closedAt) return null;
+  const unseen = record ? unseenSanction(record) : undefined;
+  const sanction = unseen?.at === closedAt ? undefined : unseen;
+  useSilencedPushes(SANCTION_PATH, sanction !== undefined);
+  if (!sanction) return null;
 
   const { at, about, action, contentRemoved, reason } = sanction;
   const close = () => setClosedAt(at);
