@@ -12,6 +12,7 @@ import { verifyCode } from './verifyCode';
 export { changeProfile, writeProfile } from './changeProfile';
 export { photos } from './collections';
 export { newProfile } from './createProfile';
+export { encodePhoto } from './encodePhoto';
 export { relaySignIn } from './providers/relaySignIn';
 export { readProfiles } from './readProfiles';
 export { serveLegalPage } from './serveLegalPage';

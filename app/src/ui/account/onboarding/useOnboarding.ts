@@ -7,6 +7,7 @@ import { useForm } from 'react-hook-form';
 import { BackHandler, Platform } from 'react-native';
 import { accountApi, answersChanged, selectOnboarding, stepChanged } from '../../../core/account';
 import { selectDevicePosition } from '../../../core/places';
+import { useHaptics } from '../../design';
 import { useAppDispatch, useAppSelector, useLanguage, useNow, useProblemText } from '../../runtime';
 import { onboardingSchema } from './onboardingSchema';
 
@@ -18,6 +19,7 @@ export const STEPS = [
 
 export function useOnboarding() {
   const dispatch = useAppDispatch();
+  const haptics = useHaptics();
   const language = useLanguage();
   const problemText = useProblemText();
   const position = useAppSelector(selectDevicePosition);
@@ -55,6 +57,7 @@ export function useOnboarding() {
   );
   const advance = async () => {
     if (await form.trigger(step.answers, { shouldFocus: true })) dispatch(stepChanged(index + 1));
+    else haptics.play('warning');
   };
 
   return {

@@ -1,7 +1,17 @@
 import { CODE_LENGTH, CODE_LIFETIME, MINUTE } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
 import { OtpInput, type Theme } from 'react-native-otp-entry';
-import { Button, colors, Notice, radius, Screen, space, surfaces, typography } from '../../design';
+import {
+  Button,
+  colors,
+  Notice,
+  radius,
+  Screen,
+  space,
+  surfaces,
+  Text,
+  typography,
+} from '../../design';
 import type { ScreenProps } from '../../runtime';
 import { Question } from '../Question';
 import { useCodeEntry } from './useCodeEntry';
@@ -37,13 +47,18 @@ export function CodeScreen({ route: { params } }: ScreenProps<'Code'>) {
         onFilled={(code) => void entry.check(code)}
       />
       {entry.problem ? <Notice tone="danger" message={entry.problem} /> : null}
-      <Button
-        variant="text"
-        label={seconds > 0 ? t('code.resendIn', { seconds }) : t('code.resend')}
-        disabled={seconds > 0}
-        busy={entry.isResending}
-        onPress={entry.resend}
-      />
+      {seconds > 0 ? (
+        <Text tone="secondary" align="center">
+          {t('code.resendIn', { seconds })}
+        </Text>
+      ) : (
+        <Button
+          variant="text"
+          label={t('code.resend')}
+          busy={entry.isResending}
+          onPress={entry.resend}
+        />
+      )}
     </Screen>
   );
 }

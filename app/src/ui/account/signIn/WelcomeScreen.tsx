@@ -5,7 +5,9 @@ import { useAppNavigation, useLanguage } from '../../runtime';
 import { LANGUAGE_NAMES } from '../languageNames';
 import { ProviderButtons } from './ProviderButtons';
 
-const HERO_SHARE = 0.36;
+/** The picture takes the height that the words and the buttons leave. */
+const CONTENT_HEIGHT = 540;
+const SMALLEST_HERO = 150;
 
 const PROMISES = [
   ['match', 'cup'],
@@ -21,7 +23,7 @@ export function WelcomeScreen() {
 
   return (
     <Screen
-      hero={<WelcomeHero style={{ height: height * HERO_SHARE }} />}
+      hero={<WelcomeHero style={{ height: Math.max(SMALLEST_HERO, height - CONTENT_HEIGHT) }} />}
       actions={
         <Chip
           icon="globe"
