@@ -43,6 +43,8 @@ const ports = {
 const App = createApp(ports);
 
 configure({ asyncUtilTimeout: 15_000 });
+// Replies from a real backend arrive when they will, not inside act().
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 afterEach(() => captureException.mockClear());
 afterAll(() => Promise.all(getApps().map(deleteApp)));
 
