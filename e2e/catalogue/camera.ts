@@ -6,7 +6,7 @@ import { localPath } from '../../dev/stack/paths';
 import { launchOptions } from '../support/chromium';
 
 const VIDEO = localPath('camera.y4m');
-const FRAME = { width: 640, height: 480 };
+const FRAME = { width: 480, height: 880 };
 const NO_COLOUR = Buffer.alloc((FRAME.width * FRAME.height) / 2, 128);
 
 export const withVideoCamera = launchOptions(
@@ -20,14 +20,14 @@ export async function pictureOfLabel(text: string) {
   const label = await toBuffer({
     bcid: 'ean13',
     text,
-    scale: 3,
+    scale: 2,
     includetext: true,
     padding: 8,
     backgroundcolor: 'FFFFFF',
   });
   const askew = await sharp(label).rotate(4, { background: 'grey' }).toBuffer();
   return sharp({ create: { ...FRAME, channels: 3, background: 'grey' } })
-    .composite([{ input: askew }])
+    .composite([{ input: askew, left: 115, top: 230 }])
     .png()
     .toBuffer();
 }

@@ -23,6 +23,8 @@ export interface Importer<Column extends string, Row> extends TableShape<Column>
   keyOf(row: Row): string;
   /** One line for a dry run: the row as it was understood. */
   describe(row: Row): string;
+  /** What of an accepted row could not be used. */
+  warningOf?(row: Row): string | undefined;
   /** Saves one batch, harmlessly if it was saved before. Returns each row's outcome, in order. */
   save(db: Firestore, rows: Row[], now: number): Promise<Outcome[]>;
 }

@@ -28,42 +28,64 @@ async function* recordsOf(file: string, options: Options) {
   });
   const records: AsyncIterable<string[]> = pipeline(createReadStream(file), parser, noop);
   let line = 1;
-  for await (const record of records) {
-    yield { line, values: record.map((value) => value.trim()) };
-    line += 1 + sumBy(record, (value) => value.match(/\r\n|\n|\r/g)?.length ?? 0);
+  try {
+    for await (const record of records) {
+      yield { line, values: record.map((value) => value.trim()) };
+      line += 1 + sumBy(record, (value) => value.match(/\r\n|\n|\r/g)?.length ?? 0);
+    }
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    const row = Number(error.records) + 1;
+    throw new OperatorError(
+      `Stopped at row ${row}: a quote opens and is never closed, or the file is not CSV.`,
+      { cause: error },
+    );
   }
 }
 
 const plain = (heading: string) => searchWordsOf(heading).join('');
 
-async function findHeader<Column extends string>(file: string, shape: TableShape<Column>) {
+const placesIn = (header: string[], headings: readonly string[]) =>
+  headings.map((heading) => header.indexOf(plain(heading))).filter((place) => place >= 0);
+
+async function findHeader<Column extends string>(
+  file: string,
+  { headings, required, unquotedIf }: TableShape<Column>,
+) {
   for (const delimiter of SEPARATORS) {
-    // Headings lose their quotes anyway, and a stray quote in a title cannot hide them this way.
+    // Under the wrong separator a quote could seem to run on for ever.
     for await (const { line, values } of recordsOf(file, { delimiter, quote: false })) {
       if (line > MAX_HEADER_LINE) break;
-      const found = values.map(plain);
-      const places = mapValues(shape.headings, (headings) =>
-        headings.map((heading) => found.indexOf(plain(heading))).filter((place) => place >= 0),
-      );
-      if (shape.required.every((column) => places[column].length > 0)) {
-        return { line, delimiter, found, places };
-      }
+      const has = (names: readonly string[]) => placesIn(values.map(plain), names).length > 0;
+      if (!required.every((column) => has(headings[column]))) continue;
+      return { line, delimiter, quote: !(unquotedIf && delimiter === '\t' && has([unquotedIf])) };
     }
   }
-  const wanted = shape.required.map((column) => `"${shape.headings[column][0] ?? column}"`);
+  const wanted = required.map((column) => `"${headings[column][0] ?? column}"`);
   throw new OperatorError(
     `No header in the first ${MAX_HEADER_LINE} lines. The file must be saved as "CSV UTF-8" and have the columns ${wanted.join(', ')}.`,
   );
 }
 
-function faultOf(values: string[], width: number): RowRefusal | undefined {
-  if (values.slice(width).some(Boolean)) {
-    return new RowRefusal('it has more cells than the header; quote text that holds the separator');
-  }
-  if (values.some((value) => value.includes('\ufffd'))) {
-    return new RowRefusal('its text is not UTF-8; save the file as "CSV UTF-8"');
-  }
-  return undefined;
+function cellReader<Column extends string>(
+  header: string[],
+  { headings, onlyRowsWith }: TableShape<Column>,
+) {
+  const places = mapValues(headings, (names) => placesIn(header, names));
+  const filters = placesIn(header, onlyRowsWith ? [onlyRowsWith.heading] : []);
+
+  return (values: string[]): TableRow<Column>['cells'] => {
+    if (filters.some((place) => !onlyRowsWith?.value.test(values[place] ?? ''))) return null;
+    if (values.slice(header.length).some(Boolean)) {
+      return new RowRefusal(
+        'it has more cells than the header; quote text that holds the separator',
+      );
+    }
+    if (values.some((value) => value.includes('\ufffd'))) {
+      return new RowRefusal('its text is not UTF-8; save the file as "CSV UTF-8"');
+    }
+    return mapValues(places, (own) => own.map((place) => values[place]).find(Boolean) ?? '');
+  };
 }
 
 /** Streams the rows under a CSV file's header, wherever that is and whatever separates it. */
@@ -71,29 +93,15 @@ export async function* readTable<Column extends string>(
   file: string,
   shape: TableShape<Column>,
 ): AsyncGenerator<TableRow<Column>> {
-  const { delimiter, found, places, ...header } = await findHeader(file, shape);
-  const isUnquoted =
-    shape.unquotedIf && delimiter === '\t' && found.includes(plain(shape.unquotedIf));
-  const { heading = '', value: wanted } = shape.onlyRowsWith ?? {};
-  const filterPlace = wanted ? found.indexOf(plain(heading)) : -1;
-  const isSkipped = (values: string[]) =>
-    filterPlace >= 0 && !wanted?.test(values[filterPlace] ?? '');
-  const repeatsHeader = (values: string[]) =>
-    values.every((value, at) => plain(value) === found[at]);
-  try {
-    for await (const { line, values } of recordsOf(file, { delimiter, quote: !isUnquoted })) {
-      if (line <= header.line || !values.some(Boolean) || repeatsHeader(values)) continue;
-      const cells = mapValues(
-        places,
-        (own) => own.map((place) => values[place]).find(Boolean) ?? '',
-      );
-      yield { line, cells: isSkipped(values) ? null : (faultOf(values, found.length) ?? cells) };
+  const { line: headerLine, ...dialect } = await findHeader(file, shape);
+  let header: string[] = [];
+  let readCells = cellReader(header, shape);
+  for await (const { line, values } of recordsOf(file, dialect)) {
+    if (line <= headerLine) {
+      header = values.map(plain);
+      readCells = cellReader(header, shape);
     }
-  } catch (error) {
-    if (!(error instanceof CsvError)) throw error;
-    const row = Number(error.records) + 1;
-    throw new OperatorError(`Stopped at row ${row}: a quote opens there and is never closed.`, {
-      cause: error,
-    });
+    const isBlankOrHeader = values.every((value, at) => !value || plain(value) === header[at]);
+    if (!isBlankOrHeader) yield { line, cells: readCells(values) };
   }
 }

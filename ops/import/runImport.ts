@@ -13,7 +13,7 @@ export interface ImportOptions {
   /** Null is a dry run. */
   db: Firestore | null;
   now: number;
-  /** Hears of each row that is left out and, in a dry run, of each row that would be saved. */
+  /** Hears of warnings, of each row that is left out and, in a dry run, of each row that would be saved. */
   report: (line: number, message: string) => void;
   onProgress?: (tally: Tally) => void;
 }
@@ -58,6 +58,8 @@ export async function runImport<Column extends string, Row>(
     const earlier = lineOfKey.get(importer.keyOf(row));
     if (earlier) return count('repeated', line, `left out: it repeats line ${earlier}`);
     lineOfKey.set(importer.keyOf(row), line);
+    const warning = importer.warningOf?.(row);
+    if (warning) report(line, warning);
     if (db) waiting.push({ line, row });
     else count('valid', line, importer.describe(row));
   }

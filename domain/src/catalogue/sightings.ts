@@ -1,31 +1,26 @@
-import { SECOND } from '../kernel';
+export const SIGHTING_TICK_MS = 250;
+/** A code has to be out of view for this many ticks before it counts as shown again. */
+export const TICKS_UNTIL_OUT_OF_VIEW = 10;
 
-/** A code has to be out of view this long before it counts as shown again. */
-export const OUT_OF_VIEW_AFTER = 2.5 * SECOND;
-
-/** A camera reports a code many times a second. This tells a new showing from a continuing one. */
+/**
+ * A camera reports a code many times a second; this tells a new showing from a continuing one.
+ * It counts ticks, not time, so that a stopped camera or a stalled phone does not pass for the
+ * bag being taken away.
+ */
 export function trackSightings() {
-  const lastSeen = new Map<string, number>();
-  let inViewAtPause: string[] = [];
-  const isInView = (code: string, now: number) =>
-    now - (lastSeen.get(code) ?? -Infinity) < OUT_OF_VIEW_AFTER;
-
-  function resume(now: number) {
-    for (const code of inViewAtPause.splice(0)) lastSeen.set(code, now);
-  }
-
+  const ticksUnseen = new Map<string, number>();
   return {
-    isNew(code: string, now: number): boolean {
-      resume(now);
-      const wasInView = isInView(code, now);
-      lastSeen.set(code, now);
+    isNew(code: string): boolean {
+      const wasInView = ticksUnseen.has(code);
+      ticksUnseen.set(code, 0);
       return !wasInView;
     },
-    /** Time with the camera off is not time out of view: the bag may still be there afterwards. */
-    pause(now: number) {
-      resume(now);
-      inViewAtPause = [...lastSeen.keys()].filter((code) => isInView(code, now));
+    tick(): { isAnyInView: boolean } {
+      for (const [code, ticks] of ticksUnseen) {
+        if (ticks + 1 < TICKS_UNTIL_OUT_OF_VIEW) ticksUnseen.set(code, ticks + 1);
+        else ticksUnseen.delete(code);
+      }
+      return { isAnyInView: ticksUnseen.size > 0 };
     },
-    resume,
   };
 }

@@ -1,6 +1,7 @@
 import {
   catalogueOperations,
   fitOfCoffee,
+  INACTIVE_AFTER,
   isShownToStrangers,
   MAX_COFFEE_PEOPLE,
   rankingByTaste,
@@ -21,7 +22,11 @@ import { readApprovedCoffee } from './readCoffee';
 /** Twice what is shown, since some of their owners will be blocked, paused or hidden. */
 const RECENT_LIKES = 2 * MAX_COFFEE_PEOPLE;
 
-async function whoLikesIt({ db }: Backend, viewer: Profile, coffeeId: string): Promise<Profile[]> {
+async function whoLikesIt(
+  { db, clock }: Backend,
+  viewer: Profile,
+  coffeeId: string,
+): Promise<Profile[]> {
   const inCity = shelfItems(db)
     .where('coffeeId', '==', coffeeId)
     .where('cityId', '==', viewer.cityId);
@@ -32,7 +37,9 @@ async function whoLikesIt({ db }: Backend, viewer: Profile, coffeeId: string): P
   const ids = likes
     .map(({ memberId }) => memberId)
     .filter((id) => id !== viewer.id && !blockedIds.has(id));
-  return [...(await readProfiles(db, ids)).values()].filter(isShownToStrangers);
+  return [...(await readProfiles(db, ids)).values()].filter(
+    (liker) => isShownToStrangers(liker) && clock.now() - liker.lastActiveAt < INACTIVE_AFTER,
+  );
 }
 
 /** Fills the list with members whose taste it fits, those most like the viewer first. */

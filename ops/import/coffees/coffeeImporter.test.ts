@@ -5,7 +5,7 @@ import { coffeeImporter } from './coffeeImporter';
 
 async function dryRun(content) {
   const lines = {};
-  const report = (line, message) => (lines[line] = message);
+  const report = (line, message) => (lines[line] ??= message);
   const tally = await runImport(coffeeImporter, csvFile(content), { db: null, now: 0, report });
   return { tally, lines };
 }
@@ -39,6 +39,10 @@ it.each(
     'empty rows': table([[], HEADER, ROWS[0], ['', '', ''], [], ROWS[1], []]),
     'a title above the header': `Fiyat listesi; 12" paket\n\n${CLEAN}`,
     'a repeated header': table([HEADER, ROWS[0], HEADER, ROWS[1]]),
+    'a separator inside a heading': table([
+      ['"Fiyat, TL"', ...HEADER],
+      ...ROWS.map((row) => ['9', ...row]),
+    ]),
     'columns in another order': table([HEADER, ...ROWS].map((row) => [...row].reverse())),
   }),
 )('reads a file with %s', async (_, content) => {
@@ -95,6 +99,14 @@ it('takes only the coffees of an Open Food Facts export, whose quotes are text',
 it('never lets a name overrule the stated origin', async () => {
   const { lines } = await dryRun('barcode,name,origin\n8690000000005,Yemen Türküsü,Brezilya');
   expect(lines[2]).toMatch(/· brazil$/);
+});
+
+it('says which cells it could not use', async () => {
+  const { lines, tally } = await dryRun(
+    'barcode,name,origin,process\n8690000000005,Ada,Atlantis,Magic',
+  );
+  expect(lines[2]).toBe('taken without its unknown origin "Atlantis" and process "Magic"');
+  expect(tally.valid).toBe(1);
 });
 
 it('refuses text in another encoding instead of garbling it', async () => {

@@ -21,5 +21,7 @@ export const coffeeImporter: Importer<Column, CoffeeRow> = {
     ]
       .filter(Boolean)
       .join(' · '),
+  warningOf: ({ unrecognised }) =>
+    unrecognised.length > 0 ? `taken without its unknown ${unrecognised.join(' and ')}` : undefined,
   save: saveRows,
 };

@@ -8,6 +8,7 @@ import {
   type Coffee,
   type CoffeeProcess,
 } from '@bahane/domain';
+import { compact } from 'es-toolkit';
 import type { z } from 'zod/v3';
 import { RowRefusal } from '../importer';
 import { recogniseOrigins } from '../origins/recognise';
@@ -54,6 +55,8 @@ type Cells = Record<Column, string>;
 export interface CoffeeRow extends Pick<Coffee, 'name' | 'origins' | 'process' | 'notes'> {
   gtins: [string, ...string[]];
   brand: { name: string; type: BrandType } | null;
+  /** Cells that were filled in but name nothing that the catalogue knows. */
+  unrecognised: string[];
 }
 
 const BARCODE_FAULTS: Record<BarcodeFault, string> = {
@@ -109,6 +112,10 @@ export function readRow(cells: Cells): CoffeeRow {
   if (!fields.success) throw new RowRefusal(fields.error.issues.map(causeOf).join('; '));
 
   const { name, brandName, process, notes } = fields.data;
+  const unrecognised = compact([
+    origins.length === 0 && cells.origin && `origin "${cells.origin}"`,
+    !process && cells.process && `process "${cells.process}"`,
+  ]);
   const type = cells.roaster ? 'roaster' : 'brand';
   return {
     gtins: code.gtins,
@@ -117,5 +124,6 @@ export function readRow(cells: Cells): CoffeeRow {
     origins,
     process,
     notes,
+    unrecognised,
   };
 }

@@ -1,4 +1,4 @@
-import { COFFEE_LIMITS } from '@bahane/domain';
+import { COFFEE_LIMITS, type BrandSummary } from '@bahane/domain';
 import {
   barcodes,
   brands,
@@ -33,10 +33,13 @@ async function preload(change: Change, rows: CoffeeRow[]): Promise<void> {
 
 async function ensureBrands(change: Change, rows: CoffeeRow[], createdAt: number) {
   const named = uniqBy(compact(rows.map(({ brand }) => brand)), ({ name }) => idOfNames(name));
-  const saved = await Promise.all(
-    named.map((brand) => ensureBrand(change, { ...brand, status: 'approved', createdAt })),
-  );
-  return new Map(saved.map((brand) => [brand.id, brand]));
+  const saved = new Map<string, BrandSummary>();
+  for (const brand of named) {
+    const id = idOfNames(brand.name);
+    if ((await change.read(brands(change.db).doc(id)))?.status === 'rejected') continue;
+    saved.set(id, await ensureBrand(change, { ...brand, status: 'approved', createdAt }));
+  }
+  return saved;
 }
 
 /** The id that a row belongs under, and the coffee that is there already, earlier rows counted. */
@@ -87,7 +90,9 @@ export function saveRows(db: Firestore, rows: CoffeeRow[], now: number): Promise
       if (known && known.status !== 'approved')
         return new RowRefusal(MODERATORS_BUSINESS[known.status]);
       const brand = (row.brand && brandsById.get(idOfNames(row.brand.name))) ?? null;
-      const stated: CoffeeContent = { ...row, id, brand, status: 'approved', createdAt: now };
+      if (row.brand && !brand) return new RowRefusal('a moderator has removed this brand');
+      const { unrecognised, ...facts } = row;
+      const stated: CoffeeContent = { ...facts, id, brand, status: 'approved', createdAt: now };
       const coffee = known ? merge(known, stated) : stated;
       drafts.set(id, coffee);
       if (!known?.gtins.includes(row.gtins[0])) return 'added';

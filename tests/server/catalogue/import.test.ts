@@ -1,5 +1,11 @@
 import { catalogueOperations } from '@bahane/domain';
-import { barcodes, brands, coffees, originIndex } from '@bahane/functions/src/catalogue';
+import {
+  barcodes,
+  brands,
+  catalogueContext,
+  coffees,
+  originIndex,
+} from '@bahane/functions/src/catalogue';
 import { readAll } from '@bahane/functions/src/runtime';
 import { noop } from 'es-toolkit';
 import { expect, it } from 'vitest';
@@ -72,6 +78,16 @@ it('leaves a suggested code to the moderators', async () => {
   });
   expect(await importRows(ROWS[2])).toMatchObject({ refused: 1 });
   expect(await readAll(coffees(db))).toMatchObject([{ name: 'Bensa', status: 'pending' }]);
+});
+
+it.each(['coffee', 'brand'])('does not bring back a %s that a moderator removed', async (kind) => {
+  await importRows(ROWS[0]);
+  const [coffee] = await readAll(coffees(db));
+  await catalogueContext.steps.reportTargets[kind].remove(
+    stage.backend,
+    { coffee, brand: coffee.brand }[kind].id,
+  );
+  expect(await importRows(ROWS[0])).toMatchObject({ refused: 1 });
 });
 
 it('brings a coffee’s copy of an origin up to date when the origins are loaded', async () => {

@@ -1,6 +1,7 @@
 import {
   accountOperations,
   catalogueOperations as operations,
+  INACTIVE_AFTER,
   MAX_COFFEE_PEOPLE,
   safetyOperations,
 } from '@bahane/domain';
@@ -44,13 +45,14 @@ it('lists who likes it, then whose taste it fits, with only a name, a photo and 
   ]);
 });
 
-it('leaves out the blocked, the paused, the hidden and those who moved away', async () => {
+it('leaves out the blocked, the paused, the hidden, the long gone and those who moved away', async () => {
   const [blocked, blocker, paused, hidden, mover] = await Promise.all(
     range(5).map(() => addLiker({ tasteNotes: ['fruity', 'floral'] })),
   );
   await Promise.all([
     stage.call(viewer, safetyOperations.blockMember, { memberId: blocked.id }),
     stage.call(blocker, safetyOperations.blockMember, { memberId: viewer.id }),
+    addLiker({ lastActiveAt: stage.now() - INACTIVE_AFTER }),
     stage.call(paused, accountOperations.editProfile, { paused: true }),
     stage.call(hidden, accountOperations.editProfile, { hidden: true }),
     stage.call(mover, accountOperations.editProfile, { home: { cityId: '35', district: null } }),

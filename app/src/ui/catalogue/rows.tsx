@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, ListRow } from '../design';
 import { dotted, useAppNavigation } from '../runtime';
 import { Bag } from './artwork/Bag';
-import { sceneryOf, Thumbnail } from './artwork/Thumbnail';
+import { sceneryOf, Thumbnail, THUMBNAIL_SIZE } from './artwork/Thumbnail';
 import { useOriginText } from './useOriginText';
 
 interface CoffeeRowProps {
@@ -52,7 +52,7 @@ export function BrandRow({ brand }: { brand: Brand }) {
     <ListRow
       title={brand.name}
       subtitle={t(`brand.type.${brand.type}`)}
-      leading={<Avatar name={brand.name} size={48} />}
+      leading={<Avatar name={brand.name} size={THUMBNAIL_SIZE} />}
       onPress={() => navigation.push('Brand', { brandId: brand.id })}
     />
   );

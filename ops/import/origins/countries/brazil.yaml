@@ -15,9 +15,9 @@ story:
     kirazı bütün hâlde kurutmaya elveriyor.
 
     Bu tadı büyük olasılıkla zaten tanıyorsun: **Türk kahvesinin** çekirdeği kuşaklardır
-    çoğunlukla Brezilya'dan geliyor. Espresso harmanlarının temelinde de sık sık o var.
+    çoğunlukla Brezilya’dan geliyor. Espresso harmanlarının temelinde de sık sık o var.
   en: |
-    Brazil has been the world's largest coffee grower since the 19th century. Its hills are
+    Brazil has been the world’s largest coffee grower since the 19th century. Its hills are
     low and gentle enough for many farms to pick by machine, and a dry harvest season suits
     drying the cherry whole.
 
@@ -35,18 +35,18 @@ regions:
     processes: [natural, honey]
     story:
       tr: |
-        Minas Gerais'in batısındaki bu yüksek savanda kahve tarımı ancak 1970'lerde yaygınlaştı.
+        Minas Gerais’in batısındaki bu yüksek savanda kahve tarımı ancak 1970’lerde yaygınlaştı.
         Arazi düz, çiftlikler geniş, mevsimler belirgin: yazın yağmur yağıyor, hasatta hava kuru
-        kalıyor. Brezilya'da menşe adı alan ilk kahve bölgesi burası.
+        kalıyor. Brezilya’da menşe adı alan ilk kahve bölgesi burası.
 
         ## Fincanda
 
-        **Fındık, karamel ve çikolata** tadında, düşük asitlidir. Espressoda ve cold brew'da
+        **Fındık, karamel ve çikolata** tadında, düşük asitlidir. Espressoda ve cold brew’da
         şaşırtmaz.
       en: |
         Coffee spread over this high savanna in western Minas Gerais only in the 1970s. The land
         is flat, the farms are large and the seasons are distinct: a wet summer, then a dry
-        harvest. It was Brazil's first coffee region to gain a designation of origin.
+        harvest. It was Brazil’s first coffee region to gain a designation of origin.
 
         ## In the cup
 
@@ -63,16 +63,16 @@ regions:
     processes: [natural, honey]
     story:
       tr: |
-        Minas Gerais'in güneyindeki dalgalı tepeler, ülkenin en büyük arabica yöresi. Kuşaklardır
-        aynı ailelerin işlettiği küçük ve orta boy çiftlikler çoğunlukta. Mantiqueira Dağları'na
+        Minas Gerais’in güneyindeki dalgalı tepeler, ülkenin en büyük arabica yöresi. Kuşaklardır
+        aynı ailelerin işlettiği küçük ve orta boy çiftlikler çoğunlukta. Mantiqueira Dağları’na
         doğru rakım yükseldikçe kahve de meyvemsileşiyor.
 
         ## Fincanda
 
-        Kremamsı ve tatlıdır: **sütlü çikolata, badem** ve hafif bir sarı meyve. Flat white'a çok
+        Kremamsı ve tatlıdır: **sütlü çikolata, badem** ve hafif bir sarı meyve. Flat white’a çok
         yakışır.
       en: |
-        The rolling south of Minas Gerais is the country's largest arabica district. Most farms
+        The rolling south of Minas Gerais is the country’s largest arabica district. Most farms
         are small or middling, and have been in one family for generations. Towards the
         Mantiqueira mountains the land rises and the coffee grows fruitier.
 

@@ -16,7 +16,7 @@ story:
     tepe adı görürsen kahvenin hangi yamaçtan geldiğini biliyorsun demektir.
   en: |
     There are hardly any large plantations in this small, landlocked country. Families grow
-    coffee a few hundred trees at a time, and it is one of Burundi's main sources of foreign
+    coffee a few hundred trees at a time, and it is one of Burundi’s main sources of foreign
     income.
 
     Addresses here go by hills. If a bag names a **colline** beside the washing station, you
@@ -41,7 +41,7 @@ regions:
         **Limon, kiraz ve mandalina** ile açılır, kuru üzüm ve bal gibi uzun, tatlı bir bitişle
         kapanır.
       en: |
-        Kayanza, in the north on the Rwandan border, is the country's most admired coffee
+        Kayanza, in the north on the Rwandan border, is the country’s most admired coffee
         district. The rainforest nearby keeps water plentiful and the air mild. A single station
         may take cherries from thousands of farmers on the surrounding hills.
 

@@ -10,7 +10,7 @@ varieties: [Caturra, Castillo, Colombia]
 processes: [washed]
 story:
   tr: |
-    And Dağları Kolombiya'da üç kola ayrılır ve her vadiye ayrı bir iklim verir. Yağmur her
+    And Dağları Kolombiya’da üç kola ayrılır ve her vadiye ayrı bir iklim verir. Yağmur her
     bölgeye başka zamanda geldiği için ülkenin bir yerinde hemen her zaman hasat vardır. Ana
     hasadın yanındaki küçük hasada *mitaca* denir.
 
@@ -35,7 +35,7 @@ regions:
     processes: [washed, natural]
     story:
       tr: |
-        Magdalena Nehri'nin doğduğu dağlarda, iki And kolunun arasında uzanan Huila, Kolombiya
+        Magdalena Nehri’nin doğduğu dağlarda, iki And kolunun arasında uzanan Huila, Kolombiya
         nitelikli kahvesinin lokomotifi. Pitalito çevresindeki küçük üreticiler yeni çeşitleri ve
         fermantasyon yöntemlerini denemekten çekinmiyor.
 
@@ -45,7 +45,7 @@ regions:
         yüzünü güldürür.
       en: |
         Huila lies between two arms of the Andes, where the Magdalena River rises, and it leads
-        Colombia's specialty coffee. Small growers around Pitalito are quick to try new varieties
+        Colombia’s specialty coffee. Small growers around Pitalito are quick to try new varieties
         and new ways of fermenting.
 
         ## In the cup
@@ -63,7 +63,7 @@ regions:
     processes: [washed]
     story:
       tr: |
-        Beyaz evleriyle ünlü Popayán'ın çevresindeki plato, volkanik topraklarla kaplı. Gündüzler
+        Beyaz evleriyle ünlü Popayán’ın çevresindeki plato, volkanik topraklarla kaplı. Gündüzler
         güneşli, geceler soğuk geçiyor. Bu sıcaklık farkı kirazın olgunlaşmasını yavaşlatıyor.
         Yörenin kahvesi menşe adıyla korunuyor.
 
@@ -73,7 +73,7 @@ regions:
         narenciye.
       en: |
         The plateau around Popayán, the city of white houses, is covered in volcanic soil. Days
-        are sunny and nights are cold, and the difference slows the ripening. The region's coffee
+        are sunny and nights are cold, and the difference slows the ripening. The region’s coffee
         has a protected designation of origin.
 
         ## In the cup
@@ -89,7 +89,7 @@ regions:
     processes: [washed]
     story:
       tr: |
-        Ekvador sınırındaki Nariño'da kahve 2.000 metrenin üzerine kadar çıkıyor. Bunu derin
+        Ekvador sınırındaki Nariño’da kahve 2.000 metrenin üzerine kadar çıkıyor. Bunu derin
         kanyonlara borçlu: gündüz vadilerde biriken sıcak hava gece yükselip ağaçları soğuktan
         koruyor. Çiftliklerin çoğu bir iki hektar.
 
@@ -106,3 +106,30 @@ regions:
 
         The acidity sparkles, with **mandarin, white flowers and panela**. Try a light roast as a
         pour over.
+  - id: santander
+    name: { tr: Santander, en: Santander }
+    terrain: forest
+    altitudeM: 1550
+    tasteNotes: [chocolatey, nutty, bold]
+    harvest: { from: 9, to: 12 }
+    varieties: [Caturra, Typica, Castillo]
+    processes: [washed]
+    story:
+      tr: |
+        Kahve Kolombiya’ya kuzeydoğudan girdi; Santander de ülkenin en eski kahve yörelerinden
+        biri. Chicamocha Kanyonu’nun çevresinde hava güneye göre daha kuru, güneş daha yakıcı.
+        Bu yüzden bahçelerin çoğu sık gölge ağaçlarının altında.
+
+        ## Fincanda
+
+        Güneyin kahvelerinden daha dolgun ve daha az asitlidir: **bitter çikolata, ceviz** ve
+        hafif bir tütün kokusu.
+      en: |
+        Coffee entered Colombia from the north-east, and Santander is one of its oldest growing
+        districts. Around the Chicamocha Canyon the air is drier and the sun fiercer than in the
+        south, so most gardens lie under dense shade.
+
+        ## In the cup
+
+        Fuller and less acidic than the southern coffees, with **dark chocolate, walnut** and a
+        trace of tobacco.

@@ -10,8 +10,8 @@ varieties: [Caturra, Catuaí, Villa Sarchí]
 processes: [washed, honey]
 story:
   tr: |
-    Kosta Rika, Orta Amerika'da kahveyi ilk ticarileştiren ülke. Sekiz yetiştirme bölgesi var.
-    2000'lerde pek çok aile kendi küçük işleme tesisini kurdu ve kahvesini kendi adıyla
+    Kosta Rika, Orta Amerika’da kahveyi ilk ticarileştiren ülke. Sekiz yetiştirme bölgesi var.
+    2000’lerde pek çok aile kendi küçük işleme tesisini kurdu ve kahvesini kendi adıyla
     satmaya başladı.
 
     **Honey** yöntemi bu tesislerde ün kazandı. İçinde bal yok: çekirdek, meyvenin yapışkan
@@ -23,7 +23,7 @@ story:
     selling under their own names.
 
     Those mills made the **honey** process famous. No honey is involved: the bean dries with
-    the fruit's sticky layer still on it. Yellow, red and black name the colour that it takes
+    the fruit’s sticky layer still on it. Yellow, red and black name the colour that it takes
     on.
 regions:
   - id: tarrazu
@@ -36,7 +36,7 @@ regions:
     processes: [washed, honey]
     story:
       tr: |
-        Başkent San José'nin güneyindeki bu dağlık yöreye, kasabaları aziz adları taşıdığı için
+        Başkent San José’nin güneyindeki bu dağlık yöreye, kasabaları aziz adları taşıdığı için
         *Los Santos* da deniyor. Ülkenin en yüksek çiftliklerinden bazıları burada. Hasat kurak
         mevsime denk geldiğinden kahve güneşte rahatça kuruyor.
 
@@ -46,7 +46,7 @@ regions:
         yuvarlak olur.
       en: |
         This mountain district south of San José is also called *Los Santos*, because its towns
-        are named after saints. Some of the country's highest farms are here. The harvest falls in
+        are named after saints. Some of the country’s highest farms are here. The harvest falls in
         the dry season, so the coffee dries easily in the sun.
 
         ## In the cup

@@ -10,14 +10,14 @@ varieties: [Bourbon, Pacas, Pacamara]
 processes: [washed, natural, honey]
 story:
   tr: |
-    Orta Amerika'nın en küçük ülkesinde ekonomi bir zamanlar neredeyse bütünüyle kahveye
+    Orta Amerika’nın en küçük ülkesinde ekonomi bir zamanlar neredeyse bütünüyle kahveye
     dayanıyordu. Komşuları yüksek verimli çeşitlere geçerken El Salvador iç savaşla
     uğraşıyordu; eski **Bourbon** ağaçları biraz da bu yüzden yerinde kaldı.
 
     Ülke kahve dünyasına iki çeşit armağan etti: bodur *Pacas* ve onun iri çekirdekli melezi
     *Pacamara*.
   en: |
-    Central America's smallest country once lived almost wholly on coffee. While its
+    Central America’s smallest country once lived almost wholly on coffee. While its
     neighbours replanted with high-yielding varieties, El Salvador was caught in a civil war,
     which is partly why its old **Bourbon** trees still stand.
 

@@ -10,7 +10,7 @@ varieties: [Heirloom, '74110', '74112']
 processes: [washed, natural]
 story:
   tr: |
-    Arabica'nın anavatanı burası. Kahve, ülkenin güneybatısındaki ormanlarda bugün de
+    Arabica’nın anavatanı burası. Kahve, ülkenin güneybatısındaki ormanlarda bugün de
     kendiliğinden yetişiyor. Ürünün çoğu, evinin çevresindeki küçük bahçeyi işleyen ailelerden
     geliyor. Paketlerde gördüğün *heirloom* sözcüğü tek bir çeşidi değil, yerel çeşitlerin
     tümünü anlatır.
@@ -39,7 +39,7 @@ regions:
     processes: [washed, natural]
     story:
       tr: |
-        Güney Etiyopya'daki Gedeo bölgesinin küçük bir kasabası, adını dünyanın en tanınmış
+        Güney Etiyopya’daki Gedeo bölgesinin küçük bir kasabası, adını dünyanın en tanınmış
         kahvelerinden birine vermiş. Çiftçiler kahveyi gölge ağaçlarının ve muza benzeyen
         *ensetin* arasında yetiştiriyor, topladıkları kirazları aynı gün en yakın yıkama
         istasyonuna götürüyor.
@@ -51,7 +51,7 @@ regions:
       en: |
         A small town in the Gedeo zone of southern Ethiopia has lent its name to one of the
         best-known coffees in the world. Farmers grow it among shade trees and banana-like
-        *enset*, and carry each day's cherries to the nearest washing station.
+        *enset*, and carry each day’s cherries to the nearest washing station.
 
         ## In the cup
 
@@ -68,7 +68,7 @@ regions:
     processes: [natural, washed]
     story:
       tr: |
-        Oromiya'nın güneyindeki ormanlık yaylaların kahvesi uzun yıllar komşusu Sidama'nın adıyla
+        Oromiya’nın güneyindeki ormanlık yaylaların kahvesi uzun yıllar komşusu Sidama’nın adıyla
         satıldı. Bugün Hambela, Uraga ve Shakiso paketlerde kendi adlarıyla yer alıyor. Yüksek
         rakımda yavaş olgunlaşan kirazlar, yerden yükseltilmiş yataklarda çevrile çevrile
         kurutuluyor.
@@ -97,8 +97,8 @@ regions:
     processes: [washed, natural]
     story:
       tr: |
-        Eski paketlerde *Sidamo* diye geçen bölge, Hawassa Gölü'nün güneyinde, Büyük Rift
-        Vadisi'nin yamaçlarında uzanıyor. Küçük üreticilerin pek çoğu kooperatiflerde örgütlü.
+        Eski paketlerde *Sidamo* diye geçen bölge, Hawassa Gölü’nün güneyinde, Büyük Rift
+        Vadisi’nin yamaçlarında uzanıyor. Küçük üreticilerin pek çoğu kooperatiflerde örgütlü.
         Rakım ve toprak köyden köye değiştiği için iki Sidama birbirine pek benzemez.
 
         ## Fincanda
@@ -132,7 +132,7 @@ regions:
         ## Fincanda
 
         Güneyin zarif kahvelerinden daha dolgun ve yabanıldır: **kuru meyve, şarap, baharat ve
-        kakao**. Cezveye de French press'e de yakışır.
+        kakao**. Cezveye de French press’e de yakışır.
       en: |
         In the dry east of the country, the walled city of Harar was a caravan stop for centuries.
         Water is scarce on the hills around it, so coffee is processed in the oldest way: the

@@ -34,8 +34,8 @@ regions:
     processes: [washed]
     story:
       tr: |
-        Eski başkent Antigua'nın vadisini üç yanardağ çevreliyor: Agua, Acatenango ve hâlâ etkin
-        olan Fuego. Fuego'nun külü toprağı tazeliyor; topraktaki ponza taşı da az yağan yağmuru
+        Eski başkent Antigua’nın vadisini üç yanardağ çevreliyor: Agua, Acatenango ve hâlâ etkin
+        olan Fuego. Fuego’nun külü toprağı tazeliyor; topraktaki ponza taşı da az yağan yağmuru
         tutuyor.
 
         ## Fincanda
@@ -44,7 +44,7 @@ regions:
         kahve tadını sevenler için.
       en: |
         Three volcanoes ring the valley of the old capital: Agua, Acatenango and Fuego, which is
-        still active. Fuego's ash renews the soil, and the pumice in it holds on to what little
+        still active. Fuego’s ash renews the soil, and the pumice in it holds on to what little
         rain falls.
 
         ## In the cup
@@ -62,7 +62,7 @@ regions:
     processes: [washed]
     story:
       tr: |
-        "Ueuetenango" diye okunur. Meksika sınırındaki bu sarp yörenin dağları volkanik değil,
+        “Ueuetenango” diye okunur. Meksika sınırındaki bu sarp yörenin dağları volkanik değil,
         kireç taşı. Meksika ovalarından esen sıcak ve kuru rüzgâr donu önlediği için kahve 2.000
         metreye kadar çıkabiliyor. Yollar uzun olduğundan çoğu üretici ürününü kendi işliyor.
 
@@ -71,14 +71,14 @@ regions:
         Ülkenin en meyvemsi kahvelerindendir: **elma, kiraz ve karamel**, şarabı andıran bir
         asidite.
       en: |
-        Say "way-way-teh-NAN-go". The mountains of this rugged district on the Mexican border are
+        Say “way-way-teh-NAN-go”. The mountains of this rugged district on the Mexican border are
         limestone, not volcanic. A hot, dry wind off the Mexican plains keeps frost away, so
         coffee can grow up to 2,000 metres. The roads are long, and most growers process their own
         crop.
 
         ## In the cup
 
-        Among Guatemala's fruitiest: **apple, cherry and caramel**, with an acidity like wine.
+        Among Guatemala’s fruitiest: **apple, cherry and caramel**, with an acidity like wine.
   - id: atitlan
     name: { tr: Atitlán, en: Atitlán }
     terrain: lake

@@ -10,7 +10,7 @@ varieties: [Catuaí, Caturra, Pacas]
 processes: [washed]
 story:
   tr: |
-    Honduras, Orta Amerika'nın en büyük kahve üreticisi. Buna karşın ürünü uzun yıllar adı
+    Honduras, Orta Amerika’nın en büyük kahve üreticisi. Buna karşın ürünü uzun yıllar adı
     anılmadan harmanlara karıştı. Kurutma olanakları ve tadım eğitimi yaygınlaştıkça kendi
     adıyla aranır oldu.
 
@@ -35,7 +35,7 @@ regions:
     processes: [washed]
     story:
       tr: |
-        Montecillos Dağları'ndaki Marcala, 2005'te Orta Amerika'nın menşe adı tescillenen ilk
+        Montecillos Dağları’ndaki Marcala, 2005’te Orta Amerika’nın menşe adı tescillenen ilk
         kahvesi oldu. Üreticilerin birçoğu, imece geleneğini sürdüren Lenca halkından. Serin
         geceler kirazı yavaş olgunlaştırıyor.
 
@@ -43,7 +43,7 @@ regions:
 
         **Şeftali ve portakal** tadı belirgindir; asiditesi canlı, dokusu kadifemsidir.
       en: |
-        In 2005 Marcala, in the Montecillos mountains, became Central America's first coffee with
+        In 2005 Marcala, in the Montecillos mountains, became Central America’s first coffee with
         a registered designation of origin. Many of its growers are Lenca, a people with a long
         habit of shared work. Cool nights ripen the cherries slowly.
 
@@ -69,7 +69,7 @@ regions:
         Yumuşak ve yuvarlaktır: **çikolata, karamel ve kuruyemiş**. Tadı damakta uzun süre kalır.
       en: |
         Copán, on the Guatemalan border, is known for the ruins of its Maya city. Coffee grows on
-        the hills around it, between 1,000 and 1,500 metres, in one of the country's coolest
+        the hills around it, between 1,000 and 1,500 metres, in one of the country’s coolest
         growing climates.
 
         ## In the cup

@@ -11,7 +11,7 @@ processes: [washed, natural]
 story:
   tr: |
     Çayıyla tanınsa da Hindistan büyük bir kahve üreticisi. Güneydeki Karnataka, Kerala ve
-    Tamil Nadu'da kahvenin neredeyse tamamı gölgede, karabiber ve kakuleyle iç içe yetişiyor.
+    Tamil Nadu’da kahvenin neredeyse tamamı gölgede, karabiber ve kakuleyle iç içe yetişiyor.
 
     Ülkeye özgü **Monsooned Malabar**, çekirdeklerin aylarca nemli muson rüzgârında
     bekletilmesiyle elde ediliyor. Çekirdek şişip sararıyor, asiditesi neredeyse kayboluyor.
@@ -20,7 +20,7 @@ story:
     Karnataka, Kerala and Tamil Nadu nearly all of it grows in shade, mingled with pepper and
     cardamom.
 
-    **Monsooned Malabar** is India's own: the beans are left for months in the damp monsoon
+    **Monsooned Malabar** is India’s own: the beans are left for months in the damp monsoon
     wind, until they swell, turn pale gold and lose almost all their acidity.
 regions:
   - id: chikmagalur
@@ -34,8 +34,8 @@ regions:
     processes: [washed, natural, honey]
     story:
       tr: |
-        Rivayete göre sufi Baba Budan, 17. yüzyılda hacdan dönerken Yemen'den yedi kahve tohumu
-        getirip bu tepelere ekmiş. Batı Gat Dağları'ndaki sırtlar bugün onun adını taşıyor.
+        Rivayete göre sufi Baba Budan, 17. yüzyılda hacdan dönerken Yemen’den yedi kahve tohumu
+        getirip bu tepelere ekmiş. Batı Gat Dağları’ndaki sırtlar bugün onun adını taşıyor.
         Çiftlikler öyle ağaçlık ki uzaktan ormandan ayırt edilmiyor.
 
         ## Fincanda

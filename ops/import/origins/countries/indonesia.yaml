@@ -10,16 +10,16 @@ varieties: [Typica, Catimor, Tim Tim]
 processes: [wetHulled, washed]
 story:
   tr: |
-    Hollandalılar 1700'lerin başında Cava'dan Avrupa'ya kahve göndermeye başladı. 19. yüzyılın
+    Hollandalılar 1700’lerin başında Cava’dan Avrupa’ya kahve göndermeye başladı. 19. yüzyılın
     sonunda yaprak pası plantasyonları kırıp geçirdi; bugün üretim büyük ölçüde küçük
-    çiftçilerin elinde. Hasat zamanı adadan adaya değişir; buradaki takvim Sumatra'nınki.
+    çiftçilerin elinde. Hasat zamanı adadan adaya değişir; buradaki takvim Sumatra’nınki.
 
     Nemli iklim kendi yöntemini doğurmuş. **Giling basah** denen işlemde çekirdeğin kabuğu
     daha yaşken soyuluyor. O ağır gövde ve topraksı tat buradan geliyor.
   en: |
     The Dutch began shipping coffee from Java to Europe in the early 1700s. Leaf rust ruined
     the plantations late in the 19th century, and today the crop is largely in the hands of
-    smallholders. The harvest differs from island to island; the calendar here is Sumatra's.
+    smallholders. The harvest differs from island to island; the calendar here is Sumatra’s.
 
     A wet climate bred its own method. In **giling basah** the parchment is stripped while the
     bean is still moist, which gives the heavy body and the earthy taste.
@@ -35,7 +35,7 @@ regions:
     processes: [wetHulled]
     story:
       tr: |
-        Sumatra'nın kuzey ucunda, Açe'deki Laut Tawar Gölü'nü çevreleyen yaylalar adını burada
+        Sumatra’nın kuzey ucunda, Açe’deki Laut Tawar Gölü’nü çevreleyen yaylalar adını burada
         yaşayan Gayo halkından alıyor. Bahçeler çoğunlukla bir hektar kadar. Ağaçlar gölgede
         büyüyor ve şemsiye gibi yana açılacak biçimde budanıyor.
 

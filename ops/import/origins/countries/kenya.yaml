@@ -10,8 +10,8 @@ varieties: [SL28, SL34, Ruiru 11, Batian]
 processes: [washed]
 story:
   tr: |
-    Etiyopya'nın komşusu olduğu hâlde Kenya kahveyle ancak 19. yüzyılın sonunda tanıştı.
-    Ününü, adını Scott Laboratuvarları'ndan alan **SL28** ve **SL34** çeşitlerine ve titiz
+    Etiyopya’nın komşusu olduğu hâlde Kenya kahveyle ancak 19. yüzyılın sonunda tanıştı.
+    Ününü, adını Scott Laboratuvarları’ndan alan **SL28** ve **SL34** çeşitlerine ve titiz
     yıkama geleneğine borçlu. Küçük üreticiler kirazlarını, *fabrika* dedikleri kooperatif
     istasyonlarına teslim ediyor.
 
@@ -24,7 +24,7 @@ story:
     that they call *factories*.
 
     The letters AA and AB on a bag give the size of the bean, and promise nothing about its
-    taste. There are two harvests a year, the larger at the year's end.
+    taste. There are two harvests a year, the larger at the year’s end.
 regions:
   - id: nyeri
     name: { tr: Nyeri, en: Nyeri }
@@ -36,7 +36,7 @@ regions:
     processes: [washed]
     story:
       tr: |
-        Nyeri, Kenya Dağı ile Aberdare Sıradağları'nın arasında kalıyor. Toprağı kızıl ve
+        Nyeri, Kenya Dağı ile Aberdare Sıradağları’nın arasında kalıyor. Toprağı kızıl ve
         volkanik, geceleri serin. Birkaç yüz ağacı olan ailelerin ürünü kooperatifte birleştiği
         için pakette çiftliğin değil, istasyonun adı yazar.
 
@@ -63,13 +63,13 @@ regions:
     processes: [washed]
     story:
       tr: |
-        Kirinyaga, Kenya Dağı'nın yerel adı. Kahve bahçeleri dağın güney yamaçlarına yayılıyor;
+        Kirinyaga, Kenya Dağı’nın yerel adı. Kahve bahçeleri dağın güney yamaçlarına yayılıyor;
         zirveden inen dereler yıkama istasyonlarını besliyor. Çekirdekler fermantasyondan sonra
         kanallarda yıkanıp yoğunluklarına göre ayrılıyor.
 
         ## Fincanda
 
-        Komşusu Nyeri'ye göre çoğu zaman daha narindir: **ahududu, erik ve hibiskus**. Kâğıt
+        Komşusu Nyeri’ye göre çoğu zaman daha narindir: **ahududu, erik ve hibiskus**. Kâğıt
         filtre berraklığını ortaya çıkarır.
       en: |
         Kirinyaga is the local name of Mount Kenya. Coffee gardens spread over its southern

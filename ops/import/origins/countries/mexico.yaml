@@ -10,7 +10,7 @@ varieties: [Typica, Bourbon, Caturra]
 processes: [washed]
 story:
   tr: |
-    Kahve Meksika'ya 18. yüzyılın sonunda geldi ve güneydeki dağlara yerleşti. Toprak
+    Kahve Meksika’ya 18. yüzyılın sonunda geldi ve güneydeki dağlara yerleşti. Toprak
     reformundan sonra büyük çiftliklerin yerini, birçoğu yerli topluluklardan olan küçük
     üreticiler aldı.
 
@@ -35,7 +35,7 @@ regions:
     processes: [washed]
     story:
       tr: |
-        Guatemala sınırındaki Chiapas, Meksika'nın en çok kahve üreten eyaleti. Sierra Madre'deki
+        Guatemala sınırındaki Chiapas, Meksika’nın en çok kahve üreten eyaleti. Sierra Madre’deki
         bahçelerin bir bölümü El Triunfo bulut ormanına komşu; gölgede yetişen kahve, kuşlar için
         ormanın devamı sayılıyor.
 
@@ -61,7 +61,7 @@ regions:
     processes: [washed]
     story:
       tr: |
-        Meksika Körfezi'nden gelen nemli hava Veracruz'un dağlarında sise dönüşüyor. Ülkenin en
+        Meksika Körfezi’nden gelen nemli hava Veracruz’un dağlarında sise dönüşüyor. Ülkenin en
         eski kahve bahçelerinden bazıları burada. Coatepec kasabasının adı bugün de kahveyle
         birlikte anılıyor.
 
@@ -71,7 +71,7 @@ regions:
         kahvaltıya iyi eşlik eder.
       en: |
         Damp air from the Gulf of Mexico turns to mist on the mountains of Veracruz. Some of the
-        country's oldest coffee gardens are here, and the town of Coatepec is still a byword for
+        country’s oldest coffee gardens are here, and the town of Coatepec is still a byword for
         them.
 
         ## In the cup

@@ -14,7 +14,7 @@ story:
     ve Nueva Segovia. Savaşlar ve kasırgalar üretimi defalarca sarstı; çiftçiler her seferinde
     kooperatiflerle toparlandı.
 
-    Paketten şaşırtıcı irilikte çekirdekler çıkarsa büyük olasılıkla "fil çekirdeği" denen
+    Paketten şaşırtıcı irilikte çekirdekler çıkarsa büyük olasılıkla “fil çekirdeği” denen
     **Maragogipe** ya da onun bir melezidir.
   en: |
     In the land of lakes and volcanoes, coffee gathers in the northern mountains: Jinotega,
@@ -22,7 +22,7 @@ story:
     time the farmers recovered through their cooperatives.
 
     If the beans in your bag are startlingly large, they are probably **Maragogipe**, the
-    "elephant bean", or one of its crosses.
+    “elephant bean”, or one of its crosses.
 regions:
   - id: jinotega
     name: { tr: Jinotega, en: Jinotega }
@@ -34,7 +34,7 @@ regions:
     processes: [washed, natural]
     story:
       tr: |
-        Nikaragualılar Jinotega'ya "sisler kenti" diyor. Apanás Gölü'nün çevresindeki bulut
+        Nikaragualılar Jinotega’ya “sisler kenti” diyor. Apanás Gölü’nün çevresindeki bulut
         ormanları, ülkenin en çok kahve üreten yöresi. Hava öyle nemli ki yıkanan kahve kuruması
         için çoğu zaman aşağıdaki vadilere taşınıyor.
 

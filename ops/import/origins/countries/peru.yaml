@@ -10,18 +10,18 @@ varieties: [Typica, Caturra, Bourbon]
 processes: [washed]
 story:
   tr: |
-    Peru'nun kahvesi, Andlar'ın Amazon'a inen doğu yamaçlarında yetişiyor. Çiftlikler küçük ve
+    Peru’nun kahvesi, Andlar’ın Amazon’a inen doğu yamaçlarında yetişiyor. Çiftlikler küçük ve
     yollardan uzak; üreticiler ürünü evde yıkayıp kurutuyor, sonra kasabadaki kooperatife
     indiriyor.
 
     Ülke, dünyanın önde gelen **organik kahve** ihracatçılarından. Hasadı yaz aylarımıza denk
     geldiği için taze Peru kahveleri raflara kışa doğru çıkar.
   en: |
-    Peru's coffee grows on the eastern slopes of the Andes, where they fall towards the
+    Peru’s coffee grows on the eastern slopes of the Andes, where they fall towards the
     Amazon. Farms are small and far from the road; growers wash and dry the crop at home, then
     carry it down to a cooperative in town.
 
-    The country is among the world's leading exporters of **organic coffee**. It is picked
+    The country is among the world’s leading exporters of **organic coffee**. It is picked
     during our summer, so fresh lots reach the shelves towards winter.
 regions:
   - id: cajamarca
@@ -43,9 +43,9 @@ regions:
         Tatlı ve dengelidir: **kırmızı meyveler, karamel ve kakao**. Hemen her demleme yöntemine
         uyar.
       en: |
-        Jaén and San Ignacio, in the north near Ecuador, are the heart of Peru's specialty coffee.
+        Jaén and San Ignacio, in the north near Ecuador, are the heart of Peru’s specialty coffee.
         Families work two or three hectares each. As cooperatives taste every delivery and pay for
-        quality, more lots are being sold under a single farm's name.
+        quality, more lots are being sold under a single farm’s name.
 
         ## In the cup
 

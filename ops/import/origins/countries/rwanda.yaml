@@ -10,14 +10,14 @@ varieties: [Red Bourbon, Jackson]
 processes: [washed, natural]
 story:
   tr: |
-    "Bin tepeli ülke"ye kahveyi 20. yüzyılın başında Alman misyonerlerin getirdiği kabul
+    “Bin tepeli ülke”ye kahveyi 20. yüzyılın başında Alman misyonerlerin getirdiği kabul
     edilir. Uzun süre sıradan bir ihraç ürünü olarak kaldı. 1994 soykırımının ardından ülke
     yeniden kurulurken köylere yıkama istasyonları yapıldı ve Ruanda yönünü nitelikli kahveye
     çevirdi.
 
     Ağaçların çoğu **Bourbon** soyundan. Ürün en çok güneyden ve Kivu Gölü kıyısından geliyor.
   en: |
-    German missionaries are thought to have brought coffee to the "land of a thousand hills"
+    German missionaries are thought to have brought coffee to the “land of a thousand hills”
     early in the 20th century, and for a long time it was a plain export crop. As the country
     rebuilt after the genocide of 1994, washing stations went up in its villages and Rwanda
     turned to specialty coffee.
@@ -37,16 +37,16 @@ regions:
     story:
       tr: |
         Eski adı Butare olan Huye, ülkenin güneyinde bir üniversite kenti. Çevresindeki tepelerde
-        kahve, küçük aile tarlalarında fasulye ve muzla yan yana büyüyor. Ruanda'nın nitelikli
+        kahve, küçük aile tarlalarında fasulye ve muzla yan yana büyüyor. Ruanda’nın nitelikli
         kahvedeki ilk kooperatiflerinden bazıları burada kuruldu.
 
         ## Fincanda
 
         **Portakal, kırmızı elma ve esmer şeker** tadı verir, bitişi siyah çayı andırır.
-        AeroPress'te tatlılığı belirginleşir.
+        AeroPress’te tatlılığı belirginleşir.
       en: |
         Huye, once called Butare, is a university town in the south. On the hills around it coffee
-        shares small family plots with beans and bananas. Some of Rwanda's first specialty
+        shares small family plots with beans and bananas. Some of Rwanda’s first specialty
         cooperatives began here.
 
         ## In the cup
@@ -63,7 +63,7 @@ regions:
     processes: [washed, natural]
     story:
       tr: |
-        Bir yanında Kivu Gölü, öbür yanında Afrika'nın en eski yağmur ormanlarından Nyungwe var.
+        Bir yanında Kivu Gölü, öbür yanında Afrika’nın en eski yağmur ormanlarından Nyungwe var.
         İkisinin serin ve nemli havası, dik yamaçlardaki kirazları ağır ağır olgunlaştırıyor.
         Kurutma yataklarının birçoğu göle bakıyor.
 
@@ -72,7 +72,7 @@ regions:
         Sulu ve kokuludur: **kırmızı meyveler, mandalina ve çiçek balı**. Natürelleri reçel
         kıvamında bir tatlılığa ulaşır.
       en: |
-        Lake Kivu lies on one side and Nyungwe, one of Africa's oldest rainforests, on the other.
+        Lake Kivu lies on one side and Nyungwe, one of Africa’s oldest rainforests, on the other.
         Their cool, damp air slows the ripening on the steep slopes between. Many of the drying
         beds look out over the water.
 

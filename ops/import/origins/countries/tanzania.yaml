@@ -10,14 +10,14 @@ varieties: [Bourbon, Kent]
 processes: [washed]
 story:
   tr: |
-    Tanzanya'nın arabicası birbirinden uzak iki kuşakta yoğunlaşır: kuzeyde Kilimanjaro ve
-    Meru'nun etekleri, güneyde Mbeya ve Ruvuma yaylaları. Victoria Gölü kıyısında ise robusta
+    Tanzanya’nın arabicası birbirinden uzak iki kuşakta yoğunlaşır: kuzeyde Kilimanjaro ve
+    Meru’nun etekleri, güneyde Mbeya ve Ruvuma yaylaları. Victoria Gölü kıyısında ise robusta
     yetişir.
 
     Ülke **peaberry** ile de anılır. Kirazın içinde iki yassı çekirdek yerine tek, yuvarlak
     bir çekirdek geliştiğinde bunlar ayıklanır ve ayrı satılır.
   en: |
-    Tanzania's arabica is concentrated in two belts far apart: the foothills of Kilimanjaro
+    Tanzania’s arabica is concentrated in two belts far apart: the foothills of Kilimanjaro
     and Meru in the north, and the highlands of Mbeya and Ruvuma in the south. Robusta grows
     by Lake Victoria.
 
@@ -34,7 +34,7 @@ regions:
     processes: [washed]
     story:
       tr: |
-        Safari yolcularının ilk durağı Arusha, Meru Yanardağı'nın eteğinde kurulu. Ülkenin geri
+        Safari yolcularının ilk durağı Arusha, Meru Yanardağı’nın eteğinde kurulu. Ülkenin geri
         kalanından farklı olarak burada küçük bahçelerin yanında, gölge ağaçlarıyla örtülü geniş
         çiftlikler de var.
 
@@ -60,7 +60,7 @@ regions:
     processes: [washed]
     story:
       tr: |
-        Ülkenin güneybatı ucunda, Nyasa Gölü'ne yakın Matengo yaylalarındayız. Limana giden yol
+        Ülkenin güneybatı ucunda, Nyasa Gölü’ne yakın Matengo yaylalarındayız. Limana giden yol
         uzun, tarlalar dik. Kahveyi küçük üreticiler yetiştiriyor; bir kısmı evinde işliyor, bir
         kısmı köyün ortak istasyonuna götürüyor.
 

@@ -13,7 +13,7 @@ story:
     Etiyopya arabica için neyse Uganda da biraz **robusta** için odur: bu tür, ülkenin
     ormanlarında kendiliğinden yetişir ve ihracatın büyük bölümünü oluşturur.
 
-    Arabica ise sınırlardaki dağlara çekilmiştir: doğuda Elgon'a, batıda Rwenzori'ye.
+    Arabica ise sınırlardaki dağlara çekilmiştir: doğuda Elgon’a, batıda Rwenzori’ye.
     Nitelikli kahve paketlerinde göreceğin Uganda çoğunlukla bu yamaçlardan gelir.
   en: |
     Uganda is one of the homes of **robusta**, which grows wild in its forests and makes up
@@ -34,7 +34,7 @@ regions:
     story:
       tr: |
         Kenya sınırındaki Elgon, çok geniş bir tabana yayılan sönmüş bir yanardağ. Kahve, Sipi
-        Şelaleleri'nin çevresinde muz ağaçlarının gölgesinde yetişiyor. Yörenin ürünü ticarette
+        Şelaleleri’nin çevresinde muz ağaçlarının gölgesinde yetişiyor. Yörenin ürünü ticarette
         *Bugisu* adıyla da bilinir.
 
         ## Fincanda

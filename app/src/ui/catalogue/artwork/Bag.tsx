@@ -14,6 +14,14 @@ const LETTERED_FROM = 120;
 const PAPERS = [art.paper, art.latte, art.crema, art.sky, art.sun];
 const PLAIN_LABELS = [art.clay, art.caramel, art.leaf, art.rose];
 
+/** One for each further taste note. */
+const SUNS = [
+  { cx: 92, cy: 100, r: 14 },
+  { cx: 64, cy: 85, r: 6 },
+  { cx: 48, cy: 81, r: 4 },
+  { cx: 36, cy: 86, r: 3 },
+];
+
 interface BagProps {
   coffee: Pick<Coffee, 'name' | 'origins' | 'notes'> & { brand: { name: string } | null };
   height: number;
@@ -24,7 +32,9 @@ export function Bag({ coffee, height }: BagProps) {
   const language = useLanguage();
   const scale = height / CANVAS.height;
   const [origin] = coffee.origins;
-  const [lead, ...others] = tasteOfCoffee(coffee).tasteNotes;
+  const { tasteNotes } = tasteOfCoffee(coffee);
+  const lead = pickFor(coffee.notes.join(), tasteNotes);
+  const others = tasteNotes.filter((note) => note !== lead);
   const maker = coffee.brand?.name ?? coffee.name;
   const name = origin && isSingleOrigin(coffee) ? originName(origin, language) : maker;
   const longestWord = Math.max(...name.split(/[\s-]/).map((word) => word.length));
@@ -70,15 +80,7 @@ export function Bag({ coffee, height }: BagProps) {
         {origin ? (
           <>
             {suns.map((color, at) => (
-              <Circle
-                key={color}
-                cx={94 - at * 16}
-                cy={96}
-                r={12}
-                fill={color}
-                stroke={art.paper}
-                strokeWidth={1.5}
-              />
+              <Circle key={color} {...SUNS[at]} fill={color} stroke={art.paper} strokeWidth={1.5} />
             ))}
             <Path
               d={filledBelow(TERRAIN_DRAWINGS[origin.terrain].far)}

@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { colors, Icon, radius, space, type IconName } from '../../design';
 import { Landscape } from './Landscape';
 
+export const THUMBNAIL_SIZE = 64;
+
 type Scenery = Pick<OriginSummary, 'id' | 'terrain'>;
 
 /** A coffee of unknown origin stands before plain hills, in its brand's light. */
@@ -37,8 +39,8 @@ export function IconThumbnail({ name }: { name: IconName }) {
 
 const styles = StyleSheet.create({
   frame: {
-    width: 64,
-    height: 64,
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
     alignItems: 'center',
     justifyContent: 'flex-end',
     paddingBottom: space.xxs,

@@ -1,8 +1,13 @@
+import { isShownToStrangers } from '@bahane/domain';
+import { useTranslation } from 'react-i18next';
 import { catalogueApi, selectSeenCoffee, shelfApi } from '../../../core/catalogue';
-import { useHaptics } from '../../design';
+import { useOwnProfile } from '../../account';
+import { showToast, useHaptics } from '../../design';
 import { useAppSelector, useAttempt } from '../../runtime';
 
 export function useCoffee(coffeeId: string) {
+  const { t } = useTranslation('catalogue');
+  const profile = useOwnProfile();
   const attempt = useAttempt();
   const haptics = useHaptics();
   const coffee = useAppSelector((state) => selectSeenCoffee(state, coffeeId));
@@ -15,7 +20,11 @@ export function useCoffee(coffeeId: string) {
     // Two calls under way could land in either order.
     if (liking.isLoading) return;
     haptics.play(isLiked ? 'select' : 'success');
-    await attempt(likeCoffee({ coffeeId, liked: !isLiked }));
+    const isSaved = await attempt(likeCoffee({ coffeeId, liked: !isLiked }));
+    if (isSaved && !isLiked)
+      showToast(t(isShownToStrangers(profile) ? 'coffee.likeSeen' : 'coffee.likeUnseen'), {
+        tone: 'success',
+      });
   }
 
   const refresh = () => Promise.all([query.refetch(), people.refetch()]);

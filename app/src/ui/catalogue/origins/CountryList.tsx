@@ -1,7 +1,7 @@
 import { compareTurkish, CONTINENTS } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
 import { catalogueApi } from '../../../core/catalogue';
-import { ListRow, PagedList, Stack, Text } from '../../design';
+import { Icon, PagedList, Row, size, Stack, Tappable, Text } from '../../design';
 import { useAppNavigation } from '../../runtime';
 import { useOriginText } from '../useOriginText';
 import { NothingYet } from './NothingYet';
@@ -35,20 +35,24 @@ export function CountryList() {
       keyOf={({ country }) => country.id}
       failed={isError}
       onRefresh={refetch}
-      gap="lg"
+      gap="md"
       empty={<NothingYet />}
       renderItem={({ country, regions, opensContinent }) => (
-        <Stack gap="xxs">
+        <Stack>
           {opensContinent && (
-            <Text variant="heading" role="heading" aria-level={2}>
+            <Text variant="label" tone="accent" role="heading" aria-level={2}>
               {t(`continent.${country.continent}`)}
             </Text>
           )}
-          <ListRow
-            title={text.name(country)}
-            subtitle={text.taste(country)}
-            onPress={() => navigation.push('Origin', { originId: country.id })}
-          />
+          <Tappable onPress={() => navigation.push('Origin', { originId: country.id })}>
+            <Row gap="xxs" style={{ minHeight: size.target }}>
+              <Text variant="heading" flex>
+                {text.name(country)}
+              </Text>
+              <Text tone="secondary">{t('origins.story')}</Text>
+              <Icon name="chevron-right" size={18} tone="secondary" />
+            </Row>
+          </Tappable>
           <RegionTiles regions={regions} />
         </Stack>
       )}

@@ -40,6 +40,6 @@ export function RegionTiles({ regions }: { regions: OriginSummary[] }) {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: '40%' },
-  picture: { width: '100%', aspectRatio: 1.9 },
+  picture: { width: '100%', aspectRatio: 2 },
   dot: { width: space.xs, height: space.xs, borderRadius: radius.pill },
 });

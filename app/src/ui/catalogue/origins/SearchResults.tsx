@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Notice, PagedList, Stack, Text } from '../../design';
+import { EmptyState, Notice, PagedList, space, Stack, Text } from '../../design';
 import { BrandRow, CoffeeRow, OriginRow } from '../rows';
 import { useScanAction } from '../ScanButton';
 import { useCatalogueSearch } from './useCatalogueSearch';
@@ -28,7 +28,13 @@ export function SearchResults({ text }: { text: string }) {
       renderItem={({ kind, entry }, at) => (
         <Stack>
           {results?.[at - 1]?.kind !== kind && (
-            <Text variant="label" tone="secondary" role="heading" aria-level={2}>
+            <Text
+              variant="label"
+              tone="secondary"
+              role="heading"
+              aria-level={2}
+              style={{ marginTop: at > 0 ? space.md : 0 }}
+            >
               {t(`search.kind.${kind}`)}
             </Text>
           )}

@@ -6,6 +6,8 @@ export const en = {
   coffee: {
     like: 'I like this',
     liked: 'You like this',
+    likeSeen: 'On your shelf. People in your city who open it will see that you like it.',
+    likeUnseen: 'On your shelf.',
     origins: 'Where it comes from',
     about: 'On the bag',
     brandsOthers: 'See all their coffees',
@@ -42,7 +44,7 @@ export const en = {
   people: {
     title: 'Who to drink it with',
     likesIt: 'Likes it',
-    fits: 'Their taste',
+    fits: 'Suits their taste',
     nobody: 'Nobody in {{city}} has liked it yet. Be the first, and let them find you.',
     onlyYou: 'You’re the first in {{city}} to like it. Others who do will show up here.',
   },
@@ -68,6 +70,7 @@ export const en = {
   continent: { africa: 'Africa', americas: 'Latin America', asia: 'Asia' },
   origins: {
     title: 'Origins',
+    story: 'Story',
     list: {
       countries: 'Countries',
       coffees: 'Coffees',

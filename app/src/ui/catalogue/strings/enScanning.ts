@@ -13,7 +13,7 @@ export const enScanning = {
     title: 'What’s in that bag?',
     why: 'The camera only reads the barcode. No picture is kept or sent.',
     ask: 'Turn on the camera',
-    denied: 'Bahane may not use the camera. You can allow it in Settings.',
+    denied: 'Camera access is off. You can turn it on in Settings.',
     settings: 'Open Settings',
     broken: 'The camera didn’t start. Another app may be using it.',
   },

@@ -7,6 +7,8 @@ export const tr: typeof en = {
   coffee: {
     like: 'Bunu sevdim',
     liked: 'Sevdiklerin arasında',
+    likeSeen: 'Rafına eklendi. Şehrinde bu kahveyi açanlar sevdiğini görecek.',
+    likeUnseen: 'Rafına eklendi.',
     origins: 'Nereden geliyor?',
     about: 'Paketin üstünde',
     brandsOthers: 'Bütün kahvelerini gör',
@@ -64,11 +66,12 @@ export const tr: typeof en = {
   brand: {
     type: { roaster: 'Kavurucu', brand: 'Marka' },
     coffees: 'Kahveleri',
-    cafes: 'Bu kavurucuyu sunan mekânlar',
+    cafes: 'Bu kavurucuyla çalışan mekânlar',
   },
   continent: { africa: 'Afrika', americas: 'Latin Amerika', asia: 'Asya' },
   origins: {
     title: 'Kökenler',
+    story: 'Hikâyesi',
     list: {
       countries: 'Ülkeler',
       coffees: 'Kahveler',

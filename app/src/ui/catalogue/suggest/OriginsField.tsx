@@ -34,7 +34,7 @@ export function OriginsField({ control }: CoffeeFieldProps) {
       <TextField
         label={t('form.origins')}
         placeholder={t('form.originsExample')}
-        hint={typed.trim() ? t(advice) : undefined}
+        hint={typed.trim() && all.length > 0 ? t(advice) : undefined}
         error={fieldState.error?.message}
         value={typed}
         onChangeText={setTyped}
