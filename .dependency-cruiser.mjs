@@ -40,8 +40,14 @@ export default {
     mayImportOnly('core-knows-no-sdk-or-view', '^app/src/core/', [
       '^domain/',
       PURE,
-      packages('@reduxjs'),
+      packages('@reduxjs', 'react'),
     ]),
+    // A port may be a component, such as the map.
+    forbid(
+      'core-takes-only-types-from-react',
+      { path: '^app/src/core/' },
+      { path: packages('react'), dependencyTypesNot: ['type-only'] },
+    ),
     forbid(
       'platform-knows-no-screen',
       { path: '^app/src/platform/' },

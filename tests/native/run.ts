@@ -13,8 +13,11 @@ async function seedSubjects() {
   await seed(stage, { members: 30 });
   await stage.addMember({ id: 'suspended', status: 'suspended' });
 
-  const firstOf = async (name, suits) =>
-    (await stage.db.collection(name).get()).docs.find((doc) => suits(doc.data()))?.id;
+  const firstOf = async (name, suits) => {
+    const found = (await stage.db.collection(name).get()).docs.find((doc) => suits(doc.data()));
+    if (!found) throw new Error(`The seed has none of the ${name} that the screens need.`);
+    return found.id;
+  };
   const isApproved = ({ status }) => status === 'approved';
   return {
     memberId: PERSONAS.business.id,
@@ -23,6 +26,8 @@ async function seedSubjects() {
     brandId: await firstOf('brands', isApproved),
     originId: await firstOf('origins', () => true),
     venueId: await firstOf('venues', isApproved),
+    kind: 'report',
+    id: await firstOf('reports', ({ status }) => status === 'open'),
     eventId: await firstOf(
       'events',
       (event) => event.visibility === 'public' && !event.earlyAccessUntil,

@@ -41,3 +41,10 @@ jest.mock('expo-notifications', () => ({
   getLastNotificationResponse: () => null,
   getPresentedNotificationsAsync: async () => [],
 }));
+jest.mock('@bahane/app/modules/store-billing', () => ({
+  loadStoreBilling: () => ({
+    products: async (ids) => ids.map((productId) => ({ productId, price: '₺149,99' })),
+    owned: async () => [],
+    addListener: () => ({ remove() {} }),
+  }),
+}));
