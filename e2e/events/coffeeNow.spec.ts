@@ -39,7 +39,8 @@ test('Coffee now: two taps open a table, a neighbour joins from the push, and th
 });
 
 test('Coffee now with no cafe near waits for the host to drop a pin', async ({ stage, phone }) => {
-  const page = await phone(await stage.addMember(), { path: '/coffee-now' });
+  const page = await phone(await stage.addMember(), { path: '/events' });
+  await page.getByRole('button', { name: 'Coffee now' }).click();
   await expect(page.getByText(/No open cafe near you/)).toBeVisible();
   await page.getByRole('button', { name: 'Open the table' }).click();
   await expect(page.getByText('Choose where to meet.')).toBeVisible();

@@ -4,6 +4,7 @@ import { queueNotice } from '../notifications';
 import { operation, type Backend, type Change } from '../runtime';
 import { changeEvent, requireHost, requireScheduled } from './changeEvent';
 import { noticeOf } from './notices';
+import { dropSeatAlerts } from './seats';
 
 export function callOff(backend: Backend, change: Change, event: CoffeeEvent): CoffeeEvent {
   queueNotice(
@@ -12,6 +13,7 @@ export function callOff(backend: Backend, change: Change, event: CoffeeEvent): C
     without(event.attendeeIds, event.hostId),
     noticeOf('cancelled', event),
   );
+  dropSeatAlerts(change, event.id);
   return { ...event, status: 'cancelled' };
 }
 

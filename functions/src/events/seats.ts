@@ -1,7 +1,7 @@
 import { isEventFull, type Attendance, type CoffeeEvent } from '@bahane/domain';
 import { without } from 'es-toolkit';
 import { queueNotice } from '../notifications';
-import { readAll, type Backend, type Change } from '../runtime';
+import { deleteAll, readAll, type Backend, type Change } from '../runtime';
 import { attendanceOf, seatAlertOf, seatAlerts } from './collections';
 import { noticeOf } from './notices';
 import { whoCanSee } from './viewer';
@@ -38,6 +38,11 @@ export async function freeSeat(
   change.delete(attendanceOf(backend.db, before.id, memberId));
   await announceOpenSeat(backend, change, { before, after });
   return after;
+}
+
+/** For an event that is over or gone. */
+export function dropSeatAlerts(change: Change, eventId: string): void {
+  change.afterCommit(() => deleteAll(seatAlerts(change.db).where('eventId', '==', eventId)));
 }
 
 /** When a full event gets room, tells those who asked. Each alert goes out once. */

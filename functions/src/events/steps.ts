@@ -22,7 +22,7 @@ import {
   type StoredEvent,
 } from './collections';
 import { endingAfter, eventsOfMember } from './queries';
-import { freeSeat } from './seats';
+import { dropSeatAlerts, freeSeat } from './seats';
 import { readViewer } from './viewer';
 import { writeEvent } from './writeEvent';
 
@@ -31,7 +31,7 @@ function deleteEvent(change: Change, { id, seatsKey, attendeeIds }: StoredEvent)
   change.delete(events(db).doc(id));
   change.delete(eventSeats(db).doc(seatsKey));
   for (const memberId of attendeeIds) change.delete(attendanceOf(db, id, memberId));
-  change.afterCommit(() => deleteAll(seatAlerts(db).where('eventId', '==', id)));
+  dropSeatAlerts(change, id);
 }
 
 function eraseFromEvent({ db }: Backend, eventId: string, memberId: string): Promise<void> {

@@ -5,6 +5,7 @@ import { queueNotice } from '../notifications';
 import { commitIfUnchanged, pagesOf, type Change, type Job } from '../runtime';
 import { attendanceOf, events, type StoredEvent } from './collections';
 import { noticeOf } from './notices';
+import { dropSeatAlerts } from './seats';
 import { storedEventOf } from './writeEvent';
 
 const EVENTS_AT_ONCE = 20;
@@ -51,7 +52,9 @@ export const sendReminders: Job = (backend) => {
 export const endEvents: Job = ({ db, clock }) => {
   const now = clock.now();
   const over = events(db).where('status', '==', 'scheduled').where('endsAt', '<=', now);
-  return sweep(over, (_, event) =>
-    event.status === 'scheduled' && event.endsAt <= now ? { ...event, status: 'ended' } : null,
-  );
+  return sweep(over, (change, event) => {
+    if (event.status !== 'scheduled' || event.endsAt > now) return null;
+    dropSeatAlerts(change, event.id);
+    return { ...event, status: 'ended' };
+  });
 };

@@ -15,13 +15,15 @@ import {
   Text,
 } from '../../design';
 import { MemberRow } from '../../matching';
-import { useAttempt } from '../../runtime';
+import { useAttempt, useIsOnline } from '../../runtime';
 import { SafetyMenu, useUnblocked } from '../../safety';
 
 const ARRIVAL_TONES = { onMyWay: 'accent', here: 'success', cantCome: 'secondary' } as const;
 
 interface AttendeesProps {
   event: EventSummary;
+  /** False while the live seats are ahead of what has been fetched. */
+  isCurrent: boolean;
   canRemove: boolean;
 }
 
@@ -79,15 +81,16 @@ function RemoveSheet({
   );
 }
 
-export function Attendees({ event, canRemove }: AttendeesProps) {
+export function Attendees({ event, isCurrent, canRemove }: AttendeesProps) {
   const { t } = useTranslation(['events', 'design']);
+  const isOnline = useIsOnline();
   const list = eventsApi.useAttendeesInfiniteQuery(event.id);
   const fetched = list.currentData?.pages.flatMap((page) => page.attendees);
   const attendees = useUnblocked(fetched && uniqBy(fetched, ({ id }) => id), ({ id }) => id);
   const [chosen, setChosen] = useState<Attendee>();
   const [removing, setRemoving] = useState<Attendee>();
-  const unseen =
-    attendees && !list.hasNextPage && !list.isFetching ? event.seatsTaken - attendees.length : 0;
+  const isComplete = isCurrent && !list.hasNextPage && !list.isFetching;
+  const unseen = attendees && isComplete ? event.seatsTaken - attendees.length : 0;
   const removal = {
     label: t('hosting.remove'),
     icon: 'user-minus',
@@ -104,7 +107,7 @@ export function Attendees({ event, canRemove }: AttendeesProps) {
           <AttendeeRow key={attendee.id} attendee={attendee} onMenu={() => setChosen(attendee)} />
         ))}
         {list.isLoading && <Spinner />}
-        {list.isError && !attendees && (
+        {list.isError && !attendees && isOnline && (
           <Button compact variant="text" label={t('design:retry')} onPress={list.refetch} />
         )}
         {list.hasNextPage && (

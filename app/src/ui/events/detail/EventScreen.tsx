@@ -51,7 +51,11 @@ function EventPage({ detail }: { detail: EventDetail }) {
             </Text>
           </Section>
         ) : null}
-        <Attendees event={detail.event} canRemove={isHost && isOn} />
+        <Attendees
+          event={event}
+          isCurrent={event.revision === detail.event.revision}
+          canRemove={isHost && isOn}
+        />
         <EventPlace event={event} />
       </Screen>
       {isHost ? (

@@ -55,11 +55,10 @@ function Full({ eventId, disabled, awaitsSeat }: SeatAction & Pick<EventDetail, 
   };
   return (
     <Row gap="xs">
-      <Button disabled label={t('seats.full')} onPress={noop} />
+      <Button disabled variant="tonal" icon="users" label={t('seats.full')} onPress={noop} />
       <Button
         flex
-        variant="tonal"
-        icon={awaitsSeat ? 'bell-off' : 'bell'}
+        variant={awaitsSeat ? 'tonal' : 'filled'}
         label={t(awaitsSeat ? 'detail.alertOff' : 'detail.alertOn')}
         busy={isLoading}
         disabled={disabled}

@@ -76,20 +76,13 @@ export function EventForm({
       />
       <TimeField control={control} />
       <WhereField control={control} sharedMethods={sharedMethods} />
-      <TypeField control={control} isBusiness={isBusiness} keptType={editing?.type} />
       <Controller
         control={control}
-        name="mood"
+        name="matchIds"
         render={({ field }) => (
-          <SingleChoice
-            label={t('filter.mood')}
-            options={moods}
-            value={field.value}
-            onChange={field.onChange}
-          />
+          <InviteeField invitedIds={invitedIds} value={field.value} onChange={field.onChange} />
         )}
       />
-      <SeatsField control={control} taken={editing?.seatsTaken ?? 0} />
       <Controller
         control={control}
         name="visibility"
@@ -102,11 +95,18 @@ export function EventForm({
           />
         )}
       />
+      <SeatsField control={control} taken={editing?.seatsTaken ?? 0} />
+      <TypeField control={control} isBusiness={isBusiness} keptType={editing?.type} />
       <Controller
         control={control}
-        name="matchIds"
+        name="mood"
         render={({ field }) => (
-          <InviteeField invitedIds={invitedIds} value={field.value} onChange={field.onChange} />
+          <SingleChoice
+            label={t('filter.mood')}
+            options={moods}
+            value={field.value}
+            onChange={field.onChange}
+          />
         )}
       />
       <FormTextField

@@ -6,7 +6,7 @@ import { liveMatch } from '../../../core/matching';
 import { Notice, Pending, Screen } from '../../design';
 import { useOwnProfile } from '../../account';
 import { useAppDispatch, useAppSelector, useLive, useNow, type ScreenProps } from '../../runtime';
-import { useVenue } from '../../spots/useVenues';
+import { useVenue } from '../../spots';
 import { MissingEvent } from '../detail/MissingEvent';
 import { useEventDetail } from '../detail/useEventDetail';
 import { blankDraft, draftOf } from './drafts';

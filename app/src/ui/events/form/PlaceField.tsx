@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Field, ListRow, Notice, space, Stack, Text, useSheet } from '../../design';
 import { MiniMap, useDistanceText } from '../../places';
-import { PlacePicker, VenueRow } from '../../spots';
-import { useNearbyVenues, useVenue } from '../../spots/useVenues';
+import { PlacePicker, useNearbyVenues, useVenue, VenueRow } from '../../spots';
 
 const CAFES_SUGGESTED = 3;
 
@@ -15,6 +14,7 @@ interface PlaceFieldProps {
   startsAt: number;
   /** Until a place is chosen, cafes that serve one of these are offered under that title. */
   suggest?: { methods: BrewMethod[]; title: string };
+  hideLabel?: boolean;
   hint?: string;
   error?: string;
 }

@@ -38,11 +38,9 @@ function Preview({ event }: { event: EventSummary }) {
       <Row gap="sm" align="flex-start">
         <EventCover event={event} style={styles.cover} />
         <Stack flex gap="xxs">
-          <Text variant="heading">{event.title}</Text>
-          <Text variant="label">{text.span(event)}</Text>
-          <Text tone="secondary">
-            {dotted(event.place.name, distance.to(event.place.position))}
-          </Text>
+          <Text variant="subheading">{event.title}</Text>
+          <Text>{dotted(text.moment(event.startsAt), distance.to(event.place.position))}</Text>
+          <Text tone="secondary">{event.place.name}</Text>
           <Seats seats={event} />
           <EventBadges event={event} />
         </Stack>
@@ -117,5 +115,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.lg,
   },
   status: { position: 'absolute', top: space.sm, alignSelf: 'center' },
-  cover: { width: 88, height: 88, borderRadius: radius.md },
+  cover: { width: 80, height: 80, borderRadius: radius.md },
 });

@@ -9,12 +9,13 @@ import { EventsMap } from './EventsMap';
 import { FilterBar } from './FilterBar';
 import { FilterSheet } from './FilterSheet';
 import { NoEvents } from './NoEvents';
-import { useEvents } from './useEvents';
+import { useEventFilter, useEvents } from './useEvents';
 
 export function EventsScreen() {
   const { t } = useTranslation('events');
   const navigation = useAppNavigation();
   const events = useEvents();
+  const { activeCount } = useEventFilter();
   const filters = useSheet();
   const [showsMap, setShowsMap] = useState(false);
 
@@ -30,7 +31,13 @@ export function EventsScreen() {
             label={t(showsMap ? 'list.showList' : 'list.showMap')}
             onPress={() => setShowsMap(!showsMap)}
           />
-          <IconButton icon="sliders" label={t('filter.title')} onPress={filters.show} />
+          <IconButton
+            icon="sliders"
+            label={t('filter.title')}
+            badge={activeCount}
+            badgeMeans="active"
+            onPress={filters.show}
+          />
           <IconButton
             icon="plus"
             label={t('list.create')}

@@ -7,7 +7,8 @@ import { useEventFilter } from './useEvents';
 export function NoEvents() {
   const { t } = useTranslation('events');
   const navigation = useAppNavigation();
-  const { filter, change, isNarrowed } = useEventFilter();
+  const { filter, change, activeCount } = useEventFilter();
+  const isNarrowed = activeCount > 0;
   const { max } = EVENT_RADIUS_KM;
   return (
     <EmptyState

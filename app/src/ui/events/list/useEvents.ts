@@ -7,11 +7,18 @@ import {
 } from '@bahane/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { omit } from 'es-toolkit';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { selectViewpoint } from '../../../core/account';
 import { eventFilterChanged, eventsApi, selectEventFilter } from '../../../core/events';
 import { selectIsInFront } from '../../../core/runtime';
-import { pagingOf, useAppDispatch, useAppSelector, useIsOnline, useNow } from '../../runtime';
+import {
+  pagingOf,
+  useAppDispatch,
+  useAppNavigation,
+  useAppSelector,
+  useIsOnline,
+  useNow,
+} from '../../runtime';
 import { useUnblocked } from '../../safety';
 import { COUNTDOWN_STEP } from '../now/Countdown';
 import { useEventPages } from '../useEventPages';
@@ -22,16 +29,40 @@ export function useEventFilter() {
   const dispatch = useAppDispatch();
   const filter = useAppSelector(selectEventFilter);
   const change = (changed: Partial<EventFilter>) => dispatch(eventFilterChanged(changed));
-  return { filter, change, isNarrowed: [filter.when, filter.type, filter.mood].some(Boolean) };
+  return {
+    filter,
+    change,
+    activeCount: [filter.when, filter.type, filter.mood].filter(Boolean).length,
+  };
+}
+
+/** A tab stays mounted, so coming back to it would otherwise fetch nothing. */
+function useRefreshOnReturn({
+  refetch,
+  fulfilledTimeStamp = 0,
+}: {
+  refetch: () => unknown;
+  fulfilledTimeStamp?: number;
+}) {
+  const navigation = useAppNavigation();
+  useEffect(
+    () =>
+      navigation.addListener('focus', () => {
+        if (Date.now() - fulfilledTimeStamp > LIVE_REFRESH) refetch();
+      }),
+    [navigation, refetch, fulfilledTimeStamp],
+  );
 }
 
 function useLiveTables(filter: EventFilter) {
   const isFocused = useIsFocused();
   const isWatched = useAppSelector(selectIsInFront) && isFocused;
   const now = useNow(COUNTDOWN_STEP);
-  const { data, refetch } = eventsApi.useCoffeeNowQuery(omit(filter, ['when']), {
+  const query = eventsApi.useCoffeeNowQuery(omit(filter, ['when']), {
     pollingInterval: isWatched ? LIVE_REFRESH : 0,
   });
+  useRefreshOnReturn(query);
+  const { data, refetch } = query;
   const open = useMemo(
     () => data?.filter(({ event }) => eventStatusAt(event, now) === 'scheduled'),
     [data, now],
@@ -47,6 +78,7 @@ export function useEvents() {
   const isOnline = useIsOnline();
   const now = useNow();
   const list = eventsApi.useNearbyEventsInfiniteQuery(filter);
+  useRefreshOnReturn(list);
   const unfiltered = eventsApi.endpoints.nearbyEvents.useInfiniteQueryState(NO_EVENT_FILTER);
   const live = useLiveTables(filter);
   const fetched = useEventPages(list.currentData?.pages);

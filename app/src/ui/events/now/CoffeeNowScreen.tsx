@@ -16,7 +16,7 @@ import {
   useTasteOptions,
 } from '../../design';
 import { useIsOnline, useProblemText, type ScreenProps } from '../../runtime';
-import { useVenue } from '../../spots/useVenues';
+import { useVenue } from '../../spots';
 import { PlaceField } from '../form/PlaceField';
 import { useEventText } from '../useEventText';
 import { useCoffeeNow } from './useCoffeeNow';
@@ -55,6 +55,14 @@ function CoffeeNowForm({ cafe }: { cafe: Venue | null | undefined }) {
         </>
       }
     >
+      <PlaceField
+        hideLabel
+        value={values.place}
+        startsAt={time.startsAt}
+        hint={t(lacksCafe ? 'now.noCafeNear' : 'now.privacy')}
+        error={errors?.place && (values.place ? errors.place[0] : t('place.missing'))}
+        onChange={(place) => choose({ place })}
+      />
       <TextField
         label={t('form.title')}
         limit={EVENT_TITLE_LENGTH.max}
@@ -62,16 +70,9 @@ function CoffeeNowForm({ cafe }: { cafe: Venue | null | undefined }) {
         error={errors?.title?.[0]}
         onChangeText={(title) => choose({ title })}
       />
-      <PlaceField
-        value={values.place}
-        startsAt={time.startsAt}
-        hint={t(lacksCafe ? 'now.noCafeNear' : 'now.privacy')}
-        error={errors?.place && (values.place ? errors.place[0] : t('place.missing'))}
-        onChange={(place) => choose({ place })}
-      />
       <SingleChoice
         label={t('now.start')}
-        hint={t('now.runs', { from: text.clock(time.startsAt), to: text.clock(time.endsAt) })}
+        aside={`${text.clock(time.startsAt)}–${text.clock(time.endsAt)}`}
         options={COFFEE_NOW_START_MINUTES.choices.map((minutes) => ({
           value: minutes,
           label: minutes === 0 ? t('now.startNow') : t('now.startIn', { minutes }),

@@ -1,4 +1,4 @@
-import { COFFEE_NOW_ALERTS, type HostedEvent } from '@bahane/domain';
+import type { HostedEvent } from '@bahane/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,11 +16,11 @@ import {
   Text,
   withAlpha,
 } from '../../design';
-import { PushPrompt } from '../../notifications';
 import { useDistanceText } from '../../places';
 import { dotted, useAppNavigation } from '../../runtime';
 import { EventCover } from '../artwork/EventCover';
 import { EventBadges } from '../EventBadges';
+import { AlertOffer } from './AlertOffer';
 import { Countdown } from './Countdown';
 
 /** More would push the planned events out of sight. */
@@ -48,23 +48,23 @@ function LiveTable({ event, host }: HostedEvent) {
   );
 }
 
-/** Other members' open tables, and the offer to hear of the next one. */
+/** Other members' open tables or, with none, the offer to hear of the next one. */
 export function LiveTables({ tables }: { tables: HostedEvent[] }) {
   const { t } = useTranslation('events');
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? tables : tables.slice(0, SHOWN_AT_FIRST);
+  if (tables.length === 0) return <AlertOffer />;
+
   return (
     <>
-      {tables.length > 0 && (
-        <Row gap="xs" style={styles.heading}>
-          <View style={styles.halo}>
-            <View style={styles.dot} />
-          </View>
-          <Text variant="subheading" role="heading" aria-level={2} flex>
-            {t('now.live')}
-          </Text>
-        </Row>
-      )}
+      <Row gap="xs" style={styles.heading}>
+        <View style={styles.halo}>
+          <View style={styles.dot} />
+        </View>
+        <Text variant="subheading" role="heading" aria-level={2} flex>
+          {t('now.live')}
+        </Text>
+      </Row>
       {shown.map((table) => (
         <LiveTable key={table.event.id} {...table} />
       ))}
@@ -76,11 +76,6 @@ export function LiveTables({ tables }: { tables: HostedEvent[] }) {
           onPress={() => setShowsAll(true)}
         />
       )}
-      <PushPrompt
-        dismissible
-        kind="coffeeNow"
-        reason={t('now.alertReason', { limit: COFFEE_NOW_ALERTS.perMemberPerDay })}
-      />
     </>
   );
 }
