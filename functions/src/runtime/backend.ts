@@ -21,14 +21,18 @@ interface BlockedPair {
   blockedId: string;
 }
 
+interface Captured {
+  authorId: string | null;
+  text: string;
+  photoId?: string | null;
+  /** As WebP, for a picture that is not a Profile's. */
+  photo?: Buffer;
+}
+
 /** One kind of content that can be reported. */
 export interface ReportTarget {
   /** A copy for the moderator, or null when this reporter cannot see the target. */
-  capture(
-    backend: Backend,
-    targetId: string,
-    reporter: Profile,
-  ): Promise<{ authorId: string | null; text: string; photoId?: string | null } | null>;
+  capture(backend: Backend, targetId: string, reporter: Profile): Promise<Captured | null>;
   /** Takes the content down. Safe to repeat. */
   remove(backend: Backend, targetId: string): Promise<void>;
 }
