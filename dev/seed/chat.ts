@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, type Match } from '@bahane/domain';
+import { DAY, HOUR, MINUTE, type Match } from '@bahane/domain';
 import {
   chatDigests,
   messageOf,
@@ -8,9 +8,9 @@ import {
 import { recordMessage } from '@bahane/functions/src/chat/recordMessage';
 import { activeMatchesOf } from '@bahane/functions/src/matching';
 import { commitIfUnchanged } from '@bahane/functions/src/runtime';
-import { chunk, takeRight, takeRightWhile } from 'es-toolkit';
+import { chunk, orderBy, takeRight, takeRightWhile } from 'es-toolkit';
 import { Timestamp } from 'firebase-admin/firestore';
-import { CONVERSATIONS } from './conversations';
+import { CONVERSATIONS, type Script } from './conversations';
 import { PERSONAS } from './personas';
 import type { Stage } from './stage';
 
@@ -56,30 +56,41 @@ export const numberedLines = ({ memberIds }: Match, count: number, now: number):
     sentAt: now - (count - index) * MINUTE,
   }));
 
-/** Each persona's newest match stays without messages. */
+/** A script as `ownId` lived it, with a few minutes between its lines. */
+export const scriptedLines = (
+  { memberIds }: Match,
+  ownId: string,
+  script: Script,
+  endsAt: number,
+): Line[] =>
+  script.map(([speaker, text], index) => ({
+    senderId: speaker === 'own' ? ownId : (memberIds.find((id) => id !== ownId) ?? ''),
+    text,
+    sentAt: endsAt - (script.length - index) * 3 * MINUTE,
+  }));
+
+/** Gives each persona a few conversations, one of them unread, and leaves them a new match. */
 export async function seedChat(stage: Stage): Promise<void> {
-  const filled = new Set<string>();
-  for (const persona of Object.values(PERSONAS)) {
-    const own = (await activeMatchesOf(stage.db, persona.id)).sort(
-      (a, b) => a.createdAt - b.createdAt,
-    );
-    for (const [index, match] of own.entries()) {
-      const script = CONVERSATIONS[index];
-      if (script && index < own.length - 1 && !filled.has(match.id)) {
-        const partnerId = match.memberIds.find((id) => id !== persona.id) ?? '';
-        const endsAt = Math.max(
-          stage.now() - index * 9 * HOUR,
-          Math.min(stage.now(), match.createdAt + HOUR),
-        );
-        const lines = script.map(([speaker, text], line) => ({
-          senderId: speaker === 'own' ? persona.id : partnerId,
-          text,
-          sentAt: endsAt - (script.length - line) * 3 * MINUTE,
-        }));
-        const unanswered = takeRightWhile(script, ([speaker]) => speaker !== 'own').length;
-        await addMessages(stage, match, lines, index === 0 ? unanswered : 0);
-      }
-      filled.add(match.id);
+  const seeded = new Set<string>();
+  for (const { id } of Object.values(PERSONAS)) {
+    const own = (await activeMatchesOf(stage.db, id)).filter((match) => !seeded.has(match.id));
+    const [, ...talking] = orderBy(own, ['createdAt'], ['desc']);
+    for (const match of own) seeded.add(match.id);
+
+    for (const [index, script] of CONVERSATIONS.entries()) {
+      const match = talking[index];
+      if (!match) break;
+      const endsAt = Math.min(
+        stage.now(),
+        Math.max(stage.now() - index * DAY, match.createdAt + HOUR),
+      );
+      const unanswered = takeRightWhile(script, ([speaker]) => speaker !== 'own').length;
+      await addMessages(
+        stage,
+        match,
+        scriptedLines(match, id, script, endsAt),
+        index === 0 ? unanswered : 0,
+      );
     }
   }
 }

@@ -1,4 +1,4 @@
-type Script = [speaker: 'own' | 'theirs', text: string][];
+export type Script = [speaker: 'own' | 'theirs', text: string][];
 
 export const CONVERSATIONS: Script[] = [
   [

@@ -6,6 +6,9 @@ export const MESSAGE_RATE: RateLimit = { max: 60, windowMs: MINUTE };
 
 export const MESSAGES_PER_PAGE = 30;
 
+/** In pixels: enough for a photo's colours, too few to make anything out. */
+export const PHOTO_BLUR_EDGE = 8;
+
 /** An unsent message goes out by itself if the connection returns this soon. Later it may mislead. */
 export const AUTO_RESEND_WITHIN = 5 * MINUTE;
 
@@ -16,6 +19,8 @@ export type MessageContent =
   | { kind: 'text'; text: string }
   /** Only the id, so that whoever draws the card has to pass the event's visibility rule. */
   | { kind: 'event'; eventId: string }
+  /** `blur` is base64 WebP. The photo itself is fetched when its reader asks for it. */
+  | { kind: 'photo'; blur: string; aspectRatio: number }
   | { kind: 'removed' };
 
 export type Message = MessageContent & {
@@ -27,3 +32,6 @@ export type Message = MessageContent & {
 };
 
 export const chatPath = (matchId: string) => `/chats/${matchId}`;
+
+/** Names a message outside its chat. */
+export const messageKey = (matchId: string, messageId: string) => `${matchId}_${messageId}`;

@@ -7,6 +7,10 @@ export type StoredMessage = MessageContent &
 
 export const messages = collection<StoredMessage>('channels/{id}/messages');
 export const chatDigests = collection<ChatDigest>('inboxes/{id}/chats');
+/** Under the `messageKey` of their message. */
+export const chatPhotos = collection<{ senderId: string; channelId: string; webp: Buffer }>(
+  'chatPhotos',
+);
 /** One per member, who must write it together with each message. */
 export const messageThrottles = collection<object>('messageThrottles');
 
@@ -21,3 +25,11 @@ export const messagesFrom = (db: Firestore, senderId: string) =>
     StoredMessage,
     StoredMessage
   >;
+
+/** A message's place in the chat, without what it said. */
+export const withoutContent = ({
+  senderId,
+  channelId,
+  clientId,
+  sentAt,
+}: StoredMessage): StoredMessage => ({ kind: 'removed', senderId, channelId, clientId, sentAt });

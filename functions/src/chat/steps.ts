@@ -1,6 +1,14 @@
 import { matches } from '../matching';
 import { deleteAll, pagesOf, readAll, type Steps } from '../runtime';
-import { chatDigests, messageOf, messages, messagesFrom, messageThrottles } from './collections';
+import {
+  chatDigests,
+  chatPhotos,
+  messageOf,
+  messages,
+  messagesFrom,
+  messageThrottles,
+  withoutContent,
+} from './collections';
 import { reportedMessage } from './reportedMessage';
 
 export const steps: Steps = {
@@ -12,13 +20,20 @@ export const steps: Steps = {
     const ownMatches = await readAll(matches(db).where('memberIds', 'array-contains', memberId));
     for (const { id, listedFor } of ownMatches) {
       const hasReaderLeft = listedFor.some((readerId) => readerId !== memberId);
-      if (!hasReaderLeft) await deleteAll(messages(db, id));
+      if (hasReaderLeft) continue;
+      await deleteAll(messages(db, id));
+      await deleteAll(chatPhotos(db).where('channelId', '==', id));
     }
     for await (const page of pagesOf(messagesFrom(db, memberId))) {
       const batch = db.batch();
-      for (const { ref } of page) batch.update(ref, { senderId: null });
+      for (const sent of page) {
+        // Words can lose their author, but a photo may show them.
+        const kept = sent.data().kind === 'photo' ? withoutContent(sent.data()) : sent.data();
+        batch.set(sent.ref, { ...kept, senderId: null });
+      }
       await batch.commit();
     }
+    await deleteAll(chatPhotos(db).where('senderId', '==', memberId));
     await deleteAll(chatDigests(db, memberId));
     await messageThrottles(db).doc(memberId).delete();
   },

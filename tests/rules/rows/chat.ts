@@ -1,5 +1,5 @@
 import { activeChat, CHANNEL, sendMessage } from '../chatWrites';
-import { OWNER, type Row } from '../row';
+import { OWNER, serverOnly, type Row } from '../row';
 
 const BOTH = ['owner', 'other'] as const;
 const create: Row['create'] = ({ firestore }) => sendMessage(firestore);
@@ -21,6 +21,7 @@ const endedFor = (listedFor: string[]) => ({
 });
 
 export const rows: Row[] = [
+  serverOnly('chatPhotos'),
   {
     ...message,
     when: 'while matched with the other',

@@ -12,6 +12,7 @@ export { addedToDraft, draftChanged, selectDraft } from './drafts';
 export { chatApi, followChat, selectHistory } from './history';
 export { digestPath, liveDigest, newestMessages, ownDigests } from './live';
 export type { OutboxEntry } from './outbox';
+export { chatPhotosApi, imageUri, sendPhoto } from './photos';
 export type * from './ports';
 export { markRead } from './readMarks';
 export { discardMessage, sendDraft, sendMessage } from './sending';

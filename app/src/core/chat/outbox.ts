@@ -1,14 +1,19 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Problem } from '../runtime';
-import type { OutgoingMessage } from './ports';
+
+export type OutgoingMessage = { id: string; matchId: string } & (
+  | { kind: 'text'; text: string }
+  /** Base64 JPEG. */
+  | { kind: 'photo'; photo: string }
+);
 
 /** An own message that the chat's listener has not shown yet. */
-export interface OutboxEntry extends OutgoingMessage {
+export type OutboxEntry = OutgoingMessage & {
   status: 'sending' | 'sent' | 'failed';
   /** When the member last asked for it to go. */
   askedAt: number;
   problem?: Problem;
-}
+};
 
 export const outboxSlice = createSlice({
   name: 'outbox',

@@ -1,15 +1,9 @@
 import type { Message } from '@bahane/domain';
 
-export interface OutgoingMessage {
-  id: string;
-  matchId: string;
-  text: string;
-}
-
 /** Each call rejects with a Refusal or a Failure. None is queued for later. */
 export interface Messages {
   /** Creates the message unless its id is already there. */
-  send(senderId: string, message: OutgoingMessage): Promise<void>;
+  send(senderId: string, message: { id: string; matchId: string; text: string }): Promise<void>;
   /** Newest first. */
   pageBefore(matchId: string, message: Pick<Message, 'id' | 'sentAt'>): Promise<Message[]>;
   markRead(memberId: string, matchId: string, readUpTo: number): Promise<void>;

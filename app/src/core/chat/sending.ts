@@ -1,4 +1,4 @@
-import { AUTO_RESEND_WITHIN, messageTextSchema } from '@bahane/domain';
+import { AUTO_RESEND_WITHIN, chatOperations, messageTextSchema } from '@bahane/domain';
 import {
   Failure,
   listen,
@@ -10,8 +10,7 @@ import {
   type UseCase,
 } from '../runtime';
 import { draftChanged, selectDraft } from './drafts';
-import { outboxSlice } from './outbox';
-import type { OutgoingMessage } from './ports';
+import { outboxSlice, type OutgoingMessage } from './outbox';
 
 const { queued, sent, failed, removed } = outboxSlice.actions;
 
@@ -26,18 +25,23 @@ export const sendDraft =
   (dispatch, getState, { device }) => {
     const { data: text } = messageTextSchema.safeParse(selectDraft(getState(), matchId));
     if (!text) return;
-    dispatch(sendMessage({ id: device.newId(), matchId, text }));
+    dispatch(sendMessage({ id: device.newId(), matchId, kind: 'text', text }));
     dispatch(draftChanged({ matchId, text: '' }));
   };
 
 export const discardMessage = (id: string) => removed([id]);
 
 /** One at a time: they keep their order, and each needs the throttle as the last one left it. */
-const sendWaiting: UseCase<Promise<void>> = async (dispatch, getState, { messages, crashes }) => {
+const sendWaiting: UseCase<Promise<void>> = async (
+  dispatch,
+  getState,
+  { messages, server, crashes },
+) => {
   const next = () => getState().outbox.find(({ status }) => status === 'sending');
   try {
     for (let message = next(); message; message = next()) {
-      await messages.send(selectMemberId(getState()), message);
+      if (message.kind === 'photo') await server.call(chatOperations.sendPhoto, message);
+      else await messages.send(selectMemberId(getState()), message);
       dispatch(sent(message.id));
     }
   } catch (error) {

@@ -15,6 +15,7 @@ const said = (id: string, minutes: number, senderId = 'bora'): Message => ({
 const pending: OutboxEntry = {
   id: 'own',
   matchId: 'm',
+  kind: 'text',
   text: 'own',
   status: 'sending',
   askedAt: 0,

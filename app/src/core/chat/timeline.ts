@@ -1,4 +1,10 @@
-import { MINUTE, startOfIstanbulDay, type ChatHistory, type Message } from '@bahane/domain';
+import {
+  MINUTE,
+  startOfIstanbulDay,
+  type ChatHistory,
+  type Message,
+  type MessageContent,
+} from '@bahane/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import { differenceBy } from 'es-toolkit';
 import { selectMemberId, type State } from '../runtime';
@@ -22,6 +28,11 @@ export interface MessageRow {
 export type TimelineRow =
   MessageRow | { kind: 'day'; key: string; at: number } | { kind: 'beginning'; key: string };
 
+const contentOf = (outgoing: OutboxEntry): MessageContent =>
+  outgoing.kind === 'text'
+    ? { kind: 'text', text: outgoing.text }
+    : { kind: 'photo', blur: '', aspectRatio: 1 };
+
 const dayOf = ({ sentAt }: Message) => startOfIstanbulDay(sentAt);
 
 const continues = (message: Message, next: Message) =>
@@ -43,7 +54,7 @@ export function timelineOf(
     const sentAt = Math.max(outgoing.askedAt, entries.at(-1)?.message.sentAt ?? 0);
     entries.push({
       outgoing,
-      message: { id: outgoing.id, kind: 'text', text: outgoing.text, senderId: memberId, sentAt },
+      message: { id: outgoing.id, ...contentOf(outgoing), senderId: memberId, sentAt },
     });
   }
 

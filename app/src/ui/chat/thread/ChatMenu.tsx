@@ -4,24 +4,25 @@ import { matchingApi } from '../../../core/matching';
 import { ConfirmSheet, IconButton, showToast, useSheet } from '../../design';
 import { useAttempt } from '../../runtime';
 import { SafetyMenu } from '../../safety';
+import { useLeaveChat } from '../useLeaveChat';
 
 interface ChatMenuProps {
   matchId: string;
   partner: MemberSummary;
-  onEnded: () => void;
 }
 
-export function ChatMenu({ matchId, partner, onEnded }: ChatMenuProps) {
+export function ChatMenu({ matchId, partner }: ChatMenuProps) {
   const { t } = useTranslation('chat');
   const menu = useSheet();
   const confirmation = useSheet();
+  const leave = useLeaveChat();
   const attempt = useAttempt();
   const [unmatch, { isLoading }] = matchingApi.useUnmatchMutation();
 
   async function confirmUnmatch() {
     if (!(await attempt(unmatch({ matchId })))) return;
     showToast(t('unmatch.done'));
-    onEnded();
+    leave();
   }
 
   return (
@@ -31,7 +32,7 @@ export function ChatMenu({ matchId, partner, onEnded }: ChatMenuProps) {
         {...menu}
         member={partner}
         actions={[{ label: t('unmatch.action'), icon: 'user-x', onPress: confirmation.show }]}
-        onBlocked={onEnded}
+        onBlocked={leave}
       />
       <ConfirmSheet
         {...confirmation}

@@ -1,17 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Pending, Screen } from '../../design';
-import { useAppNavigation, type ScreenProps } from '../../runtime';
+import type { ScreenProps } from '../../runtime';
+import { useLeaveChat } from '../useLeaveChat';
 import { Conversation } from './Conversation';
 import { ThreadSkeleton } from './ThreadSkeleton';
 import { useMatch } from './useMatch';
 
 export function ChatScreen({ route }: ScreenProps<'Chat'>) {
   const { t } = useTranslation('chat');
-  const navigation = useAppNavigation();
-  const { match, isError, refetch } = useMatch(route.params.matchId);
-  const leave = () => navigation.popTo('Tabs', { screen: 'Chats' });
 
-  if (match) return <Conversation key={match.id} match={match} onEnded={leave} />;
+  const { match, isError, refetch } = useMatch(route.params.matchId);
+  const leave = useLeaveChat();
+
+  if (match) return <Conversation key={match.id} match={match} />;
   return (
     <Screen>
       {match === null ? (

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { draftChanged, selectDraft, sendDraft } from '../../../core/chat';
 import { IconButton, Input, radius, Row, Text, useHaptics } from '../../design';
 import { useAppDispatch, useAppSelector, useIsOnline } from '../../runtime';
+import { PhotoButton } from '../photos/PhotoButton';
 
 export function Composer({ matchId }: { matchId: string }) {
   const { t } = useTranslation('chat');
@@ -28,6 +29,7 @@ export function Composer({ matchId }: { matchId: string }) {
         </Text>
       )}
       <Row gap="xs" align="flex-end">
+        <PhotoButton matchId={matchId} />
         <Input
           multiline
           aria-label={t('composer.label')}

@@ -8,14 +8,14 @@ import { Composer } from './Composer';
 import { MeetupBar } from './MeetupBar';
 import { Thread } from './Thread';
 
-export function Conversation({ match, onEnded }: { match: Match; onEnded: () => void }) {
+export function Conversation({ match }: { match: Match }) {
   const { t } = useTranslation('chat');
   const partner = partnerIn(match, useOwnProfile().id);
   return (
     <Screen
       scroll={false}
       title={<ChatTitle partner={partner} score={match.score.total} />}
-      actions={partner && <ChatMenu matchId={match.id} partner={partner} onEnded={onEnded} />}
+      actions={partner && <ChatMenu matchId={match.id} partner={partner} />}
       toolbar={partner && <MeetupBar match={match} />}
       footer={partner ? <Composer matchId={match.id} /> : <Notice message={t('partnerLeft')} />}
     >

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { eventsApi } from '../../../core/events';
 import { problemOf } from '../../../core/runtime';
 import { Badge, Bone, Card, Icon, Row, Skeleton, Stack, Text } from '../../design';
-import { useAppNavigation, useNow, useTimeText } from '../../runtime';
+import { dotted, useAppNavigation, useNow, useTimeText } from '../../runtime';
 
 export function EventCard({ eventId }: { eventId: string }) {
   const { t } = useTranslation('chat');
@@ -47,7 +47,7 @@ function Plan({ event }: { event: EventSummary }) {
     <Stack gap="xxs">
       <Text variant="subheading">{event.title}</Text>
       <Stack>
-        <Text>{`${day(event.startsAt)} · ${format(event.startsAt, 'time')}`}</Text>
+        <Text>{dotted(day(event.startsAt), format(event.startsAt, 'time'))}</Text>
         <Text tone="secondary">{event.place.name}</Text>
       </Stack>
       {status !== 'scheduled' && (

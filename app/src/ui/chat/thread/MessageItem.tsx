@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MessageRow } from '../../../core/chat';
 import { Badge, space, Stack } from '../../design';
+import { PhotoBubble } from '../photos/PhotoBubble';
 import { Bubble } from './Bubble';
 import { EventCard } from './EventCard';
 import { MessageStatus } from './MessageStatus';
@@ -38,6 +39,12 @@ export const MessageItem = memo(function MessageItem({
           isOwn={isOwn}
           isUnsent={outgoing?.status === 'failed'}
           menu={{ label: `${sender}: ${message.text}`, open: () => onChoose(row) }}
+        />
+      )}
+      {message.kind === 'photo' && (
+        <PhotoBubble
+          {...{ matchId, message, sender, isOwn, outgoing }}
+          onMenu={() => onChoose(row)}
         />
       )}
       {message.kind === 'event' && <EventCard eventId={message.eventId} />}

@@ -1,10 +1,11 @@
-import type { MemberSummary } from '@bahane/domain';
+import { messageKey, type MemberSummary } from '@bahane/domain';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { discardMessage, type MessageRow } from '../../../core/chat';
 import { showToast, type Closable, type MenuAction } from '../../design';
 import { useAppDispatch, usePorts, useTimeText } from '../../runtime';
 import { SafetyMenu } from '../../safety';
+import { useLeaveChat } from '../useLeaveChat';
 
 interface MessageMenuProps extends Closable {
   row: MessageRow;
@@ -21,6 +22,7 @@ export function MessageMenu({
   const { t } = useTranslation('chat');
   const { device } = usePorts();
   const { day, format } = useTimeText();
+  const leave = useLeaveChat();
   const dispatch = useAppDispatch();
 
   async function copy(text: string) {
@@ -47,8 +49,9 @@ export function MessageMenu({
       {...menu}
       title={`${day(message.sentAt)}, ${format(message.sentAt, 'time')}`}
       actions={actions}
+      onBlocked={leave}
       member={isOwn ? null : partner}
-      target={isOwn ? undefined : { type: 'message', id: `${matchId}_${message.id}` }}
+      target={isOwn ? undefined : { type: 'message', id: messageKey(matchId, message.id) }}
     />
   );
 }

@@ -1,0 +1,47 @@
+import { chatPath } from '@bahane/domain';
+import { notify } from '@bahane/functions/src/notifications';
+import { addMatch } from '../../dev/seed/matching';
+import { expect, setSwitches, shot, test } from '../support';
+import { receivePushes } from './pushes';
+
+test('a member allows pushes and chooses their kinds, and each push opens its screen', async ({
+  stage,
+  phone,
+}) => {
+  const ada = await stage.addMember();
+  const path = chatPath((await addMatch(stage, ada, await stage.addMember())).id);
+  const send = (kind, body) =>
+    notify(stage.backend, [ada.id], { kind, path, text: () => ({ title: 'Deniz', body }) });
+  const page = await phone(ada, {
+    path: '/settings/notifications',
+    permissions: { notifications: 'undetermined', location: 'undetermined' },
+  });
+  const chat = page.getByRole('textbox', { name: 'Message' });
+  const tap = (name: string) => page.getByRole('button', { name, exact: true }).click();
+
+  await expect(page.getByRole('switch', { name: 'Coffee now' })).not.toBeChecked();
+  await shot(page, 'notification-settings');
+  await page.getByRole('switch', { name: 'Coffee now' }).click();
+  await expect(page.getByText('Notifications are off on this phone')).toBeHidden();
+  await shot(page, 'notification-settings-location');
+  await tap('Use my location');
+  await expect(page.getByText('we need your rough location')).toBeHidden();
+
+  const { banner } = await receivePushes(stage, page, ada);
+  await send('coffeeNow', 'Out for a filter in Moda, 2 seats left');
+  await expect(banner(/Out for a filter/)).toBeVisible();
+  await shot(page, 'push-banner');
+  await banner(/Out for a filter/).click();
+  await expect(chat).toBeVisible();
+
+  await tap('Back');
+  await setSwitches(page, { pushBanners: false });
+  await send('message', 'I have the table by the window');
+  await tap('Open');
+  await expect(chat).toBeVisible();
+
+  await page.goto(`/?tapped=${path}`);
+  await expect(chat).toBeVisible();
+  await tap('Back');
+  await expect(page.getByRole('tab', { name: 'Chats' })).toBeVisible();
+});
