@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton, Screen, Stack, Text, useOffline, useSheet } from '../../design';
 import { dotted, type ScreenProps } from '../../runtime';
@@ -22,6 +23,8 @@ export function CoffeeScreen({ route }: ScreenProps<'Coffee'>) {
   const menu = useSheet();
   const offline = useOffline();
   const { coffee, query, people, isLiked, toggleLike, refresh } = useCoffee(route.params.coffeeId);
+  // A scan should feel instant, so the top of the page is drawn first.
+  const isTopDrawn = useDeferredValue(true, false);
   if (!coffee) return <Missing query={query} />;
 
   const [origin, ...otherOrigins] = coffee.origins;
@@ -61,11 +64,15 @@ export function CoffeeScreen({ route }: ScreenProps<'Coffee'>) {
         <FlavourChips flavours={coffee.notes} />
         <FitCard coffee={coffee} />
       </Stack>
-      <PeopleSection query={people} isLiked={isLiked} />
-      <OriginsSection origins={coffee.origins} />
-      {coffee.brand && <CafesSection brandId={coffee.brand.id} />}
-      <AboutSection coffee={coffee} />
-      <SafetyMenu {...menu} title={coffee.name} target={{ type: 'coffee', id: coffee.id }} />
+      {isTopDrawn && (
+        <>
+          <PeopleSection query={people} isLiked={isLiked} />
+          <OriginsSection origins={coffee.origins} />
+          {coffee.brand && <CafesSection brandId={coffee.brand.id} />}
+          <AboutSection coffee={coffee} />
+          <SafetyMenu {...menu} title={coffee.name} target={{ type: 'coffee', id: coffee.id }} />
+        </>
+      )}
     </Screen>
   );
 }
