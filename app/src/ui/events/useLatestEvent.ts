@@ -2,8 +2,9 @@ import type { EventSummary, LiveSeats } from '@bahane/domain';
 import { eventsApi, liveSeats } from '../../core/events';
 import { useLive } from '../runtime';
 
+// Live seats come with the id of their own document.
 const updated = (event: EventSummary, news: LiveSeats | null | undefined): EventSummary =>
-  news && news.revision > event.revision ? { ...event, ...news } : event;
+  news && news.revision > event.revision ? { ...event, ...news, id: event.id } : event;
 
 /** A listed event, with whatever its own page has learned since the list was fetched. */
 export function useLatestEvent(listed: EventSummary): EventSummary {
