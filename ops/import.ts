@@ -7,10 +7,12 @@ import { coffeeImporter } from './import/coffees/coffeeImporter';
 import { writtenOrigins } from './import/origins/content';
 import { loadOrigins } from './import/origins/loadOrigins';
 import { runImport, type ImportOptions, type Tally } from './import/runImport';
+import { venueImporter } from './import/venues';
 import { connectToProject, OperatorError, runScript } from './project';
 
 const FILE_IMPORTS: Record<string, (file: string, options: ImportOptions) => Promise<Tally>> = {
   coffees: (file, options) => runImport(coffeeImporter, file, options),
+  venues: (file, options) => runImport(venueImporter, file, options),
 };
 
 const USAGE = `Usage: npm run import -- ${Object.keys(FILE_IMPORTS).join('|')} FILE [--dry-run] [--project ID]
