@@ -20,6 +20,7 @@ import { WriteBatch } from 'firebase-admin/firestore';
 import { expect, test, vi } from 'vitest';
 import { emailOf } from '../../../dev/seed/account';
 import { addMessages } from '../../../dev/seed/chat';
+import { addVenue } from '../../../dev/seed/spots';
 import { openPhone } from '../../support/phone';
 import { outcomeOf, useStage } from '../../support/stage';
 import { communityOn } from './community';
@@ -64,6 +65,7 @@ async function addLeaver() {
     }),
     submitVenue(leaver, 'Telve'),
     suggestCoffee(leaver, 2),
+    addVenue(stage, { name: 'Cezve', ownerId: leaver.id, featuredUntil: stage.now() + DAY }),
     report(friend, 'member', leaver.id, 'Zümrüt reklam yapıyor'),
   ]);
   const { matchId } = await invite(friend, leaver);

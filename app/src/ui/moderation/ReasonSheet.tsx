@@ -28,14 +28,18 @@ export function ReasonSheet({
   const reason = useController({ control, name: 'reason' });
   const confirm = handleSubmit((fields) => onConfirm(fields.reason));
   return (
-    <Sheet {...sheet}>
+    <Sheet
+      {...sheet}
+      footer={
+        <Button
+          label={confirmLabel}
+          variant={danger ? 'danger' : 'filled'}
+          busy={formState.isSubmitting}
+          onPress={() => confirm()}
+        />
+      }
+    >
       <ReasonField reason={reason} hint={hint} presets={presets} />
-      <Button
-        label={confirmLabel}
-        variant={danger ? 'danger' : 'filled'}
-        busy={formState.isSubmitting}
-        onPress={() => confirm()}
-      />
     </Sheet>
   );
 }

@@ -13,7 +13,17 @@ export function ReportSheet({ open, ...options }: ReportFormOptions & { open: bo
   const { field: reason, fieldState } = form.reason;
 
   return (
-    <Sheet open={open} onClose={onClose} title={t(`report.action.${subject.targetType}`)}>
+    <Sheet
+      open={open}
+      onClose={onClose}
+      footer={
+        <>
+          {form.error && <Notice tone="danger" message={problemText(form.error)} />}
+          <Button label={t('report.send')} busy={form.isSending} onPress={form.send} />
+        </>
+      }
+      title={t(`report.action.${subject.targetType}`)}
+    >
       <Text tone="secondary">{t('report.intro')}</Text>
       <SingleChoice
         label={t('report.reason')}
@@ -42,8 +52,6 @@ export function ReportSheet({ open, ...options }: ReportFormOptions & { open: bo
           onChange={form.setBlocksToo}
         />
       )}
-      {form.error && <Notice tone="danger" message={problemText(form.error)} />}
-      <Button label={t('report.send')} busy={form.isSending} onPress={form.send} />
     </Sheet>
   );
 }

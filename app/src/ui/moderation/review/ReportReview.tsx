@@ -35,7 +35,20 @@ export function ReportReview({ report }: { report: QueuedReport }) {
       }
     >
       <ReportEvidence report={report} />
-      <Sheet {...sheet} title={t('report.decision')}>
+      <Sheet
+        {...sheet}
+        title={t('report.decision')}
+        footer={
+          chosen && (
+            <Button
+              label={t(`report.confirm.${chosen}`)}
+              variant={chosen === 'suspend' ? 'danger' : 'filled'}
+              busy={isSending}
+              onPress={send}
+            />
+          )
+        }
+      >
         <SingleChoice
           hideLabel
           label={t('report.decision')}
@@ -65,12 +78,6 @@ export function ReportReview({ report }: { report: QueuedReport }) {
               {...(chosen !== 'dismiss' && report.author
                 ? { hint: t('reason.forMember'), language: report.author.language }
                 : { hint: t('reason.forLog') })}
-            />
-            <Button
-              label={t(`report.confirm.${chosen}`)}
-              variant={chosen === 'suspend' ? 'danger' : 'filled'}
-              busy={isSending}
-              onPress={send}
             />
           </>
         )}
