@@ -1,5 +1,6 @@
 import { CataloguePanel } from './panels/catalogue';
 import { ChecksPanel } from './panels/checks';
+import { ClockPanel } from './panels/clock';
 import { InboxPanel } from './panels/inbox';
 import { MembershipPanel } from './panels/membership';
 import { NotificationsPanel } from './panels/notifications';
@@ -18,6 +19,7 @@ export function Console() {
         <InboxPanel />
         <ChecksPanel />
         <PhonePanel />
+        <ClockPanel />
         <MembershipPanel />
         <NotificationsPanel />
         <CataloguePanel />

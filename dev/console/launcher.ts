@@ -12,13 +12,13 @@ export async function askLauncher<Reply>(path: string, method = 'GET') {
   return (await response.json()) as Reply;
 }
 
-export function useLauncherList<Item>(path: string) {
-  const [items, setItems] = useState<Item[]>([]);
+export function useLauncher<Reply>(path: string, meanwhile: Reply) {
+  const [reply, setReply] = useState(meanwhile);
   useEffect(() => {
-    const refresh = () => void askLauncher<Item[]>(path).then(setItems, noop);
+    const refresh = () => void askLauncher<Reply>(path).then(setReply, noop);
     refresh();
     const timer = setInterval(refresh, REFRESH_MS);
     return () => clearInterval(timer);
   }, [path]);
-  return items;
+  return reply;
 }

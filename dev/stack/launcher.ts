@@ -1,4 +1,4 @@
-import { mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import express from 'express';
 import { startEmulators, type EmulatorOptions } from './emulators';
@@ -56,9 +56,11 @@ export async function startStack(options: StackOptions) {
     const addresses = { host: LOOPBACK, auth, firestore, functions, console: ports.console };
     const env = {
       ...loopback.env,
+      DEV_CLOCK_FILE: join(folder, 'clock'),
       SMTP_PORT: String(ports.smtp),
       EXPO_PUBLIC_DEV_STACK: JSON.stringify(addresses),
     };
+    await writeFile(env.DEV_CLOCK_FILE, '0');
     const emulators = await startEmulators(options, { folder, ports, env });
     cleanUps.push(emulators.stop);
 

@@ -2,12 +2,13 @@ import { test as base, expect, type Page } from '@playwright/test';
 import { devStack, functionsUrlOf } from '../../dev/addresses';
 import type { Scenario } from '../../dev/scenarios/scenario';
 import { openStage, type Stage } from '../../dev/seed/stage';
+import { devClock } from '../../dev/stack/devClock';
 import { launchOptions } from './chromium';
 import { inbox } from './inbox';
 import { phonesIn, type OpenPhone } from './phone';
 import { saveContactSheets } from './shot';
 
-export { expect };
+export { devClock, expect };
 export { setSwitches } from './phone';
 export { shot } from './shot';
 
@@ -27,6 +28,7 @@ export const test = base.extend<Fixtures>({
 
   stage: [
     async ({}, provide) => {
+      devClock.setTo(Date.now());
       const stage = openStage();
       await Promise.all([stage.wipe(), inbox.empty()]);
       await provide(stage);

@@ -2,7 +2,7 @@ import { mapValues } from 'es-toolkit';
 import type { Phone, Scenario } from '../../scenarios/scenario';
 import { DEFAULT_SWITCHES } from '../../standIns/switches';
 import { Action, Row, Section } from '../controls';
-import { askLauncher, useLauncherList } from '../launcher';
+import { askLauncher, useLauncher } from '../launcher';
 import { linkTo, restartAs } from '../links';
 
 // Loading a check restarts the app, and the console with it.
@@ -31,7 +31,7 @@ async function load({ title, steps }: Omit<Scenario, 'load'>, position: number) 
 }
 
 export function ChecksPanel() {
-  const scenarios = useLauncherList<Omit<Scenario, 'load'>>('/scenarios');
+  const scenarios = useLauncher<Omit<Scenario, 'load'>[]>('/scenarios', []);
   const loaded = JSON.parse(sessionStorage.getItem(KEY) ?? 'null') as Loaded | null;
   return (
     <Section title="Acceptance checks">

@@ -1,11 +1,11 @@
 import type { Mail } from '../../stack/inbox';
 import { Section } from '../controls';
-import { useLauncherList } from '../launcher';
+import { useLauncher } from '../launcher';
 
 const MAILS_SHOWN = 3;
 
 export function InboxPanel() {
-  const mails = useLauncherList<Mail>('/inbox').slice(0, MAILS_SHOWN);
+  const mails = useLauncher<Mail[]>('/inbox', []).slice(0, MAILS_SHOWN);
   return (
     <Section title="Mailed codes">
       {mails.length === 0 && <p>Sign in with any e-mail address, and its code arrives here.</p>}
