@@ -133,13 +133,4 @@ export const scenes = {
       <Path d="M138 64h5" strokeWidth={5} />
     </>
   ),
-  bell: (
-    <At x={100} y={78} tilt={10}>
-      <Circle cy={-46} r={7} fill={art.paper} />
-      <Bean x={0} y={34} />
-      <Path d="M-42 30c8-10 11-20 11-40a31 31 0 0 1 62 0c0 20 3 30 11 40z" fill={nutty} />
-      <Path d="M-19-8c0-10 4-17 11-21" stroke={art.paper} />
-      <Path d="M-46-14c0-10 3-19 9-26M46-14c0-10-3-19-9-26" stroke={art.latte} />
-    </At>
-  ),
 };

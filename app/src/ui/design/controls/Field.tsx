@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Icon } from '../foundation/Icon';
 import { Row, Stack } from '../foundation/Stack';
 import { Text } from '../foundation/Text';
+import { useRevealed } from '../layout/reveal';
 
 export interface FieldProps {
   label: string;
@@ -22,8 +23,9 @@ export function Field({
   aside,
   children,
 }: FieldProps & { children: ReactNode }) {
+  const field = useRevealed(Boolean(error));
   return (
-    <Stack gap="xs">
+    <Stack ref={field} collapsable={false} gap="xs">
       {!hideLabel && (
         <Row gap="xs">
           <Text variant="label" flex>

@@ -64,7 +64,7 @@ export function FormTextField<Values extends FieldValues, Output>({
     <TextField
       {...textField}
       ref={ref}
-      value={String(value ?? '')}
+      value={value ?? ''}
       onChangeText={onChange}
       onBlur={onBlur}
       error={error && describe(error)}

@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 import { space, type Space } from '../tokens';
 
@@ -7,6 +8,7 @@ interface StackProps extends ViewProps {
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];
   flex?: boolean;
+  ref?: Ref<View>;
 }
 
 export function Stack({ gap, padding, align, justify, flex, style, ...view }: StackProps) {

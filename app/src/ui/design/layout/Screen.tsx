@@ -13,6 +13,7 @@ import { colors, space } from '../tokens';
 import { useBottomClearance } from './clearance';
 import { Header, type HeaderProps } from './Header';
 import { OfflineBanner } from './OfflineBanner';
+import { RevealContext, useRevealing } from './reveal';
 import { useRefreshControl } from './useRefreshControl';
 
 /** The stretch of scrolling over which the header above a hero turns solid. */
@@ -45,6 +46,7 @@ export function Screen({
   const refreshControl = useRefreshControl(onRefresh);
   const underStatusBar = !useOffline() && Boolean(hero);
   const scrolled = useSharedValue(0);
+  const { scrollView, reveal } = useRevealing(scrolled);
   const onScroll = useAnimatedScrollHandler((event) => scrolled.set(event.contentOffset.y));
   const solid = useAnimatedStyle(() => ({
     opacity: interpolate(scrolled.get(), HERO_FADE, [0, 1], 'clamp'),
@@ -66,6 +68,7 @@ export function Screen({
         {toolbar}
         {scroll ? (
           <Animated.ScrollView
+            ref={scrollView}
             onScroll={onScroll}
             scrollEventThrottle={16}
             refreshControl={refreshControl}
@@ -75,7 +78,7 @@ export function Screen({
           >
             {hero}
             <View style={[styles.content, { paddingBottom: footer ? space.md : clearance }]}>
-              {children}
+              <RevealContext value={reveal}>{children}</RevealContext>
             </View>
           </Animated.ScrollView>
         ) : (

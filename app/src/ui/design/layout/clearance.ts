@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use, useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,7 +15,7 @@ function watchKeyboard(onChange: () => void) {
 export const useKeyboardOpen = () =>
   useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
 
-export const useInsideTabs = () => use(BottomTabBarHeightContext) !== undefined;
+export const useInsideTabs = () => use(TabBarLayoutContext) !== undefined;
 
 /** The gap under whatever floats lowest, clear of the home bar. */
 export const useBottomEdge = () => Math.max(useSafeAreaInsets().bottom, space.md);

@@ -25,7 +25,10 @@ export function Deck() {
   const [top] = cards;
 
   function addNote(card: MemberCard) {
-    if (swipes.needsPremium(card)) return swipes.offerPremium();
+    if (swipes.needsPremium(card)) {
+      swipes.offerPremium();
+      return;
+    }
     setNoteFor(card);
     note.show();
   }

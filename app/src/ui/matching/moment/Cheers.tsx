@@ -74,8 +74,8 @@ export function Cheers({ left, right }: Record<'left' | 'right', MemberSummary>)
     <Row aria-hidden justify="center" style={STAGE}>
       <Animated.View style={[StyleSheet.absoluteFill, burst]}>
         <Svg {...STAGE}>
-          <Circle cx={144} cy={125} r={122} fill={colors.accent} opacity={0.12} />
-          <Circle cx={144} cy={125} r={88} fill={colors.accent} opacity={0.16} />
+          <Circle cx={144} cy={125} r={122} fill={art.line} />
+          <Circle cx={144} cy={125} r={88} fill={colors.accentDeep} />
           <Ink>
             <Path d="M144 124v-18M132 127l-8-11M156 127l8-11" stroke={art.sun} />
             <Bean x={18} y={104} scale={0.7} tilt={-30} />
