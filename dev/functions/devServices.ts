@@ -6,6 +6,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { DEV_PROJECT } from '../addresses';
+import { devClock } from '../stack/devClock';
 import { tapFirestore } from '../stack/firestore/tap';
 import { DEV_PUBLISHER } from '../standIns/publisher';
 import { devProviders } from './devProviders';
@@ -25,7 +26,7 @@ export function devServices(projectId = DEV_PROJECT) {
   const services: Services = {
     db,
     auth: getAuth(app),
-    clock: Date,
+    clock: devClock,
     random: cryptoRandom,
     mail: smtpMailer({ url: `smtp://127.0.0.1:${SMTP_PORT}`, from: 'Bahane <kod@bahane.test>' }),
     push: fakePushService(db),
