@@ -11,6 +11,13 @@ const CREDITS = [
       { source: 'Coffee Quality Institute, James LeDoux', licence: 'MIT' },
     ],
   ],
+  [
+    'icons',
+    [
+      { source: 'Feather', licence: 'MIT' },
+      { source: 'Font Awesome Free', licence: 'CC BY 4.0' },
+    ],
+  ],
 ] as const;
 
 export function CreditsScreen() {

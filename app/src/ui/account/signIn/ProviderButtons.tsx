@@ -12,6 +12,7 @@ export function ProviderButtons() {
     <Button
       key={provider}
       variant="tonal"
+      icon={provider}
       label={t(`welcome.${provider}`)}
       busy={isLoading && originalArgs === provider}
       disabled={isLoading && originalArgs !== provider}

@@ -108,9 +108,9 @@ export const en = {
     terms: 'Terms of use',
     privacy: 'Privacy notice',
     'child-safety': 'Child safety',
-    credits: 'Data sources',
+    credits: 'Credits',
   },
-  credits: { places: 'Places and cafes', coffees: 'Coffees and origins' },
+  credits: { places: 'Places and cafes', coffees: 'Coffees and origins', icons: 'Icons' },
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',

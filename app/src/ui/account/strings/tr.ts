@@ -106,9 +106,9 @@ export const tr: typeof en = {
     terms: 'Kullanım koşulları',
     privacy: 'Aydınlatma metni',
     'child-safety': 'Çocuk güvenliği',
-    credits: 'Veri kaynakları',
+    credits: 'Kaynaklar',
   },
-  credits: { places: 'Yerler ve kafeler', coffees: 'Kahveler ve kökenler' },
+  credits: { places: 'Yerler ve kafeler', coffees: 'Kahveler ve kökenler', icons: 'Simgeler' },
   signOut: {
     action: 'Çıkış yap',
     title: 'Çıkış yapılsın mı?',
