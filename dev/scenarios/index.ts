@@ -1,4 +1,5 @@
 import { accountScenarios } from './account';
+import { adsScenarios } from './ads';
 import { catalogueScenarios } from './catalogue';
 import { chatScenarios } from './chat';
 import { eventsScenarios } from './events';
@@ -10,4 +11,5 @@ export const SCENARIOS = [
   ...catalogueScenarios,
   ...chatScenarios,
   ...eventsScenarios,
+  ...adsScenarios,
 ].sort((a, b) => a.check - b.check);

@@ -1,3 +1,4 @@
+import { seedBusiness } from './business';
 import { seedCatalogue } from './catalogue';
 import { seedChat } from './chat';
 import { seedEvents } from './events';
@@ -14,6 +15,7 @@ const PARTS: ((stage: Stage, options: SeedOptions) => Promise<unknown>)[] = [
   seedSpots,
   seedChat,
   seedEvents,
+  seedBusiness,
   seedModeration,
 ];
 

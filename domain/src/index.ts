@@ -10,6 +10,8 @@ export * from './catalogue';
 export * from './spots';
 export * from './chat';
 export * from './events';
+export * from './business';
+export * from './ads';
 export * from './moderation';
 
 export * from './refusal';

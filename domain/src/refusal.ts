@@ -1,4 +1,6 @@
 import type { accountOperations } from './account';
+import type { adsOperations } from './ads';
+import type { businessOperations } from './business';
 import type { catalogueOperations } from './catalogue';
 import type { chatOperations } from './chat';
 import type { eventsOperations } from './events';
@@ -30,8 +32,9 @@ type Contract =
   | typeof spotsOperations
   | typeof chatOperations
   | typeof eventsOperations
-  | typeof moderationOperations
-;
+  | typeof businessOperations
+  | typeof adsOperations
+  | typeof moderationOperations;
 
 type OperationsOf<Operations> = Operations extends unknown ? Operations[keyof Operations] : never;
 type CodesOf<Op> = Op extends { refusals: readonly (infer Code)[] } ? Code : never;

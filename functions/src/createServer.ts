@@ -1,5 +1,7 @@
 import { Refusal } from '@bahane/domain';
 import { accountContext } from './account';
+import { adsContext } from './ads';
+import { businessContext } from './business';
 import { catalogueContext } from './catalogue';
 import { chatContext } from './chat';
 import { eventsContext } from './events';
@@ -22,6 +24,8 @@ const CONTEXTS = [
   spotsContext,
   chatContext,
   eventsContext,
+  businessContext,
+  adsContext,
   moderationContext,
 ];
 

@@ -1,4 +1,6 @@
 import { en as account } from '../account/strings/en';
+import { en as ads } from '../ads/strings/en';
+import { en as business } from '../business/strings/en';
 import { en as catalogue } from '../catalogue/strings/en';
 import { en as chat } from '../chat/strings/en';
 import { en as design } from '../design/strings/en';
@@ -25,5 +27,7 @@ export const en = {
   spots,
   chat,
   events,
+  business,
+  ads,
   moderation,
 };

@@ -1,4 +1,6 @@
 import { tr as account } from '../account/strings/tr';
+import { tr as ads } from '../ads/strings/tr';
+import { tr as business } from '../business/strings/tr';
 import { tr as catalogue } from '../catalogue/strings/tr';
 import { tr as chat } from '../chat/strings/tr';
 import { tr as design } from '../design/strings/tr';
@@ -25,5 +27,7 @@ export const tr = {
   spots,
   chat,
   events,
+  business,
+  ads,
   moderation,
 };

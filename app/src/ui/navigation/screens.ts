@@ -1,4 +1,5 @@
 import { accountRoutes } from '../account/routes';
+import { businessRoutes } from '../business/routes';
 import { catalogueRoutes } from '../catalogue/routes';
 import { chatRoutes } from '../chat/routes';
 import { eventsRoutes } from '../events/routes';
@@ -20,6 +21,7 @@ export const CONTEXTS: ContextRoutes[] = [
   spotsRoutes,
   chatRoutes,
   eventsRoutes,
+  businessRoutes,
   moderationRoutes,
 ];
 

@@ -69,6 +69,13 @@ export function ProfileScreen() {
           value={t(`membership:tier.${tier}`)}
           onPress={() => navigation.navigate('Paywall')}
         />
+        {tier === 'business' && (
+          <ListRow
+            icon="briefcase"
+            title={t('profile.business')}
+            onPress={() => navigation.navigate('Business')}
+          />
+        )}
         {role === 'admin' && (
           <ListRow
             icon="shield"

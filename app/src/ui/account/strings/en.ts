@@ -86,6 +86,7 @@ export const en = {
     recommendations: 'My recommendations',
     shelf: 'My shelf',
     membership: 'Membership',
+    business: 'Business panel',
     adminQueue: 'Admin queue',
   },
   settings: {

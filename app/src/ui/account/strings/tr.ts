@@ -84,6 +84,7 @@ export const tr: typeof en = {
     recommendations: 'Önerilerim',
     shelf: 'Rafım',
     membership: 'Üyelik',
+    business: 'İşletme paneli',
     adminQueue: 'Moderasyon kuyruğu',
   },
   settings: {

@@ -1,0 +1,3 @@
+import type { ContextRoutes } from '../runtime';
+
+export const businessRoutes: ContextRoutes = {};

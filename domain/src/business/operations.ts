@@ -1,0 +1,3 @@
+import { defineOperations } from '../kernel';
+
+export const businessOperations = defineOperations({});

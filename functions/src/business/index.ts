@@ -1,0 +1,3 @@
+import type { ServerContext } from '../runtime';
+
+export const businessContext: ServerContext = { operations: [] };
