@@ -60,10 +60,8 @@ test('from the Chats tab, a member reads a deleted member’s chat, reports a me
   await shot(page, 'chat-message-menu');
   await button(page, 'Mesajı şikâyet et').click();
   await page.getByRole('radio').first().click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /gönder/i })
-    .click();
+  await page.getByRole('checkbox', { name: /de engelle/ }).click();
+  await button(page, 'Şikâyeti gönder').click();
   await expect
     .poll(async () => JSON.stringify(await readAll(reports(stage.db))))
     .toContain('Cumartesi Moda');

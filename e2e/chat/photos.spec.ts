@@ -27,7 +27,7 @@ test('a Premium member sends a plan and a photo, which a Free member can open bu
   await premium.unrouteAll();
   await button(premium, 'Not sent — retry').click();
 
-  const blurred = button(free, 'Kerem: Tap to see the photo');
+  const blurred = button(free, 'Kerem: Show photo');
   await expect(blurred).toBeVisible();
   await expect(button(free, /Saturday filter in Moda/)).toBeVisible();
   await shot(premium, 'chat-photo-sent');

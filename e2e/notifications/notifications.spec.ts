@@ -22,7 +22,7 @@ test('a member allows pushes and chooses their kinds, and each push opens its sc
   await expect(page.getByRole('switch', { name: 'Coffee now' })).not.toBeChecked();
   await shot(page, 'notification-settings');
   await page.getByRole('switch', { name: 'Coffee now' }).click();
-  await expect(page.getByText('Notifications are off on this phone')).toBeHidden();
+  await expect(page.getByText('Notifications are off')).toBeHidden();
   await shot(page, 'notification-settings-location');
   await tap('Use my location');
   await expect(page.getByText('we need your rough location')).toBeHidden();

@@ -1,7 +1,7 @@
 import type { NoticeKind } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
 import { promptDeclined, selectIsPromptDeclined } from '../../core/notifications';
-import { Button, Card, Icon, Row, Text } from '../design';
+import { Button, Card, Icon, IconButton, Row, Text } from '../design';
 import { useAppDispatch, useAppSelector } from '../runtime';
 import { useNotice } from './useNotice';
 import { usePushPermission } from './usePushPermission';
@@ -32,18 +32,16 @@ export function PushPrompt({ kind, reason, dismissible }: PushPromptProps) {
       <Row gap="sm">
         <Icon name={isDenied ? 'bell-off' : 'bell'} tone="accent" />
         <Text flex>{reason}</Text>
-      </Row>
-      <Row wrap justify="flex-end" gap="xxs">
         {dismissible && (
-          <Button
-            compact
-            variant="text"
+          <IconButton
+            variant="plain"
+            icon="x"
             label={t('permission.notNow')}
             onPress={() => dispatch(promptDeclined(kind))}
           />
         )}
-        <Button compact variant="tonal" label={remedy.label} onPress={turnOn} />
       </Row>
+      <Button compact variant="tonal" label={remedy.label} onPress={turnOn} />
     </Card>
   );
 }

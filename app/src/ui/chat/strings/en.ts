@@ -70,7 +70,7 @@ export const en = {
     add: 'Add a photo',
     confirm: 'Send this photo?',
     send: 'Send photo',
-    reveal: 'Tap to see the photo',
+    reveal: 'Show photo',
     menu: 'Photo options',
   },
   olderMessages: 'Earlier messages',

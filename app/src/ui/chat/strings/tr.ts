@@ -72,7 +72,7 @@ export const tr: typeof en = {
     add: 'Fotoğraf ekle',
     confirm: 'Bu fotoğraf gönderilsin mi?',
     send: 'Fotoğrafı gönder',
-    reveal: 'Görmek için dokun',
+    reveal: 'Fotoğrafı göster',
     menu: 'Fotoğraf seçenekleri',
   },
   olderMessages: 'Önceki mesajlar',

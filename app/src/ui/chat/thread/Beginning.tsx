@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { addedToDraft } from '../../../core/chat';
 import { colors, Icon, radius, Section, size, space, Stack, Tappable, Text } from '../../design';
-import { useAppDispatch, useTimeText } from '../../runtime';
+import { useAppDispatch } from '../../runtime';
 import { PartnerAvatar } from '../PartnerAvatar';
 import { Bubble } from './Bubble';
 
@@ -16,17 +16,14 @@ interface BeginningProps {
 /** How the two met, with the notes of their invites. */
 export function Beginning({ match, partner, withOpeners }: BeginningProps) {
   const { t } = useTranslation('chat');
-  const { day } = useTimeText();
+
   if (!partner) return null;
   return (
     <Stack gap="md" style={styles.beginning}>
-      <Stack align="center" gap="xxs">
+      <Stack align="center" gap="xs">
         <PartnerAvatar partner={partner} size={72} />
         <Text variant="subheading" align="center">
           {t('matchedWith', { name: partner.displayName })}
-        </Text>
-        <Text variant="caption" tone="secondary">
-          {day(match.createdAt, 'date')}
         </Text>
       </Stack>
       {match.notes.map(({ authorId, text }) => (

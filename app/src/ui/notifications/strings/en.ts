@@ -2,8 +2,8 @@ export const en = {
   title: 'Notifications',
   open: 'Open',
   permission: {
-    title: 'Notifications are off on this phone',
-    message: 'Nothing that you choose here can reach you until you allow them.',
+    title: 'Notifications are off',
+    message: 'This phone can’t show them until you allow it.',
     turnOn: 'Notify me',
     openSettings: 'Open Settings',
     notNow: 'Not now',

@@ -4,8 +4,8 @@ export const tr: typeof en = {
   title: 'Bildirimler',
   open: 'Aç',
   permission: {
-    title: 'Bu telefonda bildirimler kapalı',
-    message: 'İzin vermediğin sürece burada seçtiklerin sana ulaşmaz.',
+    title: 'Bildirimler kapalı',
+    message: 'Sen izin vermeden bu telefona bildirim gelmez.',
     turnOn: 'Bana haber ver',
     openSettings: 'Ayarları aç',
     notNow: 'Şimdi değil',

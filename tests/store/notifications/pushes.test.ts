@@ -1,4 +1,9 @@
-import { registerDevice, selectPushPermission } from '@bahane/app/src/core/notifications';
+import {
+  registerDevice,
+  selectPushPermission,
+  silencePushes,
+  watchPushes,
+} from '@bahane/app/src/core/notifications';
 import { signOut } from '@bahane/app/src/core/signOut';
 import { selectIsMember } from '@bahane/app/src/core/account';
 import { changeProfile } from '@bahane/functions/src/account';
@@ -52,4 +57,19 @@ it('pushes resume when a suspension is lifted', async () => {
   await phone.until((state) => !selectIsMember(state));
   await changeProfile(stage.backend, ada.id, () => ({ status: 'active' }));
   await expect.poll(devices).toHaveLength(1);
+});
+
+it('in front, a push is news unless its screen is in view', async () => {
+  const push = { ...willingPush(), onMessage: vi.fn(), dismiss: vi.fn() };
+  const phone = await openPhone(stage, await stage.addMember(), { push });
+  const news = [];
+  phone.dispatch(watchPushes(({ body }) => news.push(body)));
+  const [arrive] = push.onMessage.mock.lastCall;
+
+  const leave = phone.dispatch(silencePushes('/chats/1'));
+  arrive({ path: '/chats/1', body: 'In the open chat' });
+  arrive({ path: '/chats/2', body: 'In another chat' });
+  leave();
+  arrive({ path: '/chats/1', body: 'After leaving' });
+  expect(news).toEqual(['In another chat', 'After leaving']);
 });
