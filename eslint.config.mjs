@@ -25,7 +25,11 @@ const COLOUR = '/^(#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$|(rgb|hsl)a?\\()/i';
 
 export default defineConfig(
   globalIgnores(['.local', '**/dist', '**/.expo', '{app,dev/phone}/{android,ios}', 'dev/public']),
-  { files: ['{app,dev}/**/*.{ts,tsx}'], extends: [expo] },
+  {
+    files: ['{app,dev}/**/*.{ts,tsx}'],
+    ignores: ['dev/{functions,scenarios,seed,stack}/**'],
+    extends: [expo],
+  },
   {
     files: ['**/*.{ts,tsx,mts}'],
     ignores: TESTS,
@@ -35,7 +39,11 @@ export default defineConfig(
     },
     rules: {
       eqeqeq: ['error', 'smart'],
-      '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      // An early `return done()` is this code's style, and `void` is RTK Query's "no argument".
+      '@typescript-eslint/no-confusing-void-expression': 'off',
+      '@typescript-eslint/no-invalid-void-type': 'off',
+      // react-native-svg deprecates x and y as transforms, which also marks a Rect's position.
+      '@typescript-eslint/no-deprecated': ['error', { allow: ['x', 'y'] }],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       '@typescript-eslint/restrict-template-expressions': [
         'error',
