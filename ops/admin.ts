@@ -17,7 +17,10 @@ runScript(async () => {
     allowPositionals: true,
     options: { project: { type: 'string' }, help: { type: 'boolean' } },
   });
-  if (values.help) return console.log(USAGE);
+  if (values.help) {
+    console.log(USAGE);
+    return;
+  }
   const [command, typed, ...surplus] = positionals;
   if ((command !== 'grant' && command !== 'revoke') || !typed || surplus.length > 0)
     throw new OperatorError(USAGE);

@@ -21,8 +21,10 @@ export async function imposeSanction(
 
   const record = conductRecords(backend.db).doc(before.id);
   change.set(record, withSanction(await change.read(record), before.id, sanction));
-  if (sanction.action !== 'suspend')
-    return queueNotice(backend, change, [before.id], sanctionNotice);
+  if (sanction.action !== 'suspend') {
+    queueNotice(backend, change, [before.id], sanctionNotice);
+    return;
+  }
 
   // Otherwise one moderator could lock all the others out.
   if (before.role === 'admin') throw new Refusal('is-moderator');

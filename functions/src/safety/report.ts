@@ -12,7 +12,8 @@ export const report = operation(safetyOperations.report, async (backend, caller,
     caller,
   );
   if (!content) throw new Refusal('not-found');
-  const photo = content.photoId ? (await photos(db).doc(content.photoId).get()).data() : undefined;
+  const profilePhoto = content.photoId ? await photos(db).doc(content.photoId).get() : null;
+  const webp = content.photo ?? profilePhoto?.data()?.full;
 
   // The same complaint twice in a day is one report.
   const id = fingerprint(backend, caller.id, istanbulDay(clock.now()), JSON.stringify(complaint));
@@ -23,10 +24,10 @@ export const report = operation(safetyOperations.report, async (backend, caller,
       id,
       reporterId: caller.id,
       authorId: content.authorId,
-      copy: { text: content.text, hasPhoto: photo !== undefined },
+      copy: { text: content.text, hasPhoto: webp !== undefined },
       status: 'open',
       createdAt: clock.now(),
     });
-    if (photo) change.set(reportPhotos(db).doc(id), { webp: photo.full });
+    if (webp) change.set(reportPhotos(db).doc(id), { webp });
   });
 });

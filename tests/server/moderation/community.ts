@@ -12,6 +12,11 @@ import sharp from 'sharp';
 
 export const MODA = { lat: 40.9843, lng: 29.0251 };
 
+export async function inventPhoto() {
+  const image = sharp({ create: { width: 8, height: 8, channels: 3, background: 'peru' } });
+  return (await image.jpeg().toBuffer()).toString('base64');
+}
+
 /** What members and moderators do in these tests, each in one call. */
 export function communityOn(stage) {
   const profileOf = async ({ id }) => (await profiles(stage.db).doc(id).get()).data();
@@ -35,10 +40,7 @@ export function communityOn(stage) {
         ...more,
       }),
     async setPhoto(member) {
-      const jpeg = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'peru' } })
-        .jpeg()
-        .toBuffer();
-      await stage.call(member, accountOperations.editProfile, { photo: jpeg.toString('base64') });
+      await stage.call(member, accountOperations.editProfile, { photo: await inventPhoto() });
       return (await profileOf(member))?.photoId;
     },
     async submitVenue(by, name = 'Kuytu Demleme') {

@@ -2,6 +2,7 @@ import { selectChats } from '@bahane/app/src/core/chat';
 import {
   accountOperations,
   catalogueOperations,
+  chatOperations,
   DAY,
   ERASURE_DELAY,
   eventsOperations,
@@ -23,7 +24,7 @@ import { addMessages } from '../../../dev/seed/chat';
 import { addVenue } from '../../../dev/seed/spots';
 import { openPhone } from '../../support/phone';
 import { outcomeOf, useStage } from '../../support/stage';
-import { communityOn } from './community';
+import { communityOn, inventPhoto } from './community';
 import { addEntangledPair } from './entangled';
 import { placesHolding } from './traces';
 
@@ -71,6 +72,11 @@ async function addLeaver() {
   const { matchId } = await invite(friend, leaver);
   const match = (await stage.db.doc(`matches/${matchId}`).get()).data() as Match;
   await world.host(leaver, 4, [match.id]);
+  await call(leaver, chatOperations.sendPhoto, {
+    matchId: match.id,
+    id: 'photo',
+    photo: await inventPhoto(),
+  });
   const [message] = await addMessages(stage, match, [
     { senderId: leaver.id, text: 'Yarın görüşürüz', sentAt: Date.now() + DAY },
   ]);

@@ -1,5 +1,6 @@
 import {
   accountOperations,
+  chatOperations,
   matchingOperations,
   moderationOperations,
   safetyOperations,
@@ -11,10 +12,11 @@ import { reportTargetFor } from '@bahane/functions/src/safety';
 import { range } from 'es-toolkit';
 import sharp from 'sharp';
 import { expect, test, vi } from 'vitest';
+import { addMatch } from '../../../dev/seed/matching';
 import { addPhone } from '../../../dev/seed/notifications';
 import { addVenue } from '../../../dev/seed/spots';
 import { outcomeOf, useStage } from '../../support/stage';
-import { communityOn } from './community';
+import { communityOn, inventPhoto } from './community';
 
 const mail = { send: vi.fn() };
 const stage = useStage({ mail });
@@ -64,6 +66,26 @@ test('a report keeps the photo that its owner then removes', async () => {
     format: 'webp',
     width: 8,
   });
+});
+
+test('a chat photo can be reported after an unmatch, by its recipient alone', async () => {
+  const [admin, reporter, author] = await Promise.all([
+    addAdmin(),
+    stage.addMember(),
+    stage.addMember({ tier: 'premium' }),
+  ]);
+  const { id: matchId } = await addMatch(stage, author, reporter);
+  await stage.call(author, chatOperations.sendPhoto, {
+    matchId,
+    id: 'photo',
+    photo: await inventPhoto(),
+  });
+  await stage.call(author, matchingOperations.unmatch, { matchId });
+  expect(await outcomeOf(report(admin, 'message', `${matchId}_photo`))).toBe('not-found');
+  await report(reporter, 'message', `${matchId}_photo`);
+  expect(await queue(admin, 'report')).toMatchObject([
+    { author: { id: author.id }, copy: { hasPhoto: true } },
+  ]);
 });
 
 test('dismissing changes nothing for the author, and tells the reporter', async () => {

@@ -13,7 +13,8 @@ export function useDecision(onSettled: () => void) {
   return async (action: AuditAction, command: Promise<{ error?: unknown }>) => {
     const { error } = await command;
     if (error && problemOf(error).code !== 'already-decided') {
-      return showToast(problemText(error), { tone: 'danger' });
+      showToast(problemText(error), { tone: 'danger' });
+      return;
     }
     haptics.play(error ? 'warning' : 'success');
     if (error) showToast(problemText(error), { tone: 'warning' });
