@@ -1,12 +1,15 @@
+import { DAY, HOUR, startOfIstanbulDay } from '@bahane/domain';
 import { MODA } from '../../dev/seed/events';
 import { addVenue } from '../../dev/seed/spots';
 import { receivePushes } from '../notifications/pushes';
-import { expect, shot, test } from '../support';
+import { devClock, expect, shot, test } from '../support';
 
 test('Coffee now: two taps open a table, a neighbour joins from the push, and the host sees it', async ({
   stage,
   phone,
 }) => {
+  // Noon, because no alert goes out at night.
+  devClock.setTo(startOfIstanbulDay(stage.now()) + DAY + 12 * HOUR);
   await addVenue(stage, { name: 'Kuytu Demleme' });
   const selin = await stage.addMember({
     displayName: 'Selin',

@@ -14,7 +14,7 @@ const NOT_KNOWN_YET = { host: null, ownArrival: null, awaitsSeat: false, invitee
 export function useEventDetail(eventId: string) {
   const { currentData, error, isError, refetch } = eventsApi.useEventQuery(eventId);
   const listed = useAppSelector((state) => selectListedEvent(state, eventId));
-  const isGone = isError && problemOf(error).code === 'not-found';
+  const isGone = error !== undefined && problemOf(error).code === 'not-found';
   const known: EventDetail | undefined =
     currentData ?? (listed && { ...NOT_KNOWN_YET, event: listed });
   return { detail: isGone ? undefined : known, isGone, failed: isError, onRetry: refetch };

@@ -64,7 +64,7 @@ export function EventsScreen() {
           }
         />
       )}
-      <FilterSheet {...filters} />
+      {filters.open && <FilterSheet onClose={filters.onClose} />}
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { selectViewpoint } from '../../../core/account';
 import {
   Button,
+  Row,
   Sheet,
   SingleChoice,
   SliderField,
@@ -70,7 +71,7 @@ function WhenField({ when, onChange }: { when: When; onChange: (when: When) => v
 }
 
 /** Choices wait here until they are applied, so that dragging the slider asks the server nothing. */
-function Filters({ onClose }: Pick<Closable, 'onClose'>) {
+export function FilterSheet({ onClose }: Pick<Closable, 'onClose'>) {
   const { t } = useTranslation('events');
   const { moods } = useTasteOptions();
   const { filter, change } = useEventFilter();
@@ -83,7 +84,21 @@ function Filters({ onClose }: Pick<Closable, 'onClose'>) {
   };
 
   return (
-    <>
+    <Sheet
+      open
+      title={t('filter.title')}
+      onClose={onClose}
+      footer={
+        <Row gap="xs">
+          <Button
+            label={t('filter.reset')}
+            variant="tonal"
+            onPress={() => apply(NO_EVENT_FILTER)}
+          />
+          <Button flex label={t('filter.apply')} onPress={() => apply(draft)} />
+        </Row>
+      }
+    >
       <WhenField when={draft.when} onChange={(when) => set({ when })} />
       <SingleChoice
         label={t('filter.type')}
@@ -110,24 +125,6 @@ function Filters({ onClose }: Pick<Closable, 'onClose'>) {
         max={EVENT_RADIUS_KM.max}
         onChange={(radiusKm) => set({ radiusKm })}
       />
-      <Stack gap="xs">
-        <Button label={t('filter.apply')} onPress={() => apply(draft)} />
-        <Button
-          label={t('filter.clear')}
-          variant="text"
-          compact
-          onPress={() => apply(NO_EVENT_FILTER)}
-        />
-      </Stack>
-    </>
-  );
-}
-
-export function FilterSheet(sheet: Closable) {
-  const { t } = useTranslation('events');
-  return (
-    <Sheet {...sheet} title={t('filter.title')}>
-      <Filters onClose={sheet.onClose} />
     </Sheet>
   );
 }

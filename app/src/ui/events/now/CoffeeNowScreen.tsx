@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { eventsApi } from '../../../core/events';
 import {
   Button,
+  DiscardGuard,
   Notice,
   Screen,
   SingleChoice,
@@ -93,6 +94,7 @@ function CoffeeNowForm({ cafe }: { cafe: Venue | null | undefined }) {
         value={values.mood}
         onChange={(mood) => choose({ mood })}
       />
+      <DiscardGuard when={form.hasUnsentTitle} />
     </Screen>
   );
 }

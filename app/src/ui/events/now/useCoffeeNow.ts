@@ -28,7 +28,7 @@ export function useCoffeeNow(cafe: Venue | null | undefined) {
   const [clientId] = useState(() => device.newId());
   const [chosen, setChosen] = useState<Partial<CoffeeNowFields>>({});
   const [showsErrors, setShowsErrors] = useState(false);
-  const [host, { isLoading, error }] = eventsApi.useHostCoffeeNowMutation();
+  const [host, { isLoading, isSuccess, error }] = eventsApi.useHostCoffeeNowMutation();
 
   const mood = chosen.mood ?? freshMood(profile, now) ?? USUAL_EVENT_MOOD;
   const values = {
@@ -59,6 +59,7 @@ export function useCoffeeNow(cafe: Venue | null | undefined) {
     choose: (choice: Partial<CoffeeNowFields>) => setChosen({ ...chosen, ...choice }),
     submit,
     isSubmitting: isLoading,
+    hasUnsentTitle: Boolean(chosen.title) && !isLoading && !isSuccess,
     problem,
     goToOpenTable: openTableId ? () => open(openTableId) : undefined,
   };

@@ -45,6 +45,7 @@ export const en = {
     km: '{{km}} km',
     fromCentre: 'Measured from the city centre, since we don’t have your location.',
     clear: 'Clear the filters',
+    reset: 'Reset',
     apply: 'Show events',
   },
   now: {

@@ -47,6 +47,7 @@ export const tr: typeof en = {
     km: '{{km}} km',
     fromCentre: 'Konumunu bilmediğimiz için şehir merkezinden ölçüyoruz.',
     clear: 'Filtreleri temizle',
+    reset: 'Sıfırla',
     apply: 'Etkinlikleri göster',
   },
   now: {

@@ -1,0 +1,52 @@
+import { selectViewpoint } from '@bahane/app/src/core/account';
+import { eventsApi, liveSeats, selectListedEvent } from '@bahane/app/src/core/events';
+import { ownEntitlement } from '@bahane/app/src/core/membership';
+import { eventsOperations, NO_EVENT_FILTER } from '@bahane/domain';
+import { expect, test } from 'vitest';
+import { setTier } from '../../../dev/seed/account';
+import { addEvent } from '../../../dev/seed/events';
+import { openPhone } from '../../support/phone';
+import { outcomeOf, useStage } from '../../support/stage';
+
+const stage = useStage();
+
+async function openEventsTab() {
+  const member = await stage.addMember();
+  const phone = await openPhone(stage, member, { position: { lat: 40.98691, lng: 29.02643 } });
+  await phone.until(
+    (state) =>
+      selectViewpoint(state)?.isCityCentre === false && ownEntitlement.select(state).data === null,
+  );
+  await phone.dispatch(eventsApi.endpoints.nearbyEvents.initiate(NO_EVENT_FILTER));
+  return { member, phone };
+}
+
+test('a Free member’s phone cannot read an early-access event, and lists it on upgrading', async () => {
+  const { id } = await addEvent(stage, await stage.addMember({ tier: 'business' }), {
+    earlyAccess: true,
+  });
+  const { member, phone } = await openEventsTab();
+  const { documents } = phone.ports;
+
+  expect(selectListedEvent(phone.state(), id)).toBeUndefined();
+  expect(await outcomeOf(documents.get(`events/${id}`))).toBe('forbidden');
+  expect(await outcomeOf(documents.list({ path: 'eventSeats', limit: 1 }))).toBe('forbidden');
+  expect(await documents.get(`eventSeats/${id}`)).toBeNull();
+
+  await setTier(stage.backend, member.id, 'premium');
+  await phone.until((state) => selectListedEvent(state, id));
+});
+
+test('seats follow another member’s join, and a listed event outlasts an offline restart', async () => {
+  const { id, seatsKey } = await addEvent(stage, await stage.addMember());
+  const { phone } = await openEventsTab();
+  const stop = phone.dispatch(liveSeats.watch(seatsKey));
+
+  await stage.call(await stage.addMember(), eventsOperations.joinEvent, { eventId: id });
+  await phone.until((state) => liveSeats.select(state, seatsKey).data?.seatsTaken === 2);
+  stop();
+
+  await phone.setOnline(false);
+  await phone.restart();
+  expect(selectListedEvent(phone.state(), id)).toMatchObject({ title: 'Filter break in Moda' });
+});
