@@ -22,7 +22,8 @@ function HeldView({ map, position: { lat, lng }, anchor, view }: MapMarker & { m
     const element = document.createElement('div');
     // MapLibre would make it a button, around the app's own.
     element.role = 'group';
-    if (anchor === 'bottom') element.style.cssText = 'z-index: 1; pointer-events: none';
+    element.style.pointerEvents = 'none';
+    if (anchor === 'bottom') element.style.zIndex = '1';
     return new Marker({ element, anchor });
   });
   useEffect(() => {

@@ -14,9 +14,12 @@ const DISTRICTS_FROM_ZOOM = 8.5;
 /** In degrees: about 200 m. */
 const WIDEST_CUT = 0.002;
 
-/** Cuts every corner off a ring, since the bundled coast has only a point or two per kilometre. */
+const isNearIstanbul = (x: number, y: number) => Math.hypot(x - 29, y - 41) < 0.6;
+
+/** Cuts the corners off İstanbul's coast, which has only a point or two per kilometre. */
 function rounded(ring: [number, number][]): [number, number][] {
-  const cuts = ring.slice(1).flatMap(([x, y], index) => {
+  const cuts = ring.slice(1).flatMap(([x, y], index): [number, number][] => {
+    if (!isNearIstanbul(x, y)) return [[x, y]];
     const [fromX, fromY] = ring[index] ?? [x, y];
     const share = Math.min(0.25, WIDEST_CUT / Math.hypot(x - fromX, y - fromY));
     return [share, 1 - share].map((along): [number, number] => [

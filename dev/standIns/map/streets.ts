@@ -27,7 +27,7 @@ const feature = (kind: string, geometry: Geometry): Feature => ({
 
 /** Grid lines from a little before `from` to a little after `to`. */
 function gridLines(from: number, to: number, step: number) {
-  const margin = (to - from) / 2 + BLOCKS_PER_AVENUE;
+  const margin = (to - from) / 4 + BLOCKS_PER_AVENUE;
   return range(Math.floor((from - margin) / step) * step, Math.ceil(to + margin), step);
 }
 

@@ -94,7 +94,7 @@ const round = {
 } as const;
 
 const styles = StyleSheet.create({
-  target: { ...round, width: size.target, height: size.target },
+  target: { ...round, width: size.target, height: size.target, pointerEvents: 'auto' },
   disc: { ...round, width: 34, height: 34 },
   dot: {
     borderWidth: 2.5,

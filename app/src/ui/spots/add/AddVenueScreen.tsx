@@ -33,6 +33,7 @@ export function AddVenueScreen() {
         open={duplicates.length > 0}
         onClose={dismissDuplicates}
         title={t('add.duplicateTitle')}
+        footer={<Button label={t('add.notDuplicate')} variant="tonal" onPress={submitAnyway} />}
       >
         <Text tone="secondary">{t('add.duplicateMessage')}</Text>
         <Stack>
@@ -44,7 +45,6 @@ export function AddVenueScreen() {
             />
           ))}
         </Stack>
-        <Button label={t('add.notDuplicate')} variant="tonal" onPress={submitAnyway} />
       </Sheet>
       <DiscardGuard when={isDirty && !isSubmitting} />
     </Screen>

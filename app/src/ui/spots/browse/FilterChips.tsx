@@ -33,6 +33,7 @@ export function FilterChips({ spots }: { spots: Spots }) {
       <Sheet
         {...sheet}
         title={t('filter.methodTitle')}
+        footer={<Button label={t('filter.apply')} onPress={sheet.onClose} />}
         surface={spots.view.name === 'map' ? 'cream' : undefined}
       >
         <MultiChoice
@@ -43,7 +44,6 @@ export function FilterChips({ spots }: { spots: Spots }) {
           value={methods}
           onChange={spots.chooseMethods}
         />
-        <Button label={t('filter.apply')} onPress={sheet.onClose} />
       </Sheet>
     </>
   );

@@ -12,8 +12,8 @@ export const tr: typeof en = {
   recommendations_other: '{{count}} öneri',
   serves: {
     only: 'Sevdiğin yöntem burada var',
-    all: 'Sevdiğin yöntemlerin hepsi var',
-    some_one: 'Sevdiğin yöntemlerden biri var',
+    all: 'Sevdiğin her yöntem var',
+    some_one: 'Sevdiğin bir yöntem var',
     some_other: 'Sevdiğin {{count}} yöntem var',
   },
   filter: {
