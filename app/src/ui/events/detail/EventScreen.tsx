@@ -27,6 +27,8 @@ function EventPage({ detail }: { detail: EventDetail }) {
   const isOn = eventStatusAt(event, now) === 'scheduled';
   const isHost = event.role === 'host';
   const Footer = isHost ? HostFooter : SeatFooter;
+  // At a Coffee now, who is coming matters more than the calendar, and so stands above it.
+  const planActions = isOn && <PlanActions event={event} />;
 
   return (
     <>
@@ -42,7 +44,7 @@ function EventPage({ detail }: { detail: EventDetail }) {
       >
         <EventHeadline event={event} />
         {isGoing(event) && isEventDay(event, now) && <ArrivalChoice {...detail} />}
-        {isOn && <PlanActions event={event} />}
+        {!event.isCoffeeNow && planActions}
         <EventNotices {...detail} />
         {event.description ? (
           <Section title={t('detail.about')}>
@@ -56,6 +58,7 @@ function EventPage({ detail }: { detail: EventDetail }) {
           isCurrent={event.revision === detail.event.revision}
           canRemove={isHost && isOn}
         />
+        {event.isCoffeeNow && planActions}
         <EventPlace event={event} />
       </Screen>
       {isHost ? (

@@ -28,7 +28,7 @@ export const en = {
     more: 'Show later events',
     noneOnMap: 'No events for these filters.',
     emptyTitle: 'Nothing planned nearby yet',
-    emptyMessage: 'No events within {{km}} km. Yours could be the first.',
+    emptyMessage: 'No events within {{km}} km. Host the first.',
     filteredTitle: 'No events match',
     filteredMessage: 'Try another day, type or mood.',
     widen: 'Look within {{km}} km',
