@@ -156,6 +156,14 @@ service cloud.firestore {
       allow get: if isActiveMember();
     }
 
+    match /claims/{claimId} {
+      allow read: if isOwner(resource.data.claimantId);
+    }
+
+    match /venues/{venueId} {
+      allow list: if isOwner(resource.data.ownerId) && resource.data.status == 'approved';
+    }
+
     match /conductRecords/{memberId} {
       allow get: if isOwner(memberId);
     }
