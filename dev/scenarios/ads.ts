@@ -1,3 +1,26 @@
+import { DAY } from '@bahane/domain';
+import { addVenue } from '../seed/spots';
 import type { Scenario } from './scenario';
 
-export const adsScenarios: Scenario[] = [];
+export const ads = {
+  check: 11,
+  title: 'Ads',
+  steps:
+    'Switch Spots to the list on both phones. Only the Free member’s has a banner marked “Ad”.',
+  async load(stage) {
+    const free = await stage.addMember({ displayName: 'Ece' });
+    const premium = await stage.addMember({ displayName: 'Can', tier: 'premium' });
+    const owner = await stage.addMember({ displayName: 'Selin', tier: 'business' });
+    await addVenue(stage, {
+      name: 'Rıhtım Filtre',
+      ownerId: owner.id,
+      featuredUntil: stage.now() + DAY,
+    });
+    return {
+      Premium: { memberId: premium.id, path: '/spots' },
+      Free: { memberId: free.id, path: '/spots' },
+    };
+  },
+} satisfies Scenario;
+
+export const adsScenarios: Scenario[] = [ads];

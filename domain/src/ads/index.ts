@@ -1,1 +1,3 @@
+export * from './ad';
 export * from './operations';
+export * from './placement';

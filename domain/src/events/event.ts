@@ -61,6 +61,7 @@ export interface CoffeeEvent {
 export interface Attendance extends Pick<CoffeeEvent, 'hostId' | 'venueId'> {
   eventId: string;
   userId: string;
+  isHost: boolean;
   joinedAt: number;
   reminderSent: boolean;
   arrival: Arrival | null;

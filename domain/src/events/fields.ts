@@ -14,6 +14,7 @@ export const EVENT_TITLE_LENGTH = { min: 4, max: 60 };
 export const EVENT_DESCRIPTION_LENGTH = { max: 1000 };
 export const TICKET_NOTE_LENGTH = { max: 200 };
 export const MAX_EVENT_INVITES_AT_ONCE = 50;
+const WEEK = 7 * DAY;
 const EVENT_HORIZON = 365 * DAY;
 /** A start of "now" is still good after the minutes that the form takes. */
 const START_GRACE = 15 * MINUTE;
@@ -55,6 +56,15 @@ export type EventFields = z.output<typeof eventFields>;
 export function usualEventTime(now: number): EventFields['time'] {
   const tomorrow = startOfIstanbulDay(now) + DAY;
   return { startsAt: tomorrow + 14 * HOUR, endsAt: tomorrow + 16 * HOUR };
+}
+
+/** For a copy of an event: the same weekday and hours, in the first later week that is still ahead. */
+export function repeatedEventTime(
+  { startsAt, endsAt }: EventFields['time'],
+  now: number,
+): EventFields['time'] {
+  const shift = WEEK * Math.max(1, Math.ceil((now - startsAt) / WEEK));
+  return { startsAt: startsAt + shift, endsAt: endsAt + shift };
 }
 
 export function eventStartProblem(

@@ -60,7 +60,11 @@ export const eventsOperations = defineOperations({
   /** What the caller hosts, has joined or is invited to. */
   listMyEvents: {
     access: 'member',
-    input: z.object({ period: z.enum(['upcoming', 'past']), after: eventCursor.nullish() }),
+    input: z.object({
+      period: z.enum(['upcoming', 'past']),
+      hostedOnly: z.boolean().default(false),
+      after: eventCursor.nullish(),
+    }),
     output: returns<EventPage>(),
   },
   getEvent: { access: 'member', input: oneEvent, output: returns<EventDetail>() },

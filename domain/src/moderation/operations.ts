@@ -63,6 +63,11 @@ export const moderationOperations = defineOperations({
   reviewVenue: { ...decision, input: reviewOf(venueFields) },
   reviewCoffee: { ...decision, input: reviewOf(coffeeFields) },
   reviewBrand: { ...decision, input: reviewOf(brandFields) },
+  reviewClaim: {
+    ...decision,
+    input: reviewOf(z.never()),
+    refusals: ['already-decided', 'own-case'],
+  },
   /** Latest first, as is the audit log. */
   listSuspended: {
     access: 'admin',

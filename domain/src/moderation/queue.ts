@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 import type { MemberSummary, Profile } from '../account';
+import type { QueuedClaim } from '../business';
 import type { Brand, Coffee } from '../catalogue';
 import { DAY, idSchema, MINUTE } from '../kernel';
 import type { Report } from '../safety';
@@ -36,9 +37,10 @@ export interface QueueItems {
   venue: Venue;
   coffee: Coffee;
   brand: Brand;
+  claim: QueuedClaim;
 }
 
-export const QUEUE_KINDS = ['report', 'venue', 'coffee', 'brand'] as const;
+export const QUEUE_KINDS = ['report', 'venue', 'coffee', 'brand', 'claim'] as const;
 export type QueueKind = (typeof QUEUE_KINDS)[number];
 /** What members add, and a moderator approves or rejects. */
 export type SubmissionKind = Exclude<QueueKind, 'report'>;

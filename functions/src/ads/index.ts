@@ -1,3 +1,4 @@
 import type { ServerContext } from '../runtime';
+import { listAds } from './listAds';
 
-export const adsContext: ServerContext = { operations: [] };
+export const adsContext: ServerContext = { operations: [listAds] };

@@ -1,18 +1,29 @@
 import type { BrandFields, BrandSummary } from '@bahane/domain';
 import { uniq } from 'es-toolkit';
-import { readAll, type Backend, type Change } from '../runtime';
+import type { Firestore } from 'firebase-admin/firestore';
+import { commitIfUnchanged, pagesOf, readAll, type Backend, type Change } from '../runtime';
 import { brands, coffees } from './collections';
 import { pendingCoffees, pendingSuggestionsOf, type Decision, type Verdict } from './pending';
 import { ensureBrand } from './saveBrand';
 import { saveCoffee } from './saveCoffee';
 
-export async function rebrandCoffees(
+async function rebrandCoffees(
   change: Change,
   list: { id: string }[],
   brand: BrandSummary | null,
 ): Promise<void> {
   const current = await Promise.all(list.map(({ id }) => change.read(coffees(change.db).doc(id))));
   for (const coffee of current) if (coffee) await saveCoffee(change, { ...coffee, brand });
+}
+
+export async function rebrandAllCoffees(
+  db: Firestore,
+  brandId: string,
+  brand: BrandSummary | null,
+): Promise<void> {
+  for await (const page of pagesOf(coffees(db).where('brand.id', '==', brandId))) {
+    await commitIfUnchanged(db, (change) => rebrandCoffees(change, page, brand));
+  }
 }
 
 /**

@@ -7,11 +7,12 @@ import { steps } from './steps';
 import { suggestCoffee } from './suggestCoffee';
 
 export { barcodes, brands, coffees, originIndex, origins } from './collections';
-export { decideBrand } from './decideBrand';
+export { decideBrand, rebrandAllCoffees } from './decideBrand';
 export { decideCoffee } from './decideCoffee';
+export { describeCoffee } from './describeCoffee';
 export { pendingBrands, pendingCoffees } from './pending';
 export { readCoffeeByGtin } from './readCoffee';
-export { ensureBrand, idOfNames } from './saveBrand';
+export { ensureBrand, idOfNames, saveBrand } from './saveBrand';
 export { saveCoffee, type CoffeeContent } from './saveCoffee';
 
 export const catalogueContext: ServerContext = {

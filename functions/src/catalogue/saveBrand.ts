@@ -17,7 +17,7 @@ export function idOfNames(...names: string[]): string {
   return createHash('sha256').update(spelling).digest('hex').slice(0, ID_LENGTH);
 }
 
-function saveBrand(change: Change, brand: Omit<Brand, 'sortKey'>): void {
+export function saveBrand(change: Change, brand: Omit<Brand, 'sortKey'>): void {
   const { id, name } = brand;
   change.set(brands(change.db).doc(id), {
     ...brand,

@@ -1,14 +1,7 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import {
-  commitIfUnchanged,
-  deleteAll,
-  pagesOf,
-  readAll,
-  type ReportTarget,
-  type Steps,
-} from '../runtime';
+import { commitIfUnchanged, deleteAll, readAll, type ReportTarget, type Steps } from '../runtime';
 import { brands, coffees, shelfItems, suggestions } from './collections';
-import { rebrandCoffees } from './decideBrand';
+import { rebrandAllCoffees } from './decideBrand';
 import { saveCoffee } from './saveCoffee';
 
 const shelfOf = (db: Firestore, memberId: string) =>
@@ -40,9 +33,7 @@ const brand: ReportTarget = {
   async remove({ db }, brandId) {
     const ref = brands(db).doc(brandId);
     if ((await ref.get()).exists) await ref.update({ status: 'rejected' });
-    for await (const page of pagesOf(coffees(db).where('brand.id', '==', brandId))) {
-      await commitIfUnchanged(db, (change) => rebrandCoffees(change, page, null));
-    }
+    await rebrandAllCoffees(db, brandId, null);
   },
 };
 

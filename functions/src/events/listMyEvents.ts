@@ -1,15 +1,18 @@
 import { eventRoleOf, eventsOperations, holdsSeat } from '@bahane/domain';
 import { FieldPath } from 'firebase-admin/firestore';
 import { operation } from '../runtime';
+import { events } from './collections';
 import { endingAfter, eventsOfMember, readPage } from './queries';
 import { readViewer } from './viewer';
 
 export const listMyEvents = operation(
   eventsOperations.listMyEvents,
-  async (backend, caller, { period, after }) => {
+  async (backend, caller, { period, hostedOnly, after }) => {
     const now = backend.clock.now();
     const viewer = await readViewer(backend, caller);
-    const mine = eventsOfMember(backend.db, caller.id);
+    const mine = hostedOnly
+      ? events(backend.db).where('hostId', '==', caller.id)
+      : eventsOfMember(backend.db, caller.id);
 
     if (period === 'upcoming') {
       const upcoming = endingAfter(mine, now).orderBy(FieldPath.documentId());

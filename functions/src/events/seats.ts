@@ -14,7 +14,17 @@ export function newAttendance(
   userId: string,
   joinedAt: number,
 ): Attendance {
-  return { eventId: id, userId, hostId, venueId, joinedAt, reminderSent: false, arrival: null };
+  const isHost = userId === hostId;
+  return {
+    eventId: id,
+    userId,
+    isHost,
+    hostId,
+    venueId,
+    joinedAt,
+    reminderSent: false,
+    arrival: null,
+  };
 }
 
 export function takeSeat(

@@ -4,6 +4,7 @@ import { recheckSubscriptions } from './recheckSubscriptions';
 import { redeemPurchase } from './redeemPurchase';
 import { steps } from './steps';
 
+export { entitlements } from './collections';
 export { readTier } from './readTier';
 export { writeEntitlement } from './writeEntitlement';
 

@@ -9,7 +9,7 @@ import { listAuditLog } from './listAuditLog';
 import { listSuspended } from './listSuspended';
 import { countQueues, listLikelyDuplicates, listQueue, readReportPhoto } from './readQueues';
 import { resolveReport } from './resolveReport';
-import { reviewBrand, reviewCoffee, reviewVenue } from './review';
+import { reviewBrand, reviewClaim, reviewCoffee, reviewVenue } from './review';
 import { steps } from './steps';
 import { finishTakedowns } from './takedowns';
 
@@ -25,6 +25,7 @@ export const moderationContext: ServerContext = {
     reviewVenue,
     reviewCoffee,
     reviewBrand,
+    reviewClaim,
     listSuspended,
     liftSuspension,
     listAuditLog,

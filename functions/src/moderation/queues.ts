@@ -6,6 +6,7 @@ import type {
   QueueKind,
 } from '@bahane/domain';
 import type { Firestore, Query } from 'firebase-admin/firestore';
+import { describeClaims, pendingClaims } from '../business';
 import { pendingBrands, pendingCoffees } from '../catalogue';
 import { reports } from '../safety';
 import { pendingVenues, venueOf } from '../spots';
@@ -38,6 +39,7 @@ export const QUEUES: { [Kind in QueueKind]: Queue<Kind> } = {
   venue: queue('venue', pendingVenues, (venues) => venues.map(venueOf)),
   coffee: queue('coffee', pendingCoffees, (coffees) => coffees),
   brand: queue('brand', pendingBrands, (brands) => brands),
+  claim: queue('claim', pendingClaims, describeClaims),
 };
 
 export async function countWaiting(db: Firestore, since = 0): Promise<Record<QueueKind, number>> {

@@ -7,6 +7,7 @@ import {
   type SubmissionKind,
 } from '@bahane/domain';
 import { compact } from 'es-toolkit';
+import { decideClaim } from '../business';
 import { decideBrand, decideCoffee } from '../catalogue';
 import { queueNotice } from '../notifications';
 import { commitIfUnchanged, operation, type Backend, type Change } from '../runtime';
@@ -22,6 +23,7 @@ interface Submission<Fields> {
     change: Change,
     id: string,
     verdict: ReviewVerdict<Fields>,
+    moderator: Profile,
   ): Promise<{ id: string; name: string; authorIds: string[] } | null>;
   /** What the authors' push opens: its page (less the id), or their own list. Without it, none goes. */
   paths?: { approved: string; rejected: string };
@@ -35,7 +37,7 @@ const reviewing =
     { id, verdict }: { id: string; verdict: ReviewVerdict<Fields> },
   ) =>
     commitIfUnchanged(backend.db, async (change) => {
-      const decided = await submission.decide(backend, change, id, verdict);
+      const decided = await submission.decide(backend, change, id, verdict, moderator);
       if (!decided) throw new Refusal('already-decided');
 
       const { about, paths } = submission;
@@ -81,4 +83,17 @@ export const reviewCoffee = operation(
 export const reviewBrand = operation(
   moderationOperations.reviewBrand,
   reviewing({ about: 'brand', decide: decideBrand }),
+);
+
+// A claim has notices of its own, which go with the decision.
+export const reviewClaim = operation(
+  moderationOperations.reviewClaim,
+  reviewing({
+    about: 'claim',
+    async decide(backend, change, id, verdict, moderator) {
+      const claim = await decideClaim(backend, change, id, verdict);
+      if (claim?.claimantId === moderator.id) throw new Refusal('own-case');
+      return claim && { id, name: claim.name, authorIds: [claim.claimantId] };
+    },
+  }),
 );

@@ -5,7 +5,6 @@ import { recommendations, venues, venueSubmissions } from './collections';
 import { judgeVenue } from './pendingVenues';
 import { readApprovedVenue } from './readVenues';
 import { countRecommendations, recount } from './recount';
-import { writeVenues } from './writeVenues';
 
 const tip: ReportTarget = {
   async capture({ db }, tipId) {
@@ -56,22 +55,11 @@ async function eraseRecommendation(db: Firestore, venueId: string, memberId: str
   await recount(db, venueId);
 }
 
-async function releaseVenuesOf(db: Firestore, ownerId: string) {
-  for (const { id } of await readAll(venues(db).where('ownerId', '==', ownerId))) {
-    await commitIfUnchanged(db, async (change) => {
-      const owned = await change.read(venues(db).doc(id));
-      if (owned?.ownerId !== ownerId) return;
-      await writeVenues(change, [{ ...owned, ownerId: null, featuredUntil: null }]);
-    });
-  }
-}
-
 export const steps: Steps = {
   async erase({ db }, memberId) {
     for (const { venueId } of await recommendationsBy(db, memberId)) {
       await eraseRecommendation(db, venueId, memberId);
     }
-    await releaseVenuesOf(db, memberId);
     // A Venue says nothing of who added it, so it stays.
     await deleteAll(submissionsBy(db, memberId));
   },

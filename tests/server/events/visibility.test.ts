@@ -1,5 +1,6 @@
 import {
   accountOperations,
+  adsOperations,
   DAY,
   eventsOperations as operations,
   safetyOperations,
@@ -28,6 +29,7 @@ async function waysToLearnOf(
       venueId: event.venueId ?? 'none',
     }),
     mine: await stage.call(member, operations.listMyEvents, { period: 'upcoming' }),
+    ad: await stage.call(member, adsOperations.listAds, {}),
     push: member.pushes(),
   };
   const calls = {
@@ -68,6 +70,7 @@ test('a Free member learns nothing of an early-access event until it opens, even
   ];
   const match = await addMatch(stage, host, free);
   const event = await addEvent(stage, host, {
+    type: 'cupping',
     earlyAccess: true,
     time: hours(72, 74),
     place: await atCafe(),

@@ -4,7 +4,7 @@ import { keptScansSlice } from './keptScans';
 import { resolveKeptScans } from './scanning';
 import { seenCoffeesSlice } from './seenCoffees';
 
-export { catalogueApi, type CoffeeList } from './endpoints';
+export { CATALOGUE_TAG, catalogueApi, type CoffeeList } from './endpoints';
 export { scanDropped, type KeptScan } from './keptScans';
 export type * from './ports';
 export {

@@ -22,6 +22,15 @@ const showsOneEvent = {
 };
 const changesEvents = { invalidatesTags: ['Events'] } as const;
 
+const ownEvents = (scope: { hostedOnly: boolean }) => ({
+  ...running(
+    ({ queryArg: period, pageParam: after }: PageRequest<MyEventsPeriod, Cursor>, { server }) =>
+      server.call(operations.listMyEvents, { ...scope, period, after }),
+  ),
+  infiniteQueryOptions: byCursor,
+  ...showsEvents,
+});
+
 export const eventsApi = api
   .enhanceEndpoints({ addTagTypes: ['Events', PEOPLE_TAG] })
   .injectEndpoints({
@@ -60,16 +69,12 @@ export const eventsApi = api
         ),
         ...showsEvents,
       }),
-      myEvents: build.infiniteQuery<EventPage, MyEventsPeriod, Cursor>({
-        ...running(
-          (
-            { queryArg: period, pageParam: after }: PageRequest<MyEventsPeriod, Cursor>,
-            { server },
-          ) => server.call(operations.listMyEvents, { period, after }),
-        ),
-        infiniteQueryOptions: byCursor,
-        ...showsEvents,
-      }),
+      myEvents: build.infiniteQuery<EventPage, MyEventsPeriod, Cursor>(
+        ownEvents({ hostedOnly: false }),
+      ),
+      hostedEvents: build.infiniteQuery<EventPage, MyEventsPeriod, Cursor>(
+        ownEvents({ hostedOnly: true }),
+      ),
       venueEvents: build.query({
         ...running((venueId: string, { server }) =>
           server.call(operations.listVenueEvents, { venueId }),

@@ -71,6 +71,7 @@ export const moderationApi = api.enhanceEndpoints<string>({ addTagTypes: [TAG] }
     reviewVenue: build.mutation(deciding(operations.reviewVenue)),
     reviewCoffee: build.mutation(deciding(operations.reviewCoffee)),
     reviewBrand: build.mutation(deciding(operations.reviewBrand)),
+    reviewClaim: build.mutation(deciding(operations.reviewClaim)),
     liftSuspension: build.mutation(deciding(operations.liftSuspension)),
   }),
 });

@@ -1,4 +1,5 @@
 export { BarcodeHintNotice } from './BarcodeHintNotice';
+export { CoffeeRow } from './rows';
 export { CoffeeFormFields } from './suggest/CoffeeFormFields';
-export { useCoffeeForm } from './suggest/useCoffeeForm';
+export { BLANK_COFFEE, useCoffeeForm } from './suggest/useCoffeeForm';
 export { useBrandSearch } from './useBrandSearch';

@@ -12,9 +12,11 @@ interface CoffeeRowProps {
   /** Replaces the roaster and the countries. */
   subtitle?: string;
   trailing?: ReactNode;
+  /** Replaces opening the coffee's page. */
+  onPress?: () => void;
 }
 
-export function CoffeeRow({ coffee, subtitle, trailing }: CoffeeRowProps) {
+export function CoffeeRow({ coffee, subtitle, trailing, onPress }: CoffeeRowProps) {
   const navigation = useAppNavigation();
   const text = useOriginText();
   return (
@@ -27,7 +29,7 @@ export function CoffeeRow({ coffee, subtitle, trailing }: CoffeeRowProps) {
         </Thumbnail>
       }
       trailing={trailing}
-      onPress={() => navigation.push('Coffee', { coffeeId: coffee.id })}
+      onPress={onPress ?? (() => navigation.push('Coffee', { coffeeId: coffee.id }))}
     />
   );
 }

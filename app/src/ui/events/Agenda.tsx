@@ -3,7 +3,7 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PagedList, space, Text } from '../design';
-import { useNow, useTimeText } from '../runtime';
+import { useNow, useSlots, useTimeText } from '../runtime';
 import { EventCard } from './EventCard';
 
 type AgendaProps = Omit<ComponentProps<typeof PagedList<EventSummary>>, 'renderItem' | 'keyOf'>;
@@ -13,6 +13,7 @@ export function Agenda(list: AgendaProps) {
   const { t } = useTranslation('events');
   const time = useTimeText();
   const now = useNow();
+  const { AdBanner } = useSlots();
   const headingOf = ({ startsAt, endsAt }: EventSummary) =>
     startsAt <= now && now < endsAt ? t('list.underWay') : time.day(startsAt);
 
@@ -31,6 +32,7 @@ export function Agenda(list: AgendaProps) {
               </Text>
             )}
             <EventCard event={event} />
+            <AdBanner list="events" row={index} rows={list.items?.length} />
           </>
         );
       }}

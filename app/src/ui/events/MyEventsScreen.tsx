@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { eventsApi, type MyEventsPeriod } from '../../core/events';
-import { EmptyState, IconButton, Screen, Segmented } from '../design';
+import { EmptyState, IconButton, Screen } from '../design';
 import { pagingOf, useAppNavigation } from '../runtime';
 import { Agenda } from './Agenda';
+import { PeriodChoice } from './PeriodChoice';
 import { useEventPages } from './useEventPages';
-
-const PERIODS: MyEventsPeriod[] = ['upcoming', 'past'];
 
 export function MyEventsScreen() {
   const { t } = useTranslation('events');
@@ -14,7 +13,6 @@ export function MyEventsScreen() {
   const [period, setPeriod] = useState<MyEventsPeriod>('upcoming');
   const list = eventsApi.useMyEventsInfiniteQuery(period);
   const events = useEventPages(list.currentData?.pages);
-  const options = PERIODS.map((value) => ({ value, label: t(`mine.${value}`) }));
 
   return (
     <Screen
@@ -31,7 +29,7 @@ export function MyEventsScreen() {
       <Agenda
         {...pagingOf(list)}
         items={events}
-        header={<Segmented options={options} value={period} onChange={setPeriod} />}
+        header={<PeriodChoice value={period} onChange={setPeriod} />}
         empty={
           <EmptyState
             scene="events"

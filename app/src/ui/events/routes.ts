@@ -1,3 +1,4 @@
+import type { EventType } from '@bahane/domain';
 import type { ContextRoutes } from '../runtime';
 import { EventScreen } from './detail/EventScreen';
 import { EventFormScreen } from './form/EventFormScreen';
@@ -8,7 +9,9 @@ import { CoffeeNowScreen } from './now/CoffeeNowScreen';
 declare module '../runtime/routes' {
   interface Routes {
     Event: { eventId: string };
-    EventForm: { eventId?: string; matchId?: string; venueId?: string } | undefined;
+    EventForm:
+      | { eventId?: string; matchId?: string; venueId?: string; copyOf?: string; type?: EventType }
+      | undefined;
     CoffeeNow: { venueId?: string } | undefined;
     MyEvents: undefined;
   }

@@ -4,10 +4,11 @@ import { StatusBar } from 'expo-status-bar';
 import type { ComponentType } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { colors, CrashScreen, DesignProvider } from '../design';
-import { useIsOnline, usePorts, type Standing } from '../runtime';
+import { SlotsContext, useIsOnline, usePorts, type Standing } from '../runtime';
 import { linksFor } from './links';
 import { OpeningScreen } from './OpeningScreen';
 import { screensFor } from './screens';
+import { SLOTS } from './slots';
 import { TabsScreen } from './TabsScreen';
 import { useProfileLanguage, useStanding } from './useStanding';
 
@@ -34,7 +35,9 @@ export function Root() {
       <StatusBar style="light" />
       <DesignProvider haptics={haptics} offline={!isOnline}>
         <ErrorBoundary onError={(error) => crashes.report(error)} FallbackComponent={CrashScreen}>
-          {standing === 'unknown' ? <OpeningScreen /> : <Screens standing={standing} />}
+          <SlotsContext value={SLOTS}>
+            {standing === 'unknown' ? <OpeningScreen /> : <Screens standing={standing} />}
+          </SlotsContext>
         </ErrorBoundary>
       </DesignProvider>
     </NavigationContainer>

@@ -1,6 +1,7 @@
 export { dotted } from './dotted';
 export { pagingOf } from './pagingOf';
 export * from './routes';
+export { SlotsContext, useSlots, type Slots } from './slots';
 export { PortsContext, useAppDispatch, useAppSelector, useIsOnline, usePorts } from './store';
 export { useAttempt } from './useAttempt';
 export { useLanguage } from './useLanguage';

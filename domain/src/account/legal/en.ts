@@ -44,7 +44,7 @@ export const en: LegalTexts = ({ name, email }) => ({
       ],
       [
         'What we collect',
-        'From you, in the app: your e-mail address, name, birth year, photo, barista flag, taste, mood, city and district; your invites, messages, events, scans, likes, recommendations, reports and blocks.',
+        'From you, in the app: your e-mail address, name, birth year, photo, barista flag, taste, mood, city and district; your invites, messages, events, scans, likes, recommendations, reports and blocks. When you open a page that a business runs, we keep the day, with your taste and mood, until 60 days after you last opened it.',
         'From your phone, if you allow it: your position and a notification token. The position is rounded to about 1 km before it is stored; the exact one is used only to measure distances, and is never stored. From the store: the state of your subscription, never your card. Crash reports hold the phone’s model and where the fault was.',
       ],
       [

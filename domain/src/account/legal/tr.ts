@@ -44,7 +44,7 @@ export const tr: LegalTexts = ({ name, email }) => ({
       ],
       [
         'Topladığımız veriler',
-        'Uygulamada senden: e-posta adresin, adın, doğum yılın, fotoğrafın, barista olup olmadığın, damak tadın, modun, ilin ve ilçen; davetlerin, mesajların, etkinliklerin, okuttuğun ve beğendiğin kahveler, önerilerin, bildirdiklerin ve engellediklerin.',
+        'Uygulamada senden: e-posta adresin, adın, doğum yılın, fotoğrafın, barista olup olmadığın, damak tadın, modun, ilin ve ilçen; davetlerin, mesajların, etkinliklerin, okuttuğun ve beğendiğin kahveler, önerilerin, bildirdiklerin ve engellediklerin. Bir işletmenin yönettiği sayfayı açtığında o günü, damak tadın ve modunla birlikte, son açışından 60 gün sonrasına kadar saklarız.',
         'İzin verirsen telefonundan: konumun ve bildirim anahtarı. Konumun saklanmadan önce yaklaşık 1 km’ye yuvarlanır; tam konumun yalnızca mesafe ölçmek için kullanılır, saklanmaz. Mağazadan: aboneliğinin durumu; kart bilgilerin bize ulaşmaz. Çökme raporlarında telefonun modeli ve hatanın yeri bulunur.',
       ],
       [

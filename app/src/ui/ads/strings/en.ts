@@ -1,1 +1,8 @@
-export const en = { problems: {}, refusals: {} };
+export const en = {
+  label: 'Ad',
+  menu: 'About this ad',
+  remove: 'Go ad-free with Premium',
+  premium: { title: 'Bahane Premium', detail: 'Unlimited invites, early seats and no ads.' },
+  problems: {},
+  refusals: {},
+};

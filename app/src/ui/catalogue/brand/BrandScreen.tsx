@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { catalogueApi } from '../../../core/catalogue';
 import { Badge, IconButton, Screen, Stack, Text, useSheet } from '../../design';
-import type { ScreenProps } from '../../runtime';
+import { useSlots, type ScreenProps } from '../../runtime';
 import { SafetyMenu } from '../../safety';
 import { Bag } from '../artwork/Bag';
 import { Hero } from '../artwork/Hero';
@@ -20,6 +20,7 @@ export function BrandScreen({ route }: ScreenProps<'Brand'>) {
   const { brandId } = route.params;
   const { t } = useTranslation('catalogue');
   const menu = useSheet();
+  const { PageOwnership } = useSlots();
   const query = catalogueApi.useBrandsByIdQuery([brandId]);
   const coffees = catalogueApi.useCoffeesInfiniteQuery({ brandId });
   const brand = query.data?.[0];
@@ -47,6 +48,7 @@ export function BrandScreen({ route }: ScreenProps<'Brand'>) {
       </Stack>
       <CafesSection brandId={brandId} />
       <CoffeesSection title={t('brand.coffees')} list={{ brandId }} />
+      <PageOwnership kind="brand" id={brandId} ownerId={brand.ownerId} />
       <SafetyMenu {...menu} title={brand.name} target={{ type: 'brand', id: brandId }} />
     </Screen>
   );

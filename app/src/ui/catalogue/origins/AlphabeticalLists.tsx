@@ -1,7 +1,7 @@
 import type { BrandType } from '@bahane/domain';
 import { catalogueApi, type CoffeeList } from '../../../core/catalogue';
 import { PagedList } from '../../design';
-import { pagingOf } from '../../runtime';
+import { pagingOf, useSlots } from '../../runtime';
 import { BrandRow, CoffeeRow } from '../rows';
 import { NothingYet } from './NothingYet';
 
@@ -13,12 +13,19 @@ const asList = {
 
 export function Coffees({ list }: { list: CoffeeList }) {
   const query = catalogueApi.useCoffeesInfiniteQuery(list);
+  const coffees = query.data?.pages.flat();
+  const { AdBanner } = useSlots();
   return (
     <PagedList
       {...asList}
       {...pagingOf(query)}
-      items={query.data?.pages.flat()}
-      renderItem={(coffee) => <CoffeeRow coffee={coffee} />}
+      items={coffees}
+      renderItem={(coffee, row) => (
+        <>
+          <CoffeeRow coffee={coffee} />
+          <AdBanner list="origins" row={row} rows={coffees?.length} />
+        </>
+      )}
     />
   );
 }

@@ -2,7 +2,7 @@ import { compareTurkish, CONTINENTS } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
 import { catalogueApi } from '../../../core/catalogue';
 import { Icon, PagedList, Row, size, Stack, Tappable, Text } from '../../design';
-import { useAppNavigation } from '../../runtime';
+import { useAppNavigation, useSlots } from '../../runtime';
 import { useOriginText } from '../useOriginText';
 import { NothingYet } from './NothingYet';
 import { RegionTiles } from './RegionTiles';
@@ -11,6 +11,7 @@ export function CountryList() {
   const { t } = useTranslation('catalogue');
   const navigation = useAppNavigation();
   const text = useOriginText();
+  const { AdBanner } = useSlots();
   const { data: origins, isError, refetch } = catalogueApi.useOriginsQuery();
   const countries =
     origins &&
@@ -37,7 +38,7 @@ export function CountryList() {
       onRefresh={refetch}
       gap="md"
       empty={<NothingYet />}
-      renderItem={({ country, regions, opensContinent }) => (
+      renderItem={({ country, regions, opensContinent }, row) => (
         <Stack>
           {opensContinent && (
             <Text variant="label" tone="accent" role="heading" aria-level={2}>
@@ -54,6 +55,7 @@ export function CountryList() {
             </Row>
           </Tappable>
           <RegionTiles regions={regions} />
+          <AdBanner list="origins" row={row} rows={countries?.length} />
         </Stack>
       )}
     />

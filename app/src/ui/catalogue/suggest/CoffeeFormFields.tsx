@@ -55,10 +55,13 @@ function FlavoursField({ control }: CoffeeFieldProps) {
   );
 }
 
-export function CoffeeFormFields({
-  control,
-  likelyBrand,
-}: CoffeeFieldProps & { likelyBrand?: BrandSummary | null }) {
+interface CoffeeFormFieldsProps extends CoffeeFieldProps {
+  likelyBrand?: BrandSummary | null;
+  /** For a brand's own coffees. */
+  withoutRoaster?: boolean;
+}
+
+export function CoffeeFormFields({ control, likelyBrand, withoutRoaster }: CoffeeFormFieldsProps) {
   const { t } = useTranslation('catalogue');
   return (
     <Stack gap="md">
@@ -69,7 +72,7 @@ export function CoffeeFormFields({
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <RoasterField control={control} likely={likelyBrand} />
+      {!withoutRoaster && <RoasterField control={control} likely={likelyBrand} />}
       <OriginsField control={control} />
       <ProcessField control={control} />
       <FlavoursField control={control} />

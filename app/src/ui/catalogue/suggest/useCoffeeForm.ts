@@ -2,6 +2,8 @@ import { coffeeFields, type CoffeeFields } from '@bahane/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type Control } from 'react-hook-form';
 
+export const BLANK_COFFEE = { name: '', brandName: '', originIds: [], process: null, notes: [] };
+
 export interface CoffeeFieldProps {
   control: Control<CoffeeFields>;
 }

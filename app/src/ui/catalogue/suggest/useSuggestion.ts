@@ -2,13 +2,11 @@ import { suggestionFields } from '@bahane/domain';
 import { useEffect } from 'react';
 import { shelfApi } from '../../../core/catalogue';
 import { useAppNavigation } from '../../runtime';
-import { useCoffeeForm } from './useCoffeeForm';
-
-const BLANK = { name: '', brandName: '', originIds: [], process: null, notes: [] };
+import { BLANK_COFFEE, useCoffeeForm } from './useCoffeeForm';
 
 export function useSuggestion(gtin: string) {
   const navigation = useAppNavigation();
-  const { control, handleSubmit, formState } = useCoffeeForm(BLANK, suggestionFields);
+  const { control, handleSubmit, formState } = useCoffeeForm(BLANK_COFFEE, suggestionFields);
   const [suggest, { data: outcome, error, isLoading }] = shelfApi.useSuggestCoffeeMutation();
 
   // Somebody else's suggestion of this code was approved while the member typed.

@@ -3,22 +3,11 @@ import { uniqBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { eventsApi } from '../../../core/events';
-import {
-  Badge,
-  Button,
-  ConfirmSheet,
-  IconButton,
-  Row,
-  Section,
-  Spinner,
-  Stack,
-  Text,
-} from '../../design';
+import { Button, ConfirmSheet, IconButton, Row, Section, Spinner, Stack, Text } from '../../design';
 import { MemberRow } from '../../matching';
 import { useAttempt, useIsOnline } from '../../runtime';
 import { SafetyMenu, useUnblocked } from '../../safety';
-
-const ARRIVAL_TONES = { onMyWay: 'accent', here: 'success', cantCome: 'secondary' } as const;
+import { ArrivalBadge } from '../ArrivalBadge';
 
 interface AttendeesProps {
   event: EventSummary;
@@ -37,7 +26,7 @@ function AttendeeRow({ attendee, onMenu }: { attendee: Attendee; onMenu: () => v
       detail={isHost ? t('detail.host') : undefined}
       trailing={
         <Row>
-          {arrival && <Badge label={t(`arrival.of.${arrival}`)} tone={ARRIVAL_TONES[arrival]} />}
+          {arrival && <ArrivalBadge arrival={arrival} />}
           {score !== null && (
             <IconButton
               variant="plain"

@@ -1,4 +1,4 @@
-import { EVENT_SEATS } from '@bahane/domain';
+import { EVENT_SEATS, EVENT_TYPES, repeatedEventTime } from '@bahane/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { eventDraftChanged, selectEventDraft, type EventDraft } from '../../../core/events';
@@ -29,6 +29,15 @@ function Edit({ eventId }: { eventId: string }) {
       invitedIds={detail.inviteeIds}
     />
   );
+}
+
+function Copy({ eventId }: { eventId: string }) {
+  const { t } = useTranslation('events');
+  const now = useNow();
+  const { detail, ...missing } = useEventDetail(eventId);
+  if (!detail) return <MissingEvent {...missing} />;
+  const time = repeatedEventTime(detail.event, now);
+  return <EventForm title={t('form.createTitle')} initial={{ ...draftOf(detail.event), time }} />;
 }
 
 function WithMatch({ blank, matchId }: Start & { matchId: string }) {
@@ -89,9 +98,18 @@ function FromDraft({ blank }: Start) {
 }
 
 export function EventFormScreen({ route }: ScreenProps<'EventForm'>) {
-  const { eventId, matchId, venueId } = route.params ?? {};
-  const blank = blankDraft(useOwnProfile(), useNow());
+  const { t } = useTranslation('events');
+  const { eventId, matchId, venueId, copyOf } = route.params ?? {};
+  // A link can name any type.
+  const type = EVENT_TYPES.find((known) => known === route.params?.type);
+  const blank = blankDraft(useOwnProfile(), useNow(), type);
   if (eventId) return <Edit eventId={eventId} />;
+  if (copyOf) return <Copy eventId={copyOf} />;
   if (matchId) return <WithMatch blank={blank} matchId={matchId} />;
-  return venueId ? <AtVenue blank={blank} venueId={venueId} /> : <FromDraft blank={blank} />;
+  if (venueId) return <AtVenue blank={blank} venueId={venueId} />;
+  return type ? (
+    <EventForm title={t('form.createTitle')} initial={blank} />
+  ) : (
+    <FromDraft blank={blank} />
+  );
 }

@@ -4,15 +4,16 @@ import {
   usualEventTime,
   EVENT_SEATS,
   type EventSummary,
+  type EventType,
   type Profile,
 } from '@bahane/domain';
 import { pick } from 'es-toolkit';
 import type { EventDraft } from '../../../core/events';
 
-export const blankDraft = (host: Profile, now: number): EventDraft => ({
+export const blankDraft = (host: Profile, now: number, type: EventType = 'meetup'): EventDraft => ({
   title: '',
   description: '',
-  type: 'meetup',
+  type,
   mood: freshMood(host, now) ?? USUAL_EVENT_MOOD,
   time: usualEventTime(now),
   capacity: EVENT_SEATS.usual,

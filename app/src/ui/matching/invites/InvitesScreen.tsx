@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, PagedList, Screen, Segmented, space } from '../../design';
 import { PushPrompt } from '../../notifications';
-import { useAppNavigation, useNow } from '../../runtime';
+import { useAppNavigation, useNow, useSlots } from '../../runtime';
 import { SafetyMenu } from '../../safety';
 import { ReceivedInvite, SentInvite } from './InviteCards';
 import { useInvites } from './useInvites';
@@ -11,6 +11,7 @@ export function InvitesScreen() {
   const { t } = useTranslation('matching');
   const navigation = useAppNavigation();
   const now = useNow();
+  const { AdBanner } = useSlots();
   const { box, setBox, waitingCount, list, menu, showMenu } = useInvites();
   const InviteCard = box === 'received' ? ReceivedInvite : SentInvite;
   const boxes = [
@@ -31,8 +32,11 @@ export function InvitesScreen() {
         header={
           awaitsAnswers && <PushPrompt kind="match" reason={t('invites.pushReason')} dismissible />
         }
-        renderItem={(invite) => (
-          <InviteCard invite={invite} now={now} onMenu={() => showMenu(invite)} />
+        renderItem={(invite, row) => (
+          <>
+            <InviteCard invite={invite} now={now} onMenu={() => showMenu(invite)} />
+            <AdBanner list="invites" row={row} rows={list.items?.length} />
+          </>
         )}
         empty={
           <EmptyState

@@ -42,6 +42,13 @@ function Summary({ kind, item }: QueueEntry) {
       );
     case 'brand':
       return <Named name={item.name} facts={[t(`brand.type.${item.type}`)]} />;
+    case 'claim':
+      return (
+        <Named
+          name={item.name}
+          facts={[t(`about.${item.target.kind}`), item.claimantName ?? t('deletedMember')]}
+        />
+      );
   }
 }
 

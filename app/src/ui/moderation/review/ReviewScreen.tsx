@@ -6,6 +6,7 @@ import { EmptyState, Loadable, Screen } from '../../design';
 import { useAppNavigation, type ScreenProps } from '../../runtime';
 import { pagedRows } from '../queue/pagedRows';
 import { BrandReview } from './BrandReview';
+import { ClaimReview } from './ClaimReview';
 import { CoffeeReview } from './CoffeeReview';
 import { ReportReview } from './ReportReview';
 import { VenueReview } from './VenueReview';
@@ -20,6 +21,8 @@ function Review({ kind, item }: QueueEntry) {
       return <CoffeeReview coffee={item} />;
     case 'brand':
       return <BrandReview brand={item} />;
+    case 'claim':
+      return <ClaimReview claim={item} />;
   }
 }
 

@@ -12,9 +12,9 @@ interface SubmissionReviewProps<Values extends FieldValues, Fields> {
   kind: SubmissionKind;
   review: (verdict: ReviewVerdict<Fields>) => Promise<{ error?: unknown }>;
   presets: readonly Preset[];
-  /** The correction form, filled with the submission, and its fields. */
-  form: UseFormReturn<Values, unknown, Fields>;
-  fields: ReactNode;
+  /** The correction form, filled with the submission, and its fields. A claim has none. */
+  form?: UseFormReturn<Values, unknown, Fields>;
+  fields?: ReactNode;
   /** The submission as it stands. */
   children: ReactNode;
 }
@@ -35,14 +35,14 @@ export function SubmissionReview<Values extends FieldValues, Fields>({
   const rejection = useSheet();
   const [isCorrecting, setCorrecting] = useState(false);
   const [isSending, setSending] = useState(false);
-  const { isDirty } = form.formState;
+  const isDirty = form?.formState.isDirty ?? false;
 
   async function send(verdict: ReviewVerdict<Fields>) {
     setSending(true);
     await decide(auditActionOf(verdict), review(verdict));
     setSending(false);
   }
-  const approveCorrected = form.handleSubmit((corrections) =>
+  const approveCorrected = form?.handleSubmit((corrections) =>
     send({ status: 'approved', corrections }),
   );
 
@@ -50,6 +50,7 @@ export function SubmissionReview<Values extends FieldValues, Fields>({
     <Screen
       title={t(`review.title.${kind}`)}
       actions={
+        form &&
         !isCorrecting && (
           <IconButton
             icon="edit-2"
@@ -72,7 +73,7 @@ export function SubmissionReview<Values extends FieldValues, Fields>({
             label={t(isDirty ? 'review.approveCorrected' : 'review.approve')}
             busy={isSending && !rejection.open}
             disabled={!isOnline}
-            onPress={() => (isDirty ? approveCorrected() : send({ status: 'approved' }))}
+            onPress={() => (isDirty ? approveCorrected?.() : send({ status: 'approved' }))}
           />
         </Row>
       }

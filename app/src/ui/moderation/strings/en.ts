@@ -12,10 +12,17 @@ export const en = {
     venue: 'Venue',
     coffee: 'Coffee',
     brand: 'Brand',
+    claim: 'Claim',
   },
   queue: {
     title: 'Admin queue',
-    kind: { report: 'Reports', venue: 'Venues', coffee: 'Coffees', brand: 'Brands' },
+    kind: {
+      report: 'Reports',
+      venue: 'Venues',
+      coffee: 'Coffees',
+      brand: 'Brands',
+      claim: 'Claims',
+    },
     overdue: '{{when}} · overdue',
     emptyTitle: 'Nothing waiting here',
     allDone: 'Time for a coffee.',
@@ -23,7 +30,13 @@ export const en = {
     pushReason: 'Hear when something is waiting for you.',
   },
   review: {
-    title: { report: 'Report', venue: 'New venue', coffee: 'New coffee', brand: 'New brand' },
+    title: {
+      report: 'Report',
+      venue: 'New venue',
+      coffee: 'New coffee',
+      brand: 'New brand',
+      claim: 'Claim',
+    },
     approve: 'Approve',
     correct: 'Correct',
     approveCorrected: 'Save and approve',
@@ -87,6 +100,11 @@ export const en = {
     explanation:
       'A member named it when suggesting a coffee. Approving that coffee approves it too.',
   },
+  claim: {
+    evidence: 'Their evidence',
+    contested: '{{name}} manages this page now. Approving takes it from them.',
+    openPage: 'Open the page',
+  },
   reason: {
     label: 'Reason',
     presets: 'Ready-made reasons',
@@ -137,7 +155,7 @@ export const en = {
   },
   refusals: {
     'already-decided': 'This has already been decided.',
-    'own-case': 'This report is about you, so another moderator must decide it.',
+    'own-case': 'This concerns you, so another moderator must decide it.',
     'no-author': 'There is no account behind this any more. You can still remove it.',
     'is-moderator': 'A moderator can’t be suspended until their role is revoked.',
   },

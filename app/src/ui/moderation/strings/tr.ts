@@ -13,10 +13,17 @@ export const tr: typeof en = {
     venue: 'Mekân',
     coffee: 'Kahve',
     brand: 'Marka',
+    claim: 'Sahiplik başvurusu',
   },
   queue: {
     title: 'Moderasyon',
-    kind: { report: 'Şikâyetler', venue: 'Mekânlar', coffee: 'Kahveler', brand: 'Markalar' },
+    kind: {
+      report: 'Şikâyetler',
+      venue: 'Mekânlar',
+      coffee: 'Kahveler',
+      brand: 'Markalar',
+      claim: 'Başvurular',
+    },
     overdue: '{{when}} · gecikti',
     emptyTitle: 'Burada bekleyen yok',
     allDone: 'Bir kahveyi hak ettin.',
@@ -24,7 +31,13 @@ export const tr: typeof en = {
     pushReason: 'İncelenecek bir şey gelince haberin olsun.',
   },
   review: {
-    title: { report: 'Şikâyet', venue: 'Yeni mekân', coffee: 'Yeni kahve', brand: 'Yeni marka' },
+    title: {
+      report: 'Şikâyet',
+      venue: 'Yeni mekân',
+      coffee: 'Yeni kahve',
+      brand: 'Yeni marka',
+      claim: 'Sahiplik başvurusu',
+    },
     approve: 'Onayla',
     correct: 'Düzelt',
     approveCorrected: 'Kaydet ve onayla',
@@ -87,6 +100,11 @@ export const tr: typeof en = {
     mergeHint: 'Kayıtlı bir markanın adını yazarsan ikisi birleşir.',
     explanation: 'Bir üye kahve önerirken bu adı yazdı. O kahveyi onaylarsan marka da onaylanır.',
   },
+  claim: {
+    evidence: 'Sunduğu bilgiler',
+    contested: 'Bu sayfayı şu an {{name}} yönetiyor. Onaylarsan sayfa el değiştirir.',
+    openPage: 'Sayfayı aç',
+  },
   reason: {
     label: 'Gerekçe',
     presets: 'Hazır gerekçeler',
@@ -137,7 +155,7 @@ export const tr: typeof en = {
   },
   refusals: {
     'already-decided': 'Bunun kararı zaten verilmiş.',
-    'own-case': 'Bu şikâyet seninle ilgili; kararı başka bir moderatör vermeli.',
+    'own-case': 'Bu seni ilgilendiriyor; kararı başka bir moderatör vermeli.',
     'no-author': 'Bu içeriğin arkasında artık bir hesap yok. Yine de kaldırabilirsin.',
     'is-moderator': 'Bir moderatör, yetkisi alınmadan askıya alınamaz.',
   },

@@ -12,7 +12,7 @@ import {
   Text,
 } from '../../design';
 import { PlaceRow } from '../../places';
-import { useAppNavigation } from '../../runtime';
+import { useAppNavigation, useSlots } from '../../runtime';
 import { VenueCard } from '../VenueRow';
 import { FilterChips } from './FilterChips';
 import type { Spots } from './useSpots';
@@ -20,6 +20,7 @@ import type { Spots } from './useSpots';
 export function SpotsList({ spots, toSearch }: { spots: Spots; toSearch?: boolean }) {
   const { t } = useTranslation('spots');
   const navigation = useAppNavigation();
+  const { AdBanner } = useSlots();
   const { field, places } = spots.search;
   const { openNow } = spots.query;
   const add = {
@@ -85,7 +86,12 @@ export function SpotsList({ spots, toSearch }: { spots: Spots; toSearch?: boolea
       <PagedList
         {...spots.list}
         keyOf={({ id }) => id}
-        renderItem={(venue) => <VenueCard venue={venue} />}
+        renderItem={(venue, row) => (
+          <>
+            <VenueCard venue={venue} />
+            <AdBanner list="spots" row={row} rows={spots.list.items?.length} />
+          </>
+        )}
         header={header}
         empty={places.length === 0 && empty}
       />

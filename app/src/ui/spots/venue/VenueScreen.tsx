@@ -11,7 +11,7 @@ import {
   useSheet,
 } from '../../design';
 import { MiniMap, useDistanceText } from '../../places';
-import { dotted, useAppNavigation, useNow, type ScreenProps } from '../../runtime';
+import { dotted, useAppNavigation, useNow, useSlots, type ScreenProps } from '../../runtime';
 import { SafetyMenu } from '../../safety';
 import { HoursTable } from '../HoursTable';
 import { Storefront } from '../artwork/Storefront';
@@ -28,6 +28,7 @@ function VenuePage({ venue }: { venue: Venue }) {
   const distance = useDistanceText();
   const now = useNow();
   const menu = useSheet();
+  const { PageOwnership } = useSlots();
   const area = `${venue.district}, ${cityById(venue.cityId).name}`;
 
   return (
@@ -58,6 +59,7 @@ function VenuePage({ venue }: { venue: Venue }) {
       <Section title={t('venue.where')} hint={dotted(venue.address, area)}>
         <MiniMap position={venue.position} featured={isFeatured(venue, now)} />
       </Section>
+      <PageOwnership kind="venue" id={venue.id} ownerId={venue.ownerId} />
       <SafetyMenu {...menu} title={venue.name} target={{ type: 'venue', id: venue.id }} />
     </Screen>
   );

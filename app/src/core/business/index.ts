@@ -1,0 +1,2 @@
+export { businessApi } from './endpoints';
+export { ownBrands, ownClaims, ownVenues } from './live';

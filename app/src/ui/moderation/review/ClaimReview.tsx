@@ -1,0 +1,40 @@
+import type { QueuedClaim } from '@bahane/domain';
+import { useTranslation } from 'react-i18next';
+import { moderationApi } from '../../../core/moderation';
+import { Card, ListRow, Notice, RowGroup, Section } from '../../design';
+import { useAppNavigation } from '../../runtime';
+import { Quote } from '../Quote';
+import { SubmissionHeading } from './SubmissionHeading';
+import { SubmissionReview } from './SubmissionReview';
+
+export function ClaimReview({ claim }: { claim: QueuedClaim }) {
+  const { t } = useTranslation('moderation');
+  const navigation = useAppNavigation();
+  const [review] = moderationApi.useReviewClaimMutation();
+  const { kind, id } = claim.target;
+  const openPage = () =>
+    kind === 'venue'
+      ? navigation.navigate('Venue', { venueId: id })
+      : navigation.navigate('Brand', { brandId: id });
+
+  return (
+    <SubmissionReview<never, never>
+      kind="claim"
+      review={(verdict) => review({ id: claim.id, verdict })}
+      presets={['unverified', 'closed']}
+    >
+      <SubmissionHeading item={claim} subtitle={t(`about.${kind}`)} />
+      {claim.ownerName ? (
+        <Notice tone="warning" message={t('claim.contested', { name: claim.ownerName })} />
+      ) : null}
+      <Section title={t('claim.evidence')}>
+        <Card>
+          <Quote by={claim.claimantName ?? t('deletedMember')} text={claim.evidence} />
+        </Card>
+      </Section>
+      <RowGroup>
+        <ListRow icon="eye" title={t('claim.openPage')} onPress={openPage} />
+      </RowGroup>
+    </SubmissionReview>
+  );
+}

@@ -1,0 +1,3 @@
+import { serverOnly, type Row } from '../row';
+
+export const rows: Row[] = [serverOnly('adCandidates')];
