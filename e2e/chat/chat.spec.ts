@@ -112,4 +112,8 @@ test('the view holds still while older messages load and a new one arrives', asy
   expect(await top()).toBeCloseTo(place, 0);
   await button(page, 'Go to the newest message, 1 new').click();
   await expect(button(page, 'Bora: Still there?')).toBeInViewport();
+
+  const recipe = { senderId: bora.id, text: 'Pour\n'.repeat(12), sentAt: stage.now() };
+  await addMessages(stage, match, [recipe], 1);
+  await expect(button(page, /^Bora: Pour/)).toBeInViewport({ ratio: 1 });
 });

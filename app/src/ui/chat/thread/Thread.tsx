@@ -2,7 +2,7 @@ import type { Match, MemberSummary } from '@bahane/domain';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { MessageRow, TimelineRow } from '../../../core/chat';
 import { Button, IconButton, Pending, space, Stack } from '../../design';
 import { Beginning } from './Beginning';
@@ -10,23 +10,15 @@ import { DayLabel } from './DayLabel';
 import { MessageItem } from './MessageItem';
 import { MessageMenu } from './MessageMenu';
 import { ThreadSkeleton } from './ThreadSkeleton';
+import { useFollowEnd } from './useFollowEnd';
 import { useThread } from './useThread';
 
-/** Within this share of a screen from the end, the list follows new messages. Further up it holds still. */
-const NEAR_END = 0.2;
-const ANCHORING = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: NEAR_END,
-  animateAutoScrollToBottom: false,
-};
-
-const isNearEnd = ({ contentOffset, contentSize, layoutMeasurement: view }: NativeScrollEvent) =>
-  contentSize.height - contentOffset.y <= view.height * (1 + NEAR_END);
+const FROM_THE_END = { startRenderingFromBottom: true };
 
 export function Thread({ match, partner }: { match: Match; partner: MemberSummary | null }) {
   const { t } = useTranslation('chat');
   const list = useRef<FlashListRef<TimelineRow>>(null);
-  const [isAtEnd, setIsAtEnd] = useState(true);
+  const { isAtEnd, goToEnd, listProps } = useFollowEnd(list);
   const [menu, setMenu] = useState<{ row: MessageRow; open: boolean }>();
   const openMenu = useCallback((row: MessageRow) => setMenu({ row, open: true }), []);
   const { rows, unreadCount, isError, refetch, older } = useThread(match.id, isAtEnd);
@@ -34,8 +26,8 @@ export function Thread({ match, partner }: { match: Match; partner: MemberSummar
   const newest = rows?.at(-1);
   const justWritten = newest?.kind === 'message' ? newest.outgoing?.id : undefined;
   useEffect(() => {
-    if (justWritten) list.current?.scrollToEnd({ animated: false });
-  }, [justWritten]);
+    if (justWritten) goToEnd();
+  }, [justWritten, goToEnd]);
 
   const isEmpty = newest?.kind === 'beginning';
   const renderRow = useCallback(
@@ -63,10 +55,10 @@ export function Thread({ match, partner }: { match: Match; partner: MemberSummar
         keyExtractor={({ key }) => key}
         getItemType={(row) => (row.kind === 'message' ? row.message.kind : row.kind)}
         renderItem={renderRow}
-        maintainVisibleContentPosition={ANCHORING}
+        maintainVisibleContentPosition={FROM_THE_END}
         onStartReached={older.load}
         onStartReachedThreshold={0.5}
-        onScroll={({ nativeEvent }) => setIsAtEnd(isNearEnd(nativeEvent))}
+        {...listProps}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
@@ -88,7 +80,7 @@ export function Thread({ match, partner }: { match: Match; partner: MemberSummar
             icon="chevrons-down"
             label={t('toNewest')}
             badge={unreadCount}
-            onPress={() => list.current?.scrollToEnd({ animated: false })}
+            onPress={goToEnd}
           />
         </View>
       )}
