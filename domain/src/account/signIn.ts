@@ -1,5 +1,5 @@
 import { z } from 'zod/v3';
-import { MINUTE, perHour, problem } from '../kernel';
+import { DAY, MINUTE, perHour, problem } from '../kernel';
 
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME = 10 * MINUTE;
@@ -9,6 +9,9 @@ export const CODES_PER_ADDRESS = perHour(5);
 // A mobile carrier puts many members behind one IP address.
 export const CODES_PER_CALLER = perHour(60);
 export const GUESSES_PER_CALLER = perHour(300);
+
+/** Deleting a suspended account does not free its address before this has passed. */
+export const BARRED_ADDRESS_LIFETIME = 730 * DAY;
 
 const EMAIL_MAX_LENGTH = 254;
 const address = z.string().max(EMAIL_MAX_LENGTH).pipe(z.string().email());

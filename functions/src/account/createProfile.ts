@@ -1,5 +1,14 @@
-import { accountOperations, birthYearProblem, istanbulDay, moveTo, Refusal, type ParsedInputOf, type Profile } from '@bahane/domain';
+import {
+  accountOperations,
+  birthYearProblem,
+  istanbulDay,
+  moveTo,
+  Refusal,
+  type ParsedInputOf,
+  type Profile,
+} from '@bahane/domain';
 import { commitIfUnchanged, operation, profiles } from '../runtime';
+import { isBarred } from './barredAddresses';
 import { writeProfile } from './changeProfile';
 import { encodePhoto } from './encodePhoto';
 import { storePhoto } from './storePhoto';
@@ -15,6 +24,7 @@ export const createProfile = operation(
     // A token outlives a deleted account, and proves no e-mail address by itself.
     const [user] = (await auth.getUsers([{ uid: id }])).users;
     if (!user?.emailVerified || user.disabled) throw new Refusal('signed-out');
+    if (await isBarred(backend, user.email ?? '')) throw new Refusal('suspended');
 
     const photo = answers.photo ? await encodePhoto(answers.photo) : null;
     return commitIfUnchanged(db, async (change) => {

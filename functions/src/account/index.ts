@@ -9,6 +9,7 @@ import { setMood } from './setMood';
 import { steps } from './steps';
 import { verifyCode } from './verifyCode';
 
+export { barAddress } from './barredAddresses';
 export { changeProfile, writeProfile } from './changeProfile';
 export { photos } from './collections';
 export { newProfile } from './createProfile';

@@ -1,5 +1,5 @@
 import { moderationOperations } from '@bahane/domain';
-import { writeProfile } from '../account';
+import { barAddress, writeProfile } from '../account';
 import { commitIfUnchanged, operation, profiles } from '../runtime';
 
 /** Hides the member and ends their sign-in. `eraseDeletedMembers` removes the rest. */
@@ -10,6 +10,8 @@ export const deleteAccount = operation(
     await commitIfUnchanged(db, async (change) => {
       const before = await change.read(profiles(db).doc(id));
       if (!before || before.status === 'deleted') return;
+      if (before.status === 'suspended')
+        await barAddress(backend, (await auth.getUser(id)).email ?? '');
       await writeProfile(backend, change, {
         before,
         after: { ...before, status: 'deleted', deletedAt: clock.now(), photoId: null, cell: null },

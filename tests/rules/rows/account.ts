@@ -9,6 +9,7 @@ export const rows: Row[] = [
   serverOnly('photos'),
   serverOnly('appleGrants'),
   serverOnly('appleRevocations'),
+  serverOnly('barredAddresses'),
   serverOnly('signInCodes'),
   serverOnly('rateWindows'),
 ];

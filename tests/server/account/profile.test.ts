@@ -1,4 +1,10 @@
-import { accountOperations, DAY } from '@bahane/domain';
+import {
+  accountOperations,
+  BARRED_ADDRESS_LIFETIME,
+  DAY,
+  moderationOperations,
+} from '@bahane/domain';
+import { changeProfile } from '@bahane/functions/src/account';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { NOON, outcomeOf, useStage } from '../../support/stage';
@@ -65,6 +71,18 @@ test('an account without a proven address gets no Profile', async () => {
   expect(await outcomeOf(stage.call(await newcomer(false), createProfile, ANSWERS))).toBe(
     'signed-out',
   );
+});
+
+test('deleting a suspended account is no way back in', async () => {
+  const first = await newcomer();
+  await stage.call(first, createProfile, ANSWERS);
+  await changeProfile(stage.backend, first.id, () => ({ status: 'suspended' }));
+  await stage.call(first, moderationOperations.deleteAccount, {});
+
+  const again = await newcomer();
+  expect(await outcomeOf(stage.call(again, createProfile, ANSWERS))).toBe('suspended');
+  stage.clock.advance(BARRED_ADDRESS_LIFETIME);
+  expect(await outcomeOf(stage.call(again, createProfile, ANSWERS))).toBe('ok');
 });
 
 test('an edit changes what it names, but never the birth year, the role or the position', async () => {

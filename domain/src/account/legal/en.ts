@@ -62,7 +62,7 @@ export const en: LegalTexts = ({ name, email }) => ({
       [
         'How long we keep it',
         'For as long as you have an account. When you delete it, your profile is hidden at once and erased within 30 days.',
-        'What stays afterwards: the text of your messages, shown to the other member under “Deleted member”; the venues, coffees and brands that you added; reports that you filed; and the record of moderators’ decisions. None of them carries your name or account. Keyed hashes that limit sign-in attempts stay for at most 2 days.',
+        'What stays afterwards: the text of your messages, shown to the other member under “Deleted member”; the venues, coffees and brands that you added; reports that you filed; and the record of moderators’ decisions. None of them carries your name or account. Keyed hashes that limit sign-in attempts stay for at most 2 days. If the account was suspended, a keyed hash of its address stays for 2 years, so that it cannot sign up again.',
         'A report keeps a copy of what was reported until 180 days after its decision. Moderators’ decisions are kept for 2 years.',
       ],
       [
