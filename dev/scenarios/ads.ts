@@ -1,4 +1,4 @@
-import { DAY } from '@bahane/domain';
+import { addEvent } from '../seed/events';
 import { addVenue } from '../seed/spots';
 import type { Scenario } from './scenario';
 
@@ -10,12 +10,9 @@ export const ads = {
   async load(stage) {
     const free = await stage.addMember({ displayName: 'Ece' });
     const premium = await stage.addMember({ displayName: 'Can', tier: 'premium' });
-    const owner = await stage.addMember({ displayName: 'Selin', tier: 'business' });
-    await addVenue(stage, {
-      name: 'Rıhtım Filtre',
-      ownerId: owner.id,
-      featuredUntil: stage.now() + DAY,
-    });
+    const host = await stage.addMember({ displayName: 'Selin', tier: 'business' });
+    await addVenue(stage, { name: 'Rıhtım Filtre' });
+    await addEvent(stage, host, { title: 'Latte art for beginners', type: 'workshop' });
     return {
       Premium: { memberId: premium.id, path: '/spots' },
       Free: { memberId: free.id, path: '/spots' },

@@ -76,9 +76,10 @@ export async function seedBusiness(stage: Stage): Promise<void> {
   const { business: owner, admin } = PERSONAS;
   const brands = ROASTERS.slice(0, 1).map(({ id }): Holding => ({ kind: 'brand', id }));
   for (const brand of brands) await grantHolding(stage, owner, brand, admin);
-  await stage.call(owner, businessOperations.claimHolding, {
+  const buyer = await stage.addMember({ displayName: 'Nazlı', tier: 'business', language: 'tr' });
+  await stage.call(buyer, businessOperations.claimHolding, {
     target: { kind: 'venue', id: 'cafe-2' },
-    evidence: 'Geçen ay devraldım. Dükkânı 0216 000 00 00’dan arayıp Selin’i sorabilirsiniz.',
+    evidence: 'Geçen ay devraldım. Dükkânı 0216 000 00 00’dan arayıp beni sorabilirsiniz.',
   });
 
   const members = (await readAll(profiles(stage.db).limit(CUSTOMERS))).filter(

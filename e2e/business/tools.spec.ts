@@ -1,5 +1,5 @@
 import { DAY, eventsOperations, WEEKDAYS } from '@bahane/domain';
-import { grantHolding } from '../../dev/seed/business';
+import { EVIDENCE, grantHolding } from '../../dev/seed/business';
 import { addCatalogue, ROASTERS } from '../../dev/seed/catalogue';
 import { addEvent } from '../../dev/seed/events';
 import { addCrowd } from '../../dev/seed/matching';
@@ -47,6 +47,35 @@ test('an owner edits a cafe and lists a coffee, but not with another brand’s b
   await button(page, 'Save').click();
   await expect(button(page, /^Kış Harmanı 8 689990/)).toBeVisible();
   await shot(page, 'business-coffees');
+  await button(page, 'Remove Kochere').click();
+  await button(page, 'Remove coffee').click();
+  await expect(button(page, 'Remove Kochere')).toBeHidden();
+  await button(page, /^Kivu Shore/).click();
+  await page.getByRole('textbox').first().fill('Kivu Kıyısı');
+  await button(page, 'Save').click();
+  await expect(button(page, /^Kivu Kıyısı 8 689990/)).toBeVisible();
+});
+
+test('a brand is claimed from its page, the claim withdrawn, and the brand found by name', async ({
+  stage,
+  phone,
+}) => {
+  await addCatalogue(stage);
+  const page = await phone(await stage.addMember({ tier: 'business' }), {
+    path: `/brands/${ROASTERS[1].id}`,
+  });
+  await button(page, /Is this your brand/).click();
+  await page.getByRole('textbox').fill(EVIDENCE);
+  await button(page, 'Send claim').click();
+  await button(page, 'Withdraw').click();
+  await button(page.getByRole('dialog'), 'Withdraw').click();
+  await expect(heading(page, 'Put your name on the door')).toBeVisible();
+
+  await button(page, 'Find your business').click();
+  await page.getByRole('tab', { name: 'Brand' }).click();
+  await page.getByRole('searchbox').fill('MARTI');
+  await button(page, /Martı Coffee Roasters/).click();
+  await expect(page.getByRole('textbox')).toBeEmpty();
 });
 
 test('a host reads the guest list and duplicates the event for the week after', async ({

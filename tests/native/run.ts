@@ -19,18 +19,20 @@ async function seedSubjects() {
     return found.id;
   };
   const isApproved = ({ status }) => status === 'approved';
+  const isManaged = ({ ownerId }) => ownerId === PERSONAS.business.id;
   return {
     memberId: PERSONAS.business.id,
     matchId: await firstOf('matches', ({ listedFor }) => listedFor.includes(PERSONAS.free.id)),
     coffeeId: await firstOf('coffees', isApproved),
-    brandId: await firstOf('brands', isApproved),
+    brandId: await firstOf('brands', isManaged),
     originId: await firstOf('origins', () => true),
-    venueId: await firstOf('venues', isApproved),
+    venueId: await firstOf('venues', isManaged),
     kind: 'report',
     id: await firstOf('reports', ({ status }) => status === 'open'),
     eventId: await firstOf(
       'events',
-      (event) => event.visibility === 'public' && !event.earlyAccessUntil,
+      ({ hostId, visibility, earlyAccessUntil }) =>
+        hostId === PERSONAS.business.id && visibility === 'public' && !earlyAccessUntil,
     ),
   };
 }

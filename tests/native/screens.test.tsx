@@ -1,6 +1,7 @@
 import { createApp } from '@bahane/app/src/createApp';
 import { keychainPersistence } from '@bahane/app/src/platform/firebase/keychainPersistence';
 import { productionPorts } from '@bahane/app/src/platform/productionPorts';
+import { businessRoutes } from '@bahane/app/src/ui/business/routes';
 import { en } from '@bahane/app/src/ui/design/strings/en';
 import { tr } from '@bahane/app/src/ui/design/strings/tr';
 import { screensFor } from '@bahane/app/src/ui/navigation/screens';
@@ -28,6 +29,8 @@ const PARAMETERS = {
   gtin: '08690000000005',
 };
 
+const OWN_PARAMETERS = { Claim: { kind: 'venue', id: PARAMETERS.venueId } };
+
 const ports = {
   ...productionPorts({
     BAHANE_FIREBASE_PROJECT_ID: 'demo-bahane',
@@ -50,15 +53,15 @@ afterAll(() => Promise.all(getApps().map(deleteApp)));
 
 const inEitherLanguage = (pick) => new RegExp(`^(${pick(en)}|${pick(tr)})$`);
 
-async function open(standing, ...destination) {
-  const uid = ACCOUNTS[standing];
+async function open(standing, name, parameters) {
+  const uid = name in businessRoutes.screens ? 'business' : ACCOUNTS[standing];
   await (uid ? ports.identity.signIn(testLogin(uid)) : ports.identity.signOut());
   render(<App />);
   const first = ['member', 'admin'].includes(standing)
     ? TabsScreen
     : screensFor(standing)[0].component;
   const { navigation } = (await waitFor(() => screen.UNSAFE_getByType(first))).props;
-  await act(async () => navigation.navigate(...destination));
+  await act(async () => navigation.navigate(name, parameters));
 }
 
 async function expectLoaded(component) {
@@ -83,6 +86,6 @@ const SCREENS = uniqBy(
 );
 
 it.each(SCREENS)('draws $name with its data', async ({ name, component, standing }) => {
-  await open(standing, name, PARAMETERS);
+  await open(standing, name, OWN_PARAMETERS[name] ?? PARAMETERS);
   await expectLoaded(component);
 });

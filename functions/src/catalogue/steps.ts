@@ -13,8 +13,10 @@ const coffee: ReportTarget = {
   async capture({ db }, coffeeId) {
     const shown = (await coffees(db).doc(coffeeId).get()).data();
     if (shown?.status !== 'approved') return null;
+    // A brand's owner can edit its coffees without review, and so answers for them.
+    const roaster = shown.brand && (await brands(db).doc(shown.brand.id).get()).data();
     return {
-      authorId: null,
+      authorId: roaster?.ownerId ?? null,
       text: [shown.name, shown.brand?.name, ...shown.notes].filter(Boolean).join(' · '),
     };
   },

@@ -1,4 +1,4 @@
-import { MEMBERS, OWNER, serverOnly, type Row } from '../row';
+import { ADMIN, MEMBERS, OTHER, OWNER, serverOnly, type Row } from '../row';
 
 export const rows: Row[] = [
   {
@@ -9,6 +9,9 @@ export const rows: Row[] = [
   {
     collection: 'eventSeats',
     data: { capacity: 4, seatsTaken: 1, revision: 1 },
+    given: Object.fromEntries(
+      [OWNER, OTHER, ADMIN].map((id) => [`profiles/${id}`, { status: 'active' }]),
+    ),
     allow: { get: MEMBERS },
   },
   serverOnly('attendances'),

@@ -35,7 +35,11 @@ async function addBrandOwners() {
         notes: [],
         gtins: [],
       };
-      return { send, save: (fields) => send(operations.saveBrandCoffee, { ...coffee, ...fields }) };
+      return {
+        owner,
+        send,
+        save: (fields) => send(operations.saveBrandCoffee, { ...coffee, ...fields }),
+      };
     }),
   );
 }
@@ -80,7 +84,7 @@ it('a brand can be respelled, on its coffees too, but not renamed', async () => 
   expect(await read(`coffees/${GUJI_ID}`)).toMatchObject({ brand: { name: 'LODOS kavurucu' } });
 });
 
-it('an owner lists a coffee, changes its barcodes and removes it for good', async () => {
+it('an owner lists a coffee, answers for it, changes its barcodes and removes it for good', async () => {
   const [lodos] = await addBrandOwners();
   await lodos.save({ coffeeId: 'winter', gtins: [gtin(101), gtin(102)] });
   await lodos.save({ coffeeId: 'winter', gtins: [gtin(102)] });
@@ -91,6 +95,14 @@ it('an owner lists a coffee, changes its barcodes and removes it for good', asyn
   });
   expect(await read(`barcodes/${gtin(101)}`)).toBeUndefined();
   expect(await read(`barcodes/${gtin(102)}`)).toEqual({ coffeeId: 'winter' });
+
+  await call(await stage.addMember(), safetyOperations.report, {
+    targetType: 'coffee',
+    targetId: 'winter',
+    reason: 'spam',
+  });
+  const [report] = (await stage.db.collection('reports').get()).docs;
+  expect(report.get('authorId')).toBe(lodos.owner.id);
 
   await lodos.send(operations.removeBrandCoffee, { coffeeId: 'winter' });
   expect(await read(`barcodes/${gtin(102)}`)).toBeUndefined();

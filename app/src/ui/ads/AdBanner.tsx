@@ -1,4 +1,4 @@
-import { adTurnAt, type Ad, type AdGap } from '@bahane/domain';
+import { holdsBanner, type Ad, type AdGap } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, Icon, radius, Stack, useSheet } from '../design';
@@ -44,10 +44,10 @@ function LocalAd({ ad, onUpgrade }: { ad: Ad; onUpgrade: () => void }) {
   );
 }
 
-function HouseAd({ turn }: { turn: number }) {
+function HouseAd(gap: AdGap) {
   const { t } = useTranslation('ads');
   const navigation = useAppNavigation();
-  const ad = useAd(turn);
+  const ad = useAd(gap);
   const upgrade = () => navigation.navigate('Paywall', { reason: 'ads' });
   if (ad === undefined) return null;
   if (ad) return <LocalAd ad={ad} onUpgrade={upgrade} />;
@@ -67,9 +67,7 @@ function HouseAd({ turn }: { turn: number }) {
 
 /** A list places one below each row. Most draw nothing, and all do unless the tier is Free. */
 export function AdBanner(gap: AdGap) {
-  const tier = useTier();
-  const turn = adTurnAt(gap);
-  return tier === 'free' && turn !== null ? <HouseAd turn={turn} /> : null;
+  return useTier() === 'free' && holdsBanner(gap) ? <HouseAd {...gap} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -32,7 +32,7 @@ export function Agenda(list: AgendaProps) {
               </Text>
             )}
             <EventCard event={event} />
-            <AdBanner list="events" row={index} rows={list.items?.length} />
+            <AdBanner list="events" row={index} rows={list.items} />
           </>
         );
       }}

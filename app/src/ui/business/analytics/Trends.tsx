@@ -32,7 +32,7 @@ function Change({ trend }: { trend: Trend }) {
   if (!change) {
     return (
       <Text variant="caption" tone="secondary">
-        {t(change === null && trend.total > 0 ? 'trends.new' : 'trends.same')}
+        {change === null && trend.total > 0 ? t('trends.new') : t('design:percent', { value: 0 })}
       </Text>
     );
   }
@@ -142,7 +142,7 @@ export function Trends({
 const styles = StyleSheet.create({
   total: {
     flexGrow: 1,
-    minWidth: '30%',
+    minWidth: '28%',
     padding: space.sm,
     borderWidth: 1.5,
     borderRadius: radius.md,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, radius, Row, Stack, Tappable, Text } from '../../design';
 import { EventBadges, EventCover, useEventText } from '../../events';
-import { dotted, useAppNavigation } from '../../runtime';
+import { useAppNavigation } from '../../runtime';
 
 export function HostedEventCard({ event }: { event: EventSummary }) {
   const { t } = useTranslation(['business', 'events']);
@@ -16,14 +16,16 @@ export function HostedEventCard({ event }: { event: EventSummary }) {
         <Row gap="sm" align="flex-start">
           <EventCover event={event} style={styles.cover} />
           <Stack flex gap="xxs">
-            <Text variant="subheading">{title}</Text>
             <Stack>
-              <Text tone="secondary">
-                {dotted(t(`events:type.${event.type}`), text.moment(event.startsAt))}
+              <Text variant="caption" tone="accent">
+                {t(`events:type.${event.type}`)}
               </Text>
+              <Text variant="subheading">{title}</Text>
+              <Text tone="secondary">{text.moment(event.startsAt)}</Text>
               <Text tone="secondary">{t('events:seats.taken', { taken, capacity })}</Text>
             </Stack>
-            <EventBadges event={event} />
+            {/* All of these are the member's own, so none needs to say so. */}
+            <EventBadges event={{ ...event, role: 'visitor' }} />
           </Stack>
         </Row>
       </Tappable>

@@ -1,3 +1,4 @@
+import type { Holding } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -33,46 +34,30 @@ function Tool({ icon, label, onPress }: { icon: IconName; label: string; onPress
   );
 }
 
-function VenueTools({ venueId }: { venueId: string }) {
+function Tools({ kind, id }: Holding) {
   const { t } = useTranslation('business');
   const navigation = useAppNavigation();
+  const venueId = kind === 'venue' ? id : undefined;
+  const edit = () =>
+    venueId
+      ? navigation.navigate('EditVenue', { venueId })
+      : navigation.navigate('EditBrand', { brandId: id });
   return (
-    <>
-      <Tool
-        icon="edit-2"
-        label={t('panel.edit')}
-        onPress={() => navigation.navigate('EditVenue', { venueId })}
-      />
+    <Row gap="xs" align="stretch">
+      <Tool icon="edit-2" label={t('panel.edit')} onPress={edit} />
+      {kind === 'brand' && (
+        <Tool
+          icon="bag"
+          label={t('coffees.title')}
+          onPress={() => navigation.navigate('BrandCoffees', { brandId: id })}
+        />
+      )}
       <Tool
         icon="calendar"
         label={t('panel.events')}
         onPress={() => navigation.navigate('HostedEvents', { venueId })}
       />
-    </>
-  );
-}
-
-function BrandTools({ brandId }: { brandId: string }) {
-  const { t } = useTranslation('business');
-  const navigation = useAppNavigation();
-  return (
-    <>
-      <Tool
-        icon="edit-2"
-        label={t('panel.edit')}
-        onPress={() => navigation.navigate('EditBrand', { brandId })}
-      />
-      <Tool
-        icon="bag"
-        label={t('coffees.title')}
-        onPress={() => navigation.navigate('BrandCoffees', { brandId })}
-      />
-      <Tool
-        icon="calendar"
-        label={t('panel.events')}
-        onPress={() => navigation.navigate('HostedEvents')}
-      />
-    </>
+    </Row>
   );
 }
 
@@ -89,10 +74,10 @@ export function PageCard({ page }: { page: OwnPage }) {
 
   return (
     <Card glow gap="sm">
-      <Row gap="sm">
+      <Row gap="sm" style={styles.headline}>
         <HoldingPicture kind={kind} name={name} size={56} />
         <Stack flex gap="xxs">
-          <Text variant="heading" role="heading" aria-level={2}>
+          <Text variant="subheading" role="heading" aria-level={2}>
             {name}
           </Text>
           {page.kind === 'brand' && (
@@ -107,9 +92,7 @@ export function PageCard({ page }: { page: OwnPage }) {
           onPress={menu.show}
         />
       </Row>
-      <Row gap="xs" align="stretch">
-        {kind === 'venue' ? <VenueTools venueId={id} /> : <BrandTools brandId={id} />}
-      </Row>
+      <Tools kind={kind} id={id} />
       <ActionMenu
         {...menu}
         title={name}
@@ -124,6 +107,7 @@ export function PageCard({ page }: { page: OwnPage }) {
 }
 
 const styles = StyleSheet.create({
+  headline: { marginRight: -space.xs },
   tool: {
     flex: 1,
     alignItems: 'center',

@@ -93,7 +93,7 @@ export function PanelScreen({ route }: ScreenProps<'Business'>) {
       )}
       {isReady && chosen && (
         <>
-          <PageCard page={chosen} />
+          <PageCard key={chosen.id} page={chosen} />
           <Loadable
             data={analytics.currentData}
             failed={analytics.isError}

@@ -88,7 +88,6 @@ export const en = {
     before: 'The {{days}} days before: {{total}}.',
     up: 'Up {{value}}%',
     down: 'Down {{value}}%',
-    same: 'No change',
     new: 'New',
     chart: '{{metric}} by day',
     chosenDay: 'Chosen day',

@@ -91,7 +91,6 @@ export const tr: typeof en = {
     before: 'Önceki {{days}} gün: {{total}}.',
     up: '%{{value}} arttı',
     down: '%{{value}} azaldı',
-    same: 'Değişmedi',
     new: 'Yeni',
     chart: '{{metric}}, gün gün',
     chosenDay: 'Seçili gün',

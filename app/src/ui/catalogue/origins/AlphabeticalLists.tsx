@@ -23,7 +23,7 @@ export function Coffees({ list }: { list: CoffeeList }) {
       renderItem={(coffee, row) => (
         <>
           <CoffeeRow coffee={coffee} />
-          <AdBanner list="origins" row={row} rows={coffees?.length} />
+          <AdBanner list="origins" row={row} rows={coffees} />
         </>
       )}
     />

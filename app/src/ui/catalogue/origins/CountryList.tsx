@@ -19,6 +19,7 @@ export function CountryList() {
       origins
         .filter((origin) => origin.continent === continent && !origin.region)
         .map((country) => ({
+          id: country.id,
           country,
           regions: origins.filter(({ countryId, region }) => region && countryId === country.id),
         }))
@@ -33,7 +34,7 @@ export function CountryList() {
   return (
     <PagedList
       items={countries}
-      keyOf={({ country }) => country.id}
+      keyOf={({ id }) => id}
       failed={isError}
       onRefresh={refetch}
       gap="md"
@@ -55,7 +56,7 @@ export function CountryList() {
             </Row>
           </Tappable>
           <RegionTiles regions={regions} />
-          <AdBanner list="origins" row={row} rows={countries?.length} />
+          <AdBanner list="origins" row={row} rows={countries} />
         </Stack>
       )}
     />

@@ -35,7 +35,7 @@ export function InvitesScreen() {
         renderItem={(invite, row) => (
           <>
             <InviteCard invite={invite} now={now} onMenu={() => showMenu(invite)} />
-            <AdBanner list="invites" row={row} rows={list.items?.length} />
+            <AdBanner list="invites" row={row} rows={list.items} />
           </>
         )}
         empty={

@@ -89,7 +89,7 @@ export function SpotsList({ spots, toSearch }: { spots: Spots; toSearch?: boolea
         renderItem={(venue, row) => (
           <>
             <VenueCard venue={venue} />
-            <AdBanner list="spots" row={row} rows={spots.list.items?.length} />
+            <AdBanner list="spots" row={row} rows={spots.list.items} />
           </>
         )}
         header={header}
