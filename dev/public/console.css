@@ -57,6 +57,7 @@ body {
 }
 
 #console {
+  position: relative;
   flex: 0 1 720px;
   height: 100vh;
   padding: 24px 0;

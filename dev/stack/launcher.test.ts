@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { ROOT } from './paths';
 import { freePorts, portsFrom } from './ports';
@@ -40,6 +42,19 @@ describe('a service', () => {
     );
     await kettle.stop();
     expect(lines).toEqual(['boiling', 'saved']);
+  });
+
+  it('leaves none of its own programs behind', async () => {
+    const { web } = await freePorts();
+    const helper = `net.createServer().listen(${web}, '127.0.0.1', () => console.log('boiling'))`;
+    const kettle = await start(
+      `child_process.spawn(process.execPath, ['-e', "${helper}"], { detached: true }).stdout.pipe(process.stdout)`,
+    );
+    const line = connect(web, '127.0.0.1').resume();
+    await once(line, 'connect');
+    line.on('error', () => {});
+    await kettle.stop();
+    await expect.poll(() => line.closed, { timeout: 20_000 }).toBe(true);
   });
 
   it('shows its last words when it does not start', async () => {

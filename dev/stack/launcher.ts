@@ -1,4 +1,4 @@
-import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { symlink, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import express from 'express';
 import { startEmulators, type EmulatorOptions } from './emulators';
@@ -6,7 +6,7 @@ import { bundleDevFunctions } from './functionsBundle';
 import { identityProvider } from './identityProvider';
 import { startInbox } from './inbox';
 import { confineToLoopback } from './loopback';
-import { localPath } from './paths';
+import { ROOT } from './paths';
 import { freePorts, LOOPBACK, type Ports } from './ports';
 import { serve } from './serve';
 
@@ -28,13 +28,12 @@ export async function startStack(options: StackOptions) {
   };
 
   try {
-    // Inside the repository, so that the functions' bundle finds node_modules.
-    await mkdir(localPath('stacks'), { recursive: true });
-    const folder = await mkdtemp(localPath('stacks', 'run-'));
-    cleanUps.push(() => rm(folder, { recursive: true, force: true }));
-
     const loopback = await confineToLoopback(ports.deadEnd);
     cleanUps.push(loopback.stop);
+
+    // Not under .local: the CLI notices no change to functions below a hidden folder.
+    const folder = loopback.env.HOME;
+    await symlink(join(ROOT, 'node_modules'), join(folder, 'node_modules'));
 
     const inbox = await startInbox(ports.smtp);
     cleanUps.push(inbox.stop);
