@@ -7,6 +7,9 @@ import { mock as keepMmkvInMemory } from 'react-native-mmkv-storage/jest/dist/je
 
 keepMmkvInMemory();
 NativeModules.RNMBXModule.setAccessToken.mockResolvedValue(null);
+for (const picker of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+  NativeModules[`RNC${picker}Picker`] = { open: jest.fn(), dismiss: jest.fn() };
+}
 
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
