@@ -80,6 +80,19 @@ describe('sending', () => {
     expect(await stored()).toEqual(['Selam']);
   });
 
+  it('a member can write from two phones in turn', async () => {
+    await openChat();
+    const tablet = await openPhone(stage, ada);
+    for (const [index, { ports }] of [phone, tablet, phone].entries()) {
+      await ports.messages.send(ada.id, {
+        id: `m${index}`,
+        matchId: match.id,
+        text: String(index),
+      });
+    }
+    expect(await stored()).toEqual(['0', '1', '2']);
+  });
+
   it('a restart keeps the draft and the page, and turns a message on its way into an unsent one', async () => {
     await addMessages(stage, match, numberedLines(match, 3, stage.now()));
     await openChat();

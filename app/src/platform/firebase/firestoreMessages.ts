@@ -17,45 +17,60 @@ import type { Messages } from '../../core/chat';
 import { promptly } from './errors';
 import { commitNow, plain } from './firestoreDocuments';
 
-interface Throttle {
-  count: number;
-  since: Timestamp;
-}
+type TextMessage = Parameters<Messages['send']>[1];
 
 export function firestoreMessages(db: Firestore): Messages {
   const messagesOf = (channelId: string) => collection(db, 'channels', channelId, 'messages');
+  /** The throttle's count as this phone's last message left it. */
+  let lastCount: number | undefined;
 
-  return {
-    async send(senderId, { id: clientId, matchId: channelId, text }) {
-      const message = doc(messagesOf(channelId), clientId);
-      const throttle = doc(db, 'messageThrottles', senderId);
-      let isWindowFull = false;
+  /** Creates a message if it is absent, and returns the new count. Given a count, it reads nothing. */
+  function commit(
+    senderId: string,
+    { id: clientId, matchId: channelId, text }: TextMessage,
+    knownCount?: number,
+  ) {
+    const message = doc(messagesOf(channelId), clientId);
+    const throttle = doc(db, 'messageThrottles', senderId);
+    let count = knownCount ?? 0;
 
-      // A plain write would wait out a lost connection unseen, and be denied when sent again.
-      const sending = runTransaction(db, async (transaction) => {
+    // A plain write would wait out a lost connection unseen, and land whenever it returned.
+    const committing = runTransaction(db, async (transaction) => {
+      if (knownCount === undefined) {
         const [sent, counted] = await Promise.all([
           transaction.get(message),
           transaction.get(throttle),
         ]);
-        if (sent.exists()) return;
-        const { count = 0, since } = (counted.data() ?? {}) as Partial<Throttle>;
-        isWindowFull = count >= MESSAGE_RATE.max;
-        const window =
-          since && !isWindowFull
-            ? { count: count + 1, since }
-            : { count: 1, since: serverTimestamp() };
-        transaction.set(throttle, { ...window, channelId, clientId });
-        transaction.set(message, {
-          kind: 'text',
-          text,
-          senderId,
-          channelId,
-          clientId,
-          sentAt: serverTimestamp(),
-        });
+        if (sent.exists()) return undefined;
+        count = Number(counted.get('count') ?? 0);
+      }
+      const isWindowOpen = count > 0 && count < MESSAGE_RATE.max;
+      const window = isWindowOpen ? { count: count + 1 } : { count: 1, since: serverTimestamp() };
+      transaction.set(throttle, { ...window, channelId, clientId }, { merge: true });
+      transaction.set(message, {
+        kind: 'text',
+        text,
+        senderId,
+        channelId,
+        clientId,
+        sentAt: serverTimestamp(),
       });
-      await promptly(sending).catch((error: unknown) => {
-        throw error instanceof Refusal && isWindowFull ? new Refusal('rate-limited') : error;
+      return window.count;
+    });
+    return promptly(committing).catch((error: unknown) => {
+      throw error instanceof Refusal && count >= MESSAGE_RATE.max
+        ? new Refusal('rate-limited')
+        : error;
+    });
+  }
+
+  return {
+    async send(senderId, message) {
+      // Most messages need one round trip. The rules deny a repeat or a stale count, and only
+      // then is it worth reading.
+      lastCount = await commit(senderId, message, lastCount).catch((error: unknown) => {
+        if (error instanceof Refusal && lastCount !== undefined) return commit(senderId, message);
+        throw error;
       });
     },
 
