@@ -1,4 +1,10 @@
-import { isSingleOrigin, originName, tasteOfCoffee, type Coffee } from '@bahane/domain';
+import {
+  isSingleOrigin,
+  originName,
+  tasteNoteOfFlavour,
+  tasteOfCoffee,
+  type Coffee,
+} from '@bahane/domain';
 import { View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { art, At, Bean, colors, Ink, noteColors, noteShades, pickFor, Text } from '../../design';
@@ -33,7 +39,7 @@ export function Bag({ coffee, height }: BagProps) {
   const scale = height / CANVAS.height;
   const [origin] = coffee.origins;
   const { tasteNotes } = tasteOfCoffee(coffee);
-  const lead = pickFor(coffee.notes.join(), tasteNotes);
+  const lead = coffee.notes.map(tasteNoteOfFlavour).find(Boolean) ?? pickFor(maker, tasteNotes);
   const others = tasteNotes.filter((note) => note !== lead);
   const maker = coffee.brand?.name ?? coffee.name;
   const name = origin && isSingleOrigin(coffee) ? originName(origin, language) : maker;

@@ -95,7 +95,7 @@ export const tr: typeof en = {
     country: 'Ülkenin hikâyesi',
   },
   search: {
-    label: 'Kahve, kavurucu, köken ara',
+    label: 'Kahve, kavurucu, köken',
     kind: { origin: 'Kökenler', brand: 'Kavurucular ve markalar', coffee: 'Kahveler' },
     nothing: 'Bu adla bir şey bulamadık',
     nothingHint: 'Daha az sözcükle dene. Paket elindeyse barkodunu okut.',
