@@ -39,7 +39,8 @@ export function Bag({ coffee, height }: BagProps) {
   const scale = height / CANVAS.height;
   const [origin] = coffee.origins;
   const { tasteNotes } = tasteOfCoffee(coffee);
-  const lead = coffee.notes.map(tasteNoteOfFlavour).find(Boolean) ?? pickFor(maker, tasteNotes);
+  const lead =
+    coffee.notes.map(tasteNoteOfFlavour).find(Boolean) ?? pickFor(coffee.name, tasteNotes);
   const others = tasteNotes.filter((note) => note !== lead);
   const maker = coffee.brand?.name ?? coffee.name;
   const name = origin && isSingleOrigin(coffee) ? originName(origin, language) : maker;
