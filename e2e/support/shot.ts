@@ -2,13 +2,14 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
-import { kebabCase } from 'es-toolkit';
+import { chunk, kebabCase } from 'es-toolkit';
 import sharp from 'sharp';
 import { localPath } from '../../dev/stack/paths';
 import { viewportFor } from './phone';
 
 const WIDTHS = [390, 320];
 const PHONES_PER_ROW = 5;
+const PHONES_PER_SHEET = 10;
 const MOST_TAKES = 6;
 
 const pictures: { width: number; image: Buffer }[] = [];
@@ -32,9 +33,10 @@ async function accessFaults(page: Page) {
 
 /** A picture of the page once it has stopped moving. */
 async function stillPicture(page: Page) {
-  let previous = await page.screenshot();
+  const takePicture = () => page.screenshot({ animations: 'disabled' });
+  let previous = await takePicture();
   for (let take = 1; take < MOST_TAKES; take++) {
-    const next = await page.screenshot();
+    const next = await takePicture();
     if (next.equals(previous)) break;
     previous = next;
   }
@@ -58,8 +60,10 @@ export async function shot(page: Page, name: string) {
       intervals: [500, 2000, 10_000],
     })
     .toEqual([]);
-  if (!process.env.SCREENSHOTS) return;
+  if (process.env.SCREENSHOTS) await savePictures(page, name);
+}
 
+export async function savePictures(page: Page, name: string) {
   const original = page.viewportSize();
   for (const width of WIDTHS) {
     await page.setViewportSize(viewportFor(width));
@@ -70,14 +74,17 @@ export async function shot(page: Page, name: string) {
   if (original) await page.setViewportSize(original);
 }
 
-/** Lays the pictures of the journey that just ended side by side, one sheet per width. */
+/** Lays the pictures of the journey that just ended side by side, on sheets of one width. */
 export async function saveContactSheets(journey: string) {
   const taken = pictures.splice(0);
   for (const width of WIDTHS) {
-    const images = taken.filter((picture) => picture.width === width).map(({ image }) => image);
-    if (images.length < 2) continue;
-    const across = Math.min(PHONES_PER_ROW, images.length);
-    const sheet = sharp(images, { join: { across, shim: 12, background: 'dimgray' } });
-    await save(`sheets/${kebabCase(journey).slice(0, 60)}-${width}`, await sheet.png().toBuffer());
+    const all = taken.filter((picture) => picture.width === width).map(({ image }) => image);
+    for (const [index, images] of chunk(all, PHONES_PER_SHEET).entries()) {
+      if (images.length < 2) continue;
+      const across = Math.min(PHONES_PER_ROW, images.length);
+      const sheet = sharp(images, { join: { across, shim: 12, background: 'dimgray' } });
+      const name = `sheets/${kebabCase(journey).slice(0, 60)}-${index + 1}-${width}`;
+      await save(name, await sheet.png().toBuffer());
+    }
   }
 }
