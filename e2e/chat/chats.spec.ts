@@ -8,7 +8,7 @@ import { addMatch } from '../../dev/seed/matching';
 import { expect, shot, test } from '../support';
 import { button } from './chatScreen';
 
-test('from the Chats tab, a member reads a deleted member’s chat, reports a message and blocks its sender', async ({
+test('from the Chats tab, a member reads and removes a deleted member’s chat, reports a message and blocks its sender', async ({
   stage,
   phone,
 }) => {
@@ -50,7 +50,14 @@ test('from the Chats tab, a member reads a deleted member’s chat, reports a me
   await expect(button(page, /^Silinmiş üye: Acemi şansı/)).toBeVisible();
   await expect(page.getByRole('textbox')).toBeHidden();
   await shot(page, 'chat-deleted-member');
-  await button(page, 'Geri').click();
+  await button(page, 'Sohbet seçenekleri').click();
+  await button(page, 'Sohbeti kaldır').click();
+  await page
+    .getByRole('dialog', { name: 'Bu sohbet kaldırılsın mı?' })
+    .getByRole('button', { name: 'Sohbeti kaldır' })
+    .click();
+  await expect(button(page, /^Bora/)).toBeVisible();
+  await expect(button(page, /^Silinmiş üye/)).toBeHidden();
 
   await button(page, /^Ayşegül.*2 okunmamış mesaj/).click();
   const message = button(page, /: Cumartesi Moda/);

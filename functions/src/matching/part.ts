@@ -1,4 +1,4 @@
-import type { MemberPair } from '@bahane/domain';
+import type { Match, MemberPair } from '@bahane/domain';
 import type { Backend, Change } from '../runtime';
 import { invites, matches } from './collections';
 import type { LockedPair } from './pair';
@@ -17,8 +17,12 @@ export async function part(
   for (const { ref } of (await between.get()).docs) change.delete(ref);
 
   const match = matchId && (await change.read(matches(db).doc(matchId)));
-  if (!match) return;
-  change.update(matches(db).doc(match.id), {
+  if (match) await closeMatch(backend, change, match);
+}
+
+/** Takes the chat away from whoever still has it. */
+export async function closeMatch(backend: Backend, change: Change, match: Match): Promise<void> {
+  change.update(matches(backend.db).doc(match.id), {
     status: 'ended',
     listedFor: [],
     members: {},

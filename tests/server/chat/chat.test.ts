@@ -152,3 +152,14 @@ it('a deleted member’s messages lose their sender, and go when the other membe
   await erase(bora);
   expect(await transcript()).toEqual([]);
 });
+
+it('the chat that a deleted member leaves can be removed, by its reader alone', async () => {
+  const readers = async () => (await db.doc(`matches/${match.id}`).get()).get('listedFor');
+  await say(ada, 'Selam');
+  await changeProfile(backend, ada.id, () => ({ status: 'deleted' }));
+  await stage.call(await stage.addMember(), matchingOperations.unmatch, { matchId: match.id });
+  expect(await readers()).toEqual([bora.id]);
+  await stage.call(bora, matchingOperations.unmatch, { matchId: match.id });
+  expect(await readers()).toEqual([]);
+  expect(await digestOf(bora)).toBeUndefined();
+});

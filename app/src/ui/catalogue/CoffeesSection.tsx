@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { catalogueApi, type CoffeeList } from '../../core/catalogue';
-import { Button, Notice, Section, Stack, useOffline } from '../design';
+import { Button, Notice, Section, SectionPending, Stack, useOffline } from '../design';
 import { dotted } from '../runtime';
 import { CoffeeRow } from './rows';
 import { useScanAction } from './ScanButton';
-import { SectionPending } from './SectionPending';
 import { useOriginText } from './useOriginText';
 
 /** The coffees of a brand or an origin, as one section of its page. */

@@ -9,7 +9,7 @@ export { Badge, CountBadge } from './content/Badge';
 export { Card } from './content/Card';
 export { EmptyState } from './content/EmptyState';
 export { ListRow, RowGroup } from './content/ListRow';
-export { Loadable, Pending } from './content/Loadable';
+export { Loadable, Pending, SectionPending } from './content/Loadable';
 export { Notice } from './content/Notice';
 export { ScoreRing } from './content/ScoreRing';
 export { Section } from './content/Section';

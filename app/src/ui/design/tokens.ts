@@ -128,7 +128,7 @@ export type Space = keyof typeof space;
 
 export const radius = { sm: 12, md: 16, lg: 24, pill: 999 } as const;
 
-export const size = { target: 44, control: 52, tabBar: 70 } as const;
+export const size = { target: 44, control: 52, header: 60, tabBar: 70 } as const;
 
 export const typography = {
   display: { fontSize: 34, lineHeight: 40, fontWeight: '700', letterSpacing: -0.6 },

@@ -1,8 +1,6 @@
 import {
-  DISTANCE_BAND_RANGES,
   distanceKm,
   roundedDistance,
-  type DistanceBand,
   type Position,
 } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
@@ -22,12 +20,5 @@ export function useDistanceText() {
     return viewpoint.isCityCentre ? t('distance.fromCentre', { distance }) : distance;
   };
 
-  /** "2–5 km" to another member. */
-  const band = (name: DistanceBand): string => {
-    const range = DISTANCE_BAND_RANGES[name];
-    if (range.fromKm === 0) return t('distance.under', range);
-    return t(range.toKm === Infinity ? 'distance.over' : 'distance.between', range);
-  };
-
-  return { to, band };
+  return { to };
 }

@@ -15,7 +15,7 @@ export const tr: LegalTexts = ({ name, email }) => ({
       [
         'Burada nasıl davranırız',
         'Tacize, nefret söylemine, tehdide, cinsel içeriğe, spam’e, başkasının kimliğine bürünmeye ve hukuka aykırı hiçbir şeye hoşgörü göstermeyiz. Başkalarının bilgilerini ya da fotoğraflarını izinsiz paylaşma.',
-        'Her üyeyi engelleyebilir, her içeriği menüsünden bildirebilirsin. Moderatörler gerekçesini belirterek içeriği kaldırabilir, yazarını uyarabilir ya da hesabı askıya alabilir.',
+        'Her üyeyi engelleyebilir, her içeriği menüsünden şikâyet edebilirsin. Moderatörler gerekçesini belirterek içeriği kaldırabilir, yazarını uyarabilir ya da hesabı askıya alabilir.',
       ],
       [
         'Paylaştıkların',
@@ -44,7 +44,7 @@ export const tr: LegalTexts = ({ name, email }) => ({
       ],
       [
         'Topladığımız veriler',
-        'Uygulamada senden: e-posta adresin, adın, doğum yılın, fotoğrafın, barista olup olmadığın, damak tadın, modun, ilin ve ilçen; davetlerin, mesajların, etkinliklerin, okuttuğun ve beğendiğin kahveler, önerilerin, bildirdiklerin ve engellediklerin. Bir işletmenin yönettiği sayfayı açtığında o günü, damak tadın ve modunla birlikte, son açışından 60 gün sonrasına kadar saklarız.',
+        'Uygulamada senden: e-posta adresin, adın, doğum yılın, fotoğrafın, barista olup olmadığın, damak tadın, modun, ilin ve ilçen; davetlerin, mesajların, etkinliklerin, okuttuğun ve sevdiğin kahveler, önerilerin, şikâyetlerin ve engellediklerin. Bir işletmenin yönettiği sayfayı açtığında o günü, damak tadın ve modunla birlikte, son açışından 60 gün sonrasına kadar saklarız.',
         'İzin verirsen telefonundan: konumun ve bildirim anahtarı. Konumun saklanmadan önce yaklaşık 1 km’ye yuvarlanır; tam konumun yalnızca mesafe ölçmek için kullanılır, saklanmaz. Mağazadan: aboneliğinin durumu; kart bilgilerin bize ulaşmaz. Çökme raporlarında telefonun modeli ve hatanın yeri bulunur.',
       ],
       [
@@ -53,7 +53,7 @@ export const tr: LegalTexts = ({ name, email }) => ({
       ],
       [
         'Diğer üyelerin gördükleri',
-        'Adın, yaşın, fotoğrafın, barista olup olmadığın, damak tadın, modun ve ilin; yaklaşık bir mesafe aralığı, katıldığın etkinlikler ve yazdığın ipuçları. E-posta adresini, doğum yılını ve konumunu göremezler. İşletmeler yalnızca toplamları, damak tatlarını da ancak en az beş kişilik gruplar için görür.',
+        'Adın, yaşın, fotoğrafın, barista olup olmadığın, damak tadın, modun ve ilin; yaklaşık bir mesafe aralığı, katıldığın etkinlikler ve yazdığın tüyolar. E-posta adresini, doğum yılını ve konumunu göremezler. İşletmeler yalnızca toplamları, damak tatlarını da ancak en az beş kişilik gruplar için görür.',
       ],
       [
         'Verilerin aktarıldığı taraflar',
@@ -99,7 +99,7 @@ export const tr: LegalTexts = ({ name, email }) => ({
       ],
       [
         'Nasıl bildirirsin',
-        `Herhangi bir kişinin, mesajın ya da etkinliğin menüsünden bildirebilir, çocuk güvenliği için ${email} adresine yazabilirsin. Bir çocuk şu an tehlikedeyse 112’yi ara. ALO 183’ü arayabilir ya da ihbarweb.org.tr üzerinden de ihbarda bulunabilirsin.`,
+        `Herhangi bir kişinin, mesajın ya da etkinliğin menüsünden şikâyette bulunabilir, çocuk güvenliği için ${email} adresine yazabilirsin. Bir çocuk şu an tehlikedeyse 112’yi ara. ALO 183’ü arayabilir ya da ihbarweb.org.tr üzerinden de ihbarda bulunabilirsin.`,
       ],
     ],
   },

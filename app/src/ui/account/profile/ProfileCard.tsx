@@ -42,7 +42,7 @@ export function ProfileCard() {
           <MemberAvatar member={profile} size={AVATAR_SIZE} />
         </View>
         <Stack>
-          <Text variant="heading">{`${profile.displayName}, ${age}`}</Text>
+          <Text variant="heading">{`${profile.displayName},\u00a0${age}`}</Text>
           <Text tone="secondary">{about}</Text>
         </Stack>
         <Row wrap gap="xs">

@@ -1,11 +1,11 @@
 export const en = {
   title: 'Business panel',
-  kind: { venue: 'Venue', brand: 'Brand' },
+  kind: { venue: 'Cafe', brand: 'Brand' },
   remove: 'Remove {{name}}',
   save: { send: 'Save', sent: 'Saved' },
   locked: {
     title: 'This comes with Business',
-    message: 'If yours has ended, your venues, brands and coffees are waiting as you left them.',
+    message: 'If your membership has ended, your cafes, brands and coffees are waiting as you left them.',
     action: 'See Business',
   },
   unavailable: {
@@ -38,7 +38,7 @@ export const en = {
     scan: 'Scan a bag',
   },
   claim: {
-    title: { venue: 'Claim this venue', brand: 'Claim this brand' },
+    title: { venue: 'Claim this cafe', brand: 'Claim this brand' },
     gains: {
       venue:
         'Once a moderator approves, you can edit its page, follow its figures and wear the Featured badge.',
@@ -74,8 +74,8 @@ export const en = {
       views_other: '{{count}} views',
       joins_one: '1 join',
       joins_other: '{{count}} joins',
-      recommends_one: '1 recommend',
-      recommends_other: '{{count}} recommends',
+      recommends_one: '1 recommendation',
+      recommends_other: '{{count}} recommendations',
     },
     about: {
       views: 'A member counts once a day, and you don’t count.',
@@ -107,9 +107,9 @@ export const en = {
       'Counted once a day. Groups of fewer than {{least}} are left out, so nobody can be singled out.',
   },
   venue: {
-    title: 'Edit venue',
+    title: 'Edit cafe',
     roasters: 'Roasters you serve',
-    roastersHint: 'Whoever scans their coffee is shown your cafe.',
+    roastersHint: 'People who scan their coffee will see your cafe.',
     findRoaster: 'Find a roaster',
   },
   brand: {

@@ -159,12 +159,12 @@ export const tr: typeof en = {
   },
   problems: {},
   refusals: {
-    'needs-business': 'Bunun için süren bir İşletme üyeliği gerekiyor.',
+    'needs-business': 'Bunun için etkin bir İşletme üyeliği gerekiyor.',
     'already-yours': 'Bu sayfayı zaten sen yönetiyorsun.',
-    'too-many-claims': 'Bir hesapta en çok {{most}} başvuru olabilir. Önce birini geri çek.',
+    'too-many-claims': 'Bir hesapta en fazla {{most}} başvuru olabilir. Önce birini geri çek.',
     'brand-renamed': 'Yalnızca yazımını düzeltebilirsin. Başka bir ad, başka bir marka demek.',
     'barcode-taken':
-      '{{barcode}} başka bir kahveye kayıtlı: “{{coffee}}”. Yanlışsa o kahveyi bize bildir.',
+      '{{barcode}} başka bir kahveye kayıtlı: “{{coffee}}”. Yanlışsa o kahveyi şikâyet et.',
     'barcode-suggested':
       '{{barcode}} için bir üyenin önerisi inceleniyor. Şimdilik bu barkod olmadan kaydet.',
   },

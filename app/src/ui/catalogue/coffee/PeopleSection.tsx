@@ -2,10 +2,9 @@ import { cityById, type CoffeePerson } from '@bahane/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOwnProfile } from '../../account';
-import { Notice, Section, Stack } from '../../design';
+import { Notice, Section, SectionPending, Stack } from '../../design';
 import { MemberRow } from '../../matching';
 import { useUnblocked } from '../../safety';
-import { SectionPending } from '../SectionPending';
 
 const SHOWN_AT_FIRST = 3;
 

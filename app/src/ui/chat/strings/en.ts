@@ -34,7 +34,7 @@ export const en = {
   openCard: 'View profile: {{name}}',
   menu: 'Chat options',
   inCommon: 'In common: {{shared}}',
-  nothingInCommon: 'Different tastes, plenty to swap',
+  nothingInCommon: 'Different tastes, plenty to talk about',
   planMeetup: 'Plan meetup',
   matchedWith: 'You matched with {{name}}',
   inviteNote: 'Sent with the invite',
@@ -83,6 +83,12 @@ export const en = {
     title: 'Unmatch {{name}}?',
     message: 'This chat closes for both of you and can’t be reopened. We won’t notify them.',
     done: 'Unmatched',
+  },
+  remove: {
+    action: 'Remove chat',
+    title: 'Remove this chat?',
+    message: 'You won’t be able to read it again.',
+    done: 'Chat removed',
   },
   partnerLeft: 'This member has deleted their account, so you can’t write to them.',
   ended: {

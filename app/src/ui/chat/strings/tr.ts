@@ -86,6 +86,12 @@ export const tr: typeof en = {
     message: 'Bu sohbet ikiniz için de kapanır ve bir daha açılmaz. Ona bildirim gitmez.',
     done: 'Eşleşme kaldırıldı',
   },
+  remove: {
+    action: 'Sohbeti kaldır',
+    title: 'Bu sohbet kaldırılsın mı?',
+    message: 'Mesajları bir daha okuyamazsın.',
+    done: 'Sohbet kaldırıldı',
+  },
   partnerLeft: 'Bu üye hesabını sildi, artık ona yazamazsın.',
   ended: {
     title: 'Bu sohbet kapandı',

@@ -8,7 +8,8 @@ import { useLeaveChat } from '../useLeaveChat';
 
 interface ChatMenuProps {
   matchId: string;
-  partner: MemberSummary;
+  /** Null once they have deleted their account, when only the chat is left to remove. */
+  partner: MemberSummary | null;
 }
 
 export function ChatMenu({ matchId, partner }: ChatMenuProps) {
@@ -18,10 +19,12 @@ export function ChatMenu({ matchId, partner }: ChatMenuProps) {
   const leave = useLeaveChat();
   const attempt = useAttempt();
   const [unmatch, { isLoading }] = matchingApi.useUnmatchMutation();
+  const ending = partner ? 'unmatch' : 'remove';
+  const label = t(`${ending}.action`);
 
-  async function confirmUnmatch() {
+  async function end() {
     if (!(await attempt(unmatch({ matchId })))) return;
-    showToast(t('unmatch.done'));
+    showToast(t(`${ending}.done`));
     leave();
   }
 
@@ -30,18 +33,18 @@ export function ChatMenu({ matchId, partner }: ChatMenuProps) {
       <IconButton icon="more-horizontal" label={t('menu')} onPress={menu.show} />
       <SafetyMenu
         {...menu}
-        member={partner}
-        actions={[{ label: t('unmatch.action'), icon: 'user-x', onPress: confirmation.show }]}
+        member={partner ?? undefined}
+        actions={[{ label, icon: partner ? 'user-x' : 'trash-2', onPress: confirmation.show }]}
         onBlocked={leave}
       />
       <ConfirmSheet
         {...confirmation}
         danger
-        title={t('unmatch.title', { name: partner.displayName })}
-        message={t('unmatch.message')}
-        confirmLabel={t('unmatch.action')}
+        title={partner ? t('unmatch.title', { name: partner.displayName }) : t('remove.title')}
+        message={t(`${ending}.message`)}
+        confirmLabel={label}
         busy={isLoading}
-        onConfirm={confirmUnmatch}
+        onConfirm={end}
       />
     </>
   );

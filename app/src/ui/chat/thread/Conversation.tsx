@@ -15,7 +15,7 @@ export function Conversation({ match }: { match: Match }) {
     <Screen
       scroll={false}
       title={<ChatTitle partner={partner} score={match.score.total} />}
-      actions={partner && <ChatMenu matchId={match.id} partner={partner} />}
+      actions={<ChatMenu matchId={match.id} partner={partner} />}
       toolbar={partner && <MeetupBar match={match} />}
       footer={partner ? <Composer matchId={match.id} /> : <Notice message={t('partnerLeft')} />}
     >

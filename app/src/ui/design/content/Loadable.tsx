@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOffline } from '../foundation/environment';
 import { EmptyState } from './EmptyState';
-import { DetailSkeleton } from './Skeleton';
+import { Notice } from './Notice';
+import { DetailSkeleton, ListSkeleton } from './Skeleton';
 
 interface PendingProps {
   failed?: boolean;
@@ -23,6 +24,25 @@ export function Pending({ failed, onRetry, skeleton = <DetailSkeleton /> }: Pend
       title={t(`${reason}.title`)}
       message={t(`${reason}.message`)}
       action={{ label: t('retry'), icon: 'refresh-cw', onPress: onRetry }}
+    />
+  );
+}
+
+interface SectionPendingProps {
+  query: { isError: boolean; refetch: () => unknown };
+  rows?: number;
+}
+
+/** Holds a section's place until its rows come, while the rest of the page is already there. */
+export function SectionPending({ query, rows = 2 }: SectionPendingProps) {
+  const { t } = useTranslation('design');
+  if (useOffline()) return <Notice icon="wifi-off" message={t('offline.section')} />;
+  if (!query.isError) return <ListSkeleton rows={rows} />;
+  return (
+    <Notice
+      tone="warning"
+      message={t('failure.section')}
+      action={{ label: t('retry'), onPress: query.refetch }}
     />
   );
 }

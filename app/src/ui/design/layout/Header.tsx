@@ -52,7 +52,7 @@ export function Header({ title, actions, onBack, modal }: HeaderProps) {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: size.target + 2 * space.xs,
+    minHeight: size.header,
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     pointerEvents: 'box-none',

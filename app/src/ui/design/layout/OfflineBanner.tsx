@@ -4,7 +4,10 @@ import { useOffline } from '../foundation/environment';
 import { Icon } from '../foundation/Icon';
 import { Row } from '../foundation/Stack';
 import { Text } from '../foundation/Text';
-import { colors, radius, space } from '../tokens';
+import { colors, radius, space, typography } from '../tokens';
+
+const PADDING = 6;
+export const OFFLINE_BANNER_HEIGHT = typography.caption.lineHeight + 2 * (PADDING + space.xxs);
 
 /** Draws nothing while the phone is online. */
 export function OfflineBanner() {
@@ -31,7 +34,7 @@ const styles = StyleSheet.create({
     marginHorizontal: space.md,
     marginVertical: space.xxs,
     paddingHorizontal: space.sm,
-    paddingVertical: 6,
+    paddingVertical: PADDING,
     borderRadius: radius.md,
     backgroundColor: colors.gold,
   },

@@ -6,11 +6,10 @@ import Animated, {
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOffline } from '../foundation/environment';
 import { Stack } from '../foundation/Stack';
 import { colors, space } from '../tokens';
-import { useBottomClearance } from './clearance';
+import { useBottomClearance, useTopEdge } from './clearance';
 import { Header, type HeaderProps } from './Header';
 import { OfflineBanner } from './OfflineBanner';
 import { RevealContext, useRevealing } from './reveal';
@@ -41,7 +40,7 @@ export function Screen({
   onRefresh,
   ...header
 }: ScreenProps) {
-  const top = Math.max(useSafeAreaInsets().top, space.xs);
+  const top = useTopEdge();
   const clearance = useBottomClearance();
   const refreshControl = useRefreshControl(onRefresh);
   const underStatusBar = !useOffline() && Boolean(hero);

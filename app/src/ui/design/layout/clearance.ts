@@ -17,6 +17,9 @@ export const useKeyboardOpen = () =>
 
 export const useInsideTabs = () => use(TabBarLayoutContext) !== undefined;
 
+/** The gap above the header, clear of the status bar. */
+export const useTopEdge = () => Math.max(useSafeAreaInsets().top, space.xs);
+
 /** The gap under whatever floats lowest, clear of the home bar. */
 export const useBottomEdge = () => Math.max(useSafeAreaInsets().bottom, space.md);
 

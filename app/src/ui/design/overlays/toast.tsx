@@ -1,12 +1,14 @@
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { noticeLooks, type NoticeTone } from '../content/Notice';
 import { Button, type Action } from '../controls/Button';
+import { useOffline } from '../foundation/environment';
 import { Icon, type IconName } from '../foundation/Icon';
 import { Row, Stack } from '../foundation/Stack';
 import { Surface } from '../foundation/Surface';
 import { Text } from '../foundation/Text';
+import { useTopEdge } from '../layout/clearance';
+import { OFFLINE_BANNER_HEIGHT } from '../layout/OfflineBanner';
 import { colors, radius, size, space, withAlpha } from '../tokens';
 
 const SHOWN_MS = 4000;
@@ -54,10 +56,11 @@ function renderToast({ text1, isVisible, hide, props }: ToastConfigParams<ToastO
 
 const config = { bahane: renderToast };
 
+/** Toasts hang below the header, which leaves Back and the screen's own buttons in sight. */
 export function ToastHost() {
-  const { top } = useSafeAreaInsets();
+  const top = useTopEdge() + (useOffline() ? OFFLINE_BANNER_HEIGHT : 0);
   return (
-    <Toast type="bahane" config={config} topOffset={top + space.sm} visibilityTime={SHOWN_MS} />
+    <Toast type="bahane" config={config} topOffset={top + size.header} visibilityTime={SHOWN_MS} />
   );
 }
 

@@ -15,10 +15,12 @@ export const en = {
     banner: 'You’re offline. Showing what was saved.',
     title: 'No connection',
     message: 'This isn’t saved on your phone yet. Connect to see it.',
+    section: 'This will load when you’re back online.',
   },
   failure: {
     title: 'That didn’t load',
     message: 'Check your connection and try again.',
+    section: 'This part didn’t load.',
     stale: 'Couldn’t get the latest.',
   },
   crash: {

@@ -17,10 +17,12 @@ export const tr: typeof en = {
     banner: 'Çevrimdışısın. Kayıtlı bilgileri görüyorsun.',
     title: 'Bağlantı yok',
     message: 'Burası henüz telefonunda kayıtlı değil. Görmek için internete bağlan.',
+    section: 'Bağlantın gelince burası da yüklenecek.',
   },
   failure: {
     title: 'Yükleyemedik',
     message: 'Bağlantını kontrol edip tekrar dene.',
+    section: 'Bu bölüm yüklenemedi.',
     stale: 'Son hâlini getiremedik.',
   },
   crash: {

@@ -3,9 +3,9 @@ import { uniqBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { eventsApi } from '../../../core/events';
-import { Button, ConfirmSheet, IconButton, Row, Section, Spinner, Stack, Text } from '../../design';
+import { Button, ConfirmSheet, IconButton, Row, Section, SectionPending, Stack, Text } from '../../design';
 import { MemberRow } from '../../matching';
-import { useAttempt, useIsOnline } from '../../runtime';
+import { useAttempt } from '../../runtime';
 import { SafetyMenu, useUnblocked } from '../../safety';
 import { ArrivalBadge } from '../ArrivalBadge';
 
@@ -71,8 +71,7 @@ function RemoveSheet({
 }
 
 export function Attendees({ event, isCurrent, canRemove }: AttendeesProps) {
-  const { t } = useTranslation(['events', 'design']);
-  const isOnline = useIsOnline();
+  const { t } = useTranslation('events');
   const list = eventsApi.useAttendeesInfiniteQuery(event.id);
   const fetched = list.currentData?.pages.flatMap((page) => page.attendees);
   const attendees = useUnblocked(fetched && uniqBy(fetched, ({ id }) => id), ({ id }) => id);
@@ -95,10 +94,7 @@ export function Attendees({ event, isCurrent, canRemove }: AttendeesProps) {
         {attendees?.map((attendee) => (
           <AttendeeRow key={attendee.id} attendee={attendee} onMenu={() => setChosen(attendee)} />
         ))}
-        {list.isLoading && <Spinner />}
-        {list.isError && !attendees && isOnline && (
-          <Button compact variant="text" label={t('design:retry')} onPress={list.refetch} />
-        )}
+        {!attendees && <SectionPending query={list} />}
         {list.hasNextPage && (
           <Button
             compact

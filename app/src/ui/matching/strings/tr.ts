@@ -3,7 +3,7 @@ import type { en } from './en';
 export const tr: typeof en = {
   discover: {
     title: 'Keşfet',
-    scan: 'Barkod okut',
+    scan: 'Paket okut',
     today: 'Modun?',
     todaysMood: 'Bugünkü modun',
     invitesLeft_one: '{{count}} davet',
@@ -70,8 +70,8 @@ export const tr: typeof en = {
     premium: 'Premium filtreler',
     minScore: 'En düşük uyum',
     atLeast: '%{{value}}+',
-    methods: 'Bunlardan en az birini demlesin',
-    distance: 'En fazla uzaklık',
+    methods: 'Bunlardan en az biriyle demlesin',
+    distance: 'En fazla mesafe',
     within: '{{toKm}} km',
     distanceHint: 'Konumunu paylaşmayanlar gösterilmez.',
     apply: 'Kişileri göster',
@@ -80,7 +80,7 @@ export const tr: typeof en = {
   empty: {
     limit: {
       title: 'Bugünlük bu kadar',
-      message: 'Ücretsiz {{limit}} profilin hepsini gördün. Yenileri gece yarısı geliyor.',
+      message: 'Günlük {{limit}} profil hakkın doldu. Yenileri gece yarısı geliyor.',
       action: 'Premium ile devam et',
     },
     filters: {
@@ -100,7 +100,7 @@ export const tr: typeof en = {
       message: 'Keşfet’te kimse seni görmüyor, sen de kimseyi görmüyorsun. Sohbetlerin sürüyor.',
       action: 'Profilimi yeniden aç',
     },
-    host: 'Buluşma düzenle',
+    host: 'Buluşma planla',
     share: 'Bahane’yi paylaş',
     shareText: 'Kahve bahane, sohbet şahane. Bahane’ye gel, bir kahve içelim: {{link}}',
   },
@@ -136,16 +136,16 @@ export const tr: typeof en = {
   },
   moment: {
     title: 'Bahaneniz hazır',
-    message: '{{name}} ve sen, ikiniz de o kahveyi istiyorsunuz.',
+    message: '{{name}} ile eşleştin. Sıra kahvede.',
     sayHello: 'Merhaba de',
     ended: 'Bu eşleşme sona erdi',
   },
   refusals: {
     'premium-filters': 'Bu filtreler Premium ile açılıyor.',
     'member-unavailable': 'Bu kişi şu an müsait değil. Davet hakkın eksilmedi.',
-    'profile-limit': 'Bugünkü ücretsiz profillerin hepsini gördün.',
-    'invite-limit': 'Bugünkü ücretsiz davetlerini kullandın.',
+    'profile-limit': 'Bugünkü profil hakkın doldu.',
+    'invite-limit': 'Bugünkü davet hakkın doldu.',
     'profile-paused': 'Davet göndermek için profilini yeniden aç.',
-    'invite-closed': 'Bu davet artık açık değil.',
+    'invite-closed': 'Bu davet artık geçerli değil.',
   },
 };

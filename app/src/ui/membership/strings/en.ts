@@ -17,7 +17,7 @@ export const en = {
   feature: {
     invites: 'Invites a day',
     profiles: 'Profiles a day',
-    community: 'Chat, events, origins and venues',
+    community: 'Chat, events, origins and cafes',
     filters: 'Advanced filters',
     earlyAccess: 'Early event access',
     photos: 'Photo messages',

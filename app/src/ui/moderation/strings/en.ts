@@ -9,7 +9,7 @@ export const en = {
     message: 'Message',
     event: 'Event',
     tip: 'Tip',
-    venue: 'Venue',
+    venue: 'Cafe',
     coffee: 'Coffee',
     brand: 'Brand',
     claim: 'Claim',
@@ -18,7 +18,7 @@ export const en = {
     title: 'Admin queue',
     kind: {
       report: 'Reports',
-      venue: 'Venues',
+      venue: 'Cafes',
       coffee: 'Coffees',
       brand: 'Brands',
       claim: 'Claims',
@@ -32,7 +32,7 @@ export const en = {
   review: {
     title: {
       report: 'Report',
-      venue: 'New venue',
+      venue: 'New cafe',
       coffee: 'New coffee',
       brand: 'New brand',
       claim: 'Claim',
@@ -96,7 +96,7 @@ export const en = {
     name: 'Name',
     kind: 'Kind',
     type: { roaster: 'Roaster', brand: 'Brand' },
-    mergeHint: 'The name of a known brand merges the two.',
+    mergeHint: 'Enter a listed brand’s name to merge the two.',
     explanation:
       'A member named it when suggesting a coffee. Approving that coffee approves it too.',
   },

@@ -8,7 +8,7 @@ export const forMembers = {
       message: 'This is about a message you sent.',
       event: 'This is about an event you created.',
       tip: 'This is about a tip you wrote.',
-      venue: 'This is about a venue you added.',
+      venue: 'This is about a cafe you added.',
       coffee: 'This is about a coffee you added.',
       brand: 'This is about a brand you added.',
     },
@@ -44,7 +44,7 @@ export const forMembers = {
     events: 'Events you host are cancelled, and your seats are freed.',
     erased:
       'Your matches, photos, shelf and tips are erased within {{days}} days, usually in minutes.',
-    kept: 'Messages you sent stay with their recipients, from “Deleted member”. Venues and coffees you added stay, without your name.',
+    kept: 'Messages you sent stay with their recipients, from “Deleted member”. Cafes and coffees you added stay, without your name.',
     before: 'Before you go',
     pause: 'Pause my profile instead',
     pauseHint: 'Nobody new sees you, and your chats stay.',

@@ -43,7 +43,7 @@ export const tr: typeof en = {
     approveCorrected: 'Kaydet ve onayla',
     reject: 'Reddet',
     rejectTitle: 'Neden reddediyorsun?',
-    gone: 'Bu kayıt artık sırada görünmüyor',
+    gone: 'Bu kayıt artık kuyrukta değil',
   },
   report: {
     content: 'Şikâyet edilen içerik',
@@ -53,7 +53,7 @@ export const tr: typeof en = {
     photo: 'Fotoğraf',
     showPhoto: 'Fotoğrafı göster',
     noText: '(metin yok)',
-    cleanRecord: 'Hakkında önceki karar yok',
+    cleanRecord: 'Hakkında verilmiş karar yok',
     sanctions_one: 'Hakkında 1 karar var',
     sanctions_other: 'Hakkında {{count}} karar var',
     isSuspended: 'Askıda',
@@ -68,7 +68,7 @@ export const tr: typeof en = {
     },
     effect: {
       dismiss: 'Hiçbir şey değişmez. Şikâyet edene incelediğimizi bildiririz.',
-      warn: 'Üye uyarını uygulamada görür.',
+      warn: 'Uyarın, uygulamayı açtığında üyeye gösterilir.',
       suspend: 'Hesap hemen kilitlenir ve bir moderatör açana kadar kapalı kalır.',
     },
     removes: {
@@ -90,7 +90,7 @@ export const tr: typeof en = {
     barcode: 'Barkod',
     origin: 'Köken',
     process: 'İşleme',
-    notes: 'Notalar',
+    notes: 'Tadım notları',
     notGiven: 'Belirtilmemiş',
   },
   brand: {
@@ -109,8 +109,8 @@ export const tr: typeof en = {
     label: 'Gerekçe',
     presets: 'Hazır gerekçeler',
     forLog: 'Yalnızca moderatörler, işlem geçmişinde görür.',
-    forMember: 'Bunu üye okuyacak. Şikâyet edenin adını yazma.',
-    forAuthor: 'Bunu ekleyen üye okuyacak.',
+    forMember: 'Gerekçen üyeye iletilir. Şikâyet edenin adını yazma.',
+    forAuthor: 'Gerekçen, kaydı gönderen üyeye iletilir.',
   },
   preset: {
     noBreach: { label: 'İhlal yok', text: 'Kurallara aykırı bir şey yok.' },
@@ -155,8 +155,8 @@ export const tr: typeof en = {
   },
   refusals: {
     'already-decided': 'Bunun kararı zaten verilmiş.',
-    'own-case': 'Bu seni ilgilendiriyor; kararı başka bir moderatör vermeli.',
-    'no-author': 'Bu içeriğin arkasında artık bir hesap yok. Yine de kaldırabilirsin.',
+    'own-case': 'Bu kayıt seninle ilgili; kararı başka bir moderatör vermeli.',
+    'no-author': 'Bu içerik artık bir hesaba bağlı değil. Yine de kaldırabilirsin.',
     'is-moderator': 'Bir moderatör, yetkisi alınmadan askıya alınamaz.',
   },
 };

@@ -15,7 +15,7 @@ export const tr: typeof en = {
       'Yakınında ne olduğunu bilmemiz için yaklaşık konumun gerekiyor. Konumunu kimse görmez.',
     share: 'Konumumu kullan',
   },
-  group: { people: 'İnsanlar', meetups: 'Buluşmalar', contributions: 'Topluluk' },
+  group: { people: 'Tanışma ve sohbet', meetups: 'Buluşmalar', contributions: 'Topluluk' },
   kind: {
     invite: { label: 'Kahve davetleri', hint: 'Biri seni kahveye çağırdığında' },
     match: { label: 'Eşleşmeler', hint: 'Davetin kabul edildiğinde' },
@@ -23,7 +23,7 @@ export const tr: typeof en = {
     newcomer: { label: 'Yeni gelenler', hint: 'Haber istediysen, şehrinden biri katıldığında' },
     coffeeNow: {
       label: 'Şimdi kahve',
-      hint: 'Yakınında, damağı sana uyan biri kahveye çıktığında. Gece rahatsız etmeyiz.',
+      hint: 'Yakınında, damak tadı sana uyan biri kahveye çıktığında. Gece rahatsız etmeyiz.',
     },
     eventInvite: {
       label: 'Buluşma davetleri',
@@ -35,7 +35,7 @@ export const tr: typeof en = {
       hint: 'Saat ya da yer değiştiğinde, etkinlik iptal olduğunda',
     },
     seatOpen: { label: 'Boşalan yerler', hint: 'Beklediğin etkinlikte yer açıldığında' },
-    review: { label: 'Önerilerin', hint: 'Önerdiğin kahve ya da mekân incelendiğinde' },
+    review: { label: 'Önerilerin', hint: 'Önerdiğin kahve ya da eklediğin mekân incelendiğinde' },
     moderation: { label: 'Moderasyon kuyruğu', hint: 'İncelenecek bir şey olduğunda' },
   },
   problems: {},

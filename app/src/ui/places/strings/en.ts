@@ -3,9 +3,6 @@ export const en = {
     metres: '{{value}}\u00a0m',
     kilometres: '{{value}}\u00a0km',
     fromCentre: '{{distance}} from the city centre',
-    under: 'Under {{toKm}}\u00a0km',
-    between: '{{fromKm}}–{{toKm}}\u00a0km',
-    over: 'Over {{fromKm}}\u00a0km',
   },
   cities: {
     title: 'Choose your city',

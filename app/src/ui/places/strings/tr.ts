@@ -5,9 +5,6 @@ export const tr: typeof en = {
     metres: '{{value}}\u00a0m',
     kilometres: '{{value}}\u00a0km',
     fromCentre: 'Şehir merkezine {{distance}}',
-    under: '{{toKm}}\u00a0km’den yakın',
-    between: '{{fromKm}}–{{toKm}}\u00a0km',
-    over: '{{fromKm}}\u00a0km’den uzak',
   },
   cities: {
     title: 'Şehrini seç',
@@ -19,7 +16,7 @@ export const tr: typeof en = {
     you: 'Buradasın',
     locate: 'Konumumu göster',
     denied: 'Konum izni kapalı, mesafeleri şehir merkezinden ölçüyoruz.',
-    unavailable: 'Konumunu bulamadık. Birazdan yeniden dene.',
+    unavailable: 'Konumunu bulamadık. Birazdan tekrar dene.',
     settings: 'Ayarlar',
   },
   directions: { label: 'Yol tarifi', failed: 'Harita uygulaması açılamadı.' },

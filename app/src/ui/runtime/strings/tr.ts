@@ -12,9 +12,9 @@ export const tr: typeof en = {
     Profile: 'Profil',
   },
   failure: {
-    offline: 'Çevrimdışısın. Bağlanıp yeniden dene.',
-    slow: 'Bu biraz fazla sürdü. Yeniden dene.',
-    unavailable: 'Bahane’ye ulaşamadık. Bağlantını kontrol edip yeniden dene.',
+    offline: 'Çevrimdışısın. Bağlanıp tekrar dene.',
+    slow: 'Bu biraz fazla sürdü. Tekrar dene.',
+    unavailable: 'Bahane’ye ulaşamadık. Bağlantını kontrol edip tekrar dene.',
   },
   field: {
     required: 'Burayı boş bırakma.',
@@ -32,8 +32,8 @@ export const tr: typeof en = {
     'no-profile': 'Önce profilini tamamla.',
     suspended: 'Hesabın askıya alındı.',
     forbidden: 'Bunu yapmaya yetkin yok.',
-    'invalid-input': 'Girdiğin bilgilerden biri geçersiz. Kontrol edip yeniden dene.',
-    'rate-limited': 'Kısa sürede çok fazla işlem yaptın. Bir kahve molası ver, sonra yeniden dene.',
+    'invalid-input': 'Girdiğin bilgilerden biri geçersiz. Kontrol edip tekrar dene.',
+    'rate-limited': 'Kısa sürede çok fazla işlem yaptın. Bir kahve molası ver, sonra tekrar dene.',
     'not-found': 'Buna artık ulaşılamıyor.',
   },
 };

@@ -28,7 +28,7 @@ export const en = {
       message: 'Report message',
       event: 'Report event',
       tip: 'Report tip',
-      venue: 'Report venue',
+      venue: 'Report cafe',
       coffee: 'Report coffee',
       brand: 'Report brand',
     },

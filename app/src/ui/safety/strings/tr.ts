@@ -18,7 +18,7 @@ export const tr: typeof en = {
     done: '{{name}} için engel kaldırıldı.',
   },
   blocked: {
-    title: 'Engellediklerin',
+    title: 'Engellediklerim',
     intro: 'Bu üyelerle birbirinizi görmüyorsunuz. Engellediğinden haberleri yok.',
     emptyTitle: 'Kimseyi engellemedin',
     emptyMessage: 'Biri seni rahatsız ederse kartındaki ya da sohbetteki menüden Engelle’yi seç.',

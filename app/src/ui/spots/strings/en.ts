@@ -19,20 +19,20 @@ export const en = {
     openNowNote: 'Cafes with unknown hours are left out.',
     method: 'Method',
     methodTitle: 'Methods served',
-    methodHint: 'You’ll see cafes that serve all that you choose.',
+    methodHint: 'You’ll see cafes that serve every method you choose.',
     apply: 'Show cafes',
     clear: 'Clear search and filters',
   },
   map: {
     zoomIn: 'Zoom in to see every cafe.',
     none: 'No cafes here yet.',
-    noMatch: 'No cafe here matches.',
+    noMatch: 'No cafes here match.',
     failed: 'Couldn’t load this area. Try again',
   },
   empty: {
     title: 'No cafes around here yet',
     message: 'Know a place with good coffee? Be the first to put it on the map.',
-    filteredTitle: 'No cafe matches',
+    filteredTitle: 'No cafes match',
     filteredMessage: 'Try another name or fewer filters. If it’s missing, add it.',
   },
   hours: {
@@ -53,7 +53,7 @@ export const en = {
     roasters: 'Roasters served',
     where: 'Where it is',
     goneTitle: 'This cafe isn’t listed',
-    goneMessage: 'It may have closed, or it still waits for a moderator.',
+    goneMessage: 'It may have closed, or it may still be in review.',
     goneAction: 'See other cafes',
   },
   recommend: {
@@ -127,5 +127,5 @@ export const en = {
     status: { pending: 'In review', approved: 'On the map', rejected: 'Not added' },
   },
   problems: { 'outside-turkey': 'Put the pin somewhere in Turkey.' },
-  refusals: { 'own-venue': 'You can’t recommend your own venue.' },
+  refusals: { 'own-venue': 'You can’t recommend your own cafe.' },
 };

@@ -28,13 +28,13 @@ export const tr: typeof en = {
   map: {
     zoomIn: 'Bütün mekânları görmek için yakınlaştır.',
     none: 'Buralarda henüz mekân yok.',
-    noMatch: 'Buralarda uyan mekân yok.',
-    failed: 'Bu bölge yüklenemedi. Yeniden dene',
+    noMatch: 'Buralarda aramana uyan mekân yok.',
+    failed: 'Bu bölge yüklenemedi. Tekrar dene',
   },
   empty: {
     title: 'Buralarda henüz mekân yok',
     message: 'Kahvesi iyi bir yer biliyor musun? Haritaya ilk sen ekle.',
-    filteredTitle: 'Uyan mekân bulamadık',
+    filteredTitle: 'Aramana uyan mekân yok',
     filteredMessage: 'Başka bir ad dene ya da filtreleri azalt. Listede yoksa sen ekle.',
   },
   hours: {
@@ -49,7 +49,7 @@ export const tr: typeof en = {
     shortWeekdays: ['Pzt', 'Sal', 'Çar', 'Per', 'Cum', 'Cmt', 'Paz'],
   },
   venue: {
-    menu: 'Bu mekânla ilgili seçenekler',
+    menu: 'Mekân seçenekleri',
     events: 'Buluşmalar ve etkinlikler',
     plan: 'Burada buluşma planla',
     roasters: 'Çekirdekler kimden',
@@ -89,7 +89,7 @@ export const tr: typeof en = {
     pinCentre: 'Haritanın ortasını işaretle',
     usePin: 'Burayı seç',
     backToSearch: 'Aramaya dön',
-    suggested: 'Ortak yönteminizi sunanlar',
+    suggested: 'Sevdiğiniz yöntemle demleyenler',
     nearby: 'Yakınındakiler',
     found: 'Mekânlar',
     none: 'Mekân bulamadık. İstersen haritada işaretle.',
@@ -97,7 +97,7 @@ export const tr: typeof en = {
   add: {
     title: 'Mekân ekle',
     position: 'Nerede?',
-    findAddress: 'İlçe ya da komşu mekân ara',
+    findAddress: 'İlçe ya da yakın bir mekân ara',
     positionMissing: 'Haritada mekânın olduğu yere dokun.',
     name: 'Adı',
     address: 'Sokak ve numara (isteğe bağlı)',

@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { catalogueApi } from '../../../core/catalogue';
-import { ListRow, RowGroup, Section } from '../../design';
+import { ListRow, RowGroup, Section, SectionPending } from '../../design';
 import { useAppNavigation } from '../../runtime';
 
 export function Roasters({ ids }: { ids: string[] }) {
   const { t } = useTranslation('spots');
   const navigation = useAppNavigation();
-  const { data: roasters = [] } = catalogueApi.useBrandsByIdQuery(ids);
-  if (roasters.length === 0) return null;
+  const roasters = catalogueApi.useBrandsByIdQuery(ids);
+  if ((roasters.data ?? ids).length === 0) return null;
   return (
     <Section title={t('venue.roasters')}>
-      <RowGroup>
-        {roasters.map(({ id, name }) => (
+      {roasters.data ? <RowGroup>
+        {roasters.data.map(({ id, name }) => (
           <ListRow
             key={id}
             icon="bean"
@@ -19,7 +19,7 @@ export function Roasters({ ids }: { ids: string[] }) {
             onPress={() => navigation.navigate('Brand', { brandId: id })}
           />
         ))}
-      </RowGroup>
+      </RowGroup> : <SectionPending query={roasters} rows={1} />}
     </Section>
   );
 }

@@ -7,16 +7,15 @@ import {
   Button,
   Card,
   IconButton,
-  Notice,
   Row,
   Section,
-  Spinner,
+  SectionPending,
   Stack,
   Text,
   useSheet,
   type MenuAction,
 } from '../../design';
-import { dotted, useProblemText, useTimeText } from '../../runtime';
+import { dotted, useTimeText } from '../../runtime';
 import { SafetyMenu, useUnblocked } from '../../safety';
 import { TipSheet } from './TipSheet';
 import { useRecommendation } from './useRecommendation';
@@ -47,8 +46,7 @@ function TipCard({ tip: { author, text, writtenAt }, onMenu }: { tip: Tip; onMen
 }
 
 export function Tips({ venue }: { venue: Venue }) {
-  const { t } = useTranslation(['spots', 'design']);
-  const problemText = useProblemText();
+  const { t } = useTranslation('spots');
   const memberId = useOwnProfile().id;
   const own = useRecommendation(venue);
   const editor = useSheet();
@@ -71,19 +69,11 @@ export function Tips({ venue }: { venue: Venue }) {
     danger: true,
     onPress: own.recommend,
   };
-  const pending = list.error ? (
-    <Notice
-      message={problemText(list.error)}
-      action={{ label: t('design:retry'), onPress: list.refetch }}
-    />
-  ) : (
-    <Spinner />
-  );
 
   return (
     <Section title={t('tips.title')} action={own.isOwner ? undefined : write}>
       {tips?.map((tip) => <TipCard key={tip.id} tip={tip} onMenu={() => setChosen(tip)} />) ??
-        pending}
+        <SectionPending query={list} rows={1} />}
       {list.hasNextPage ? (
         <Button
           label={t('tips.more')}

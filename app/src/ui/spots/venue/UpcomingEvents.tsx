@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { eventsApi } from '../../../core/events';
-import { ListRow, RowGroup, Section } from '../../design';
+import { ListRow, RowGroup, Section, SectionPending } from '../../design';
 import { dotted, useAppNavigation, useNow, useTimeText } from '../../runtime';
 
 export function UpcomingEvents({ venueId }: { venueId: string }) {
@@ -8,13 +8,14 @@ export function UpcomingEvents({ venueId }: { venueId: string }) {
   const navigation = useAppNavigation();
   const { day, format } = useTimeText();
   const now = useNow();
-  const { data: events = [] } = eventsApi.useVenueEventsQuery(venueId);
+  const events = eventsApi.useVenueEventsQuery(venueId);
 
   return (
     <Section title={t('venue.events')}>
+      {!events.data && <SectionPending query={events} rows={1} />}
       <RowGroup>
-        {events
-          .filter(({ endsAt }) => endsAt > now)
+        {events.data
+          ?.filter(({ endsAt }) => endsAt > now)
           .map(({ id, title, startsAt, capacity, seatsTaken }) => (
             <ListRow
               key={id}
