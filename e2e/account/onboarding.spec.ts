@@ -94,7 +94,7 @@ test('onboarding in Turkish, turning 18, with a photo and without a position', a
 
   await setSwitches(page, { offline: true });
   await button(page, 'Keşfetmeye başla').click();
-  await expect(page.getByText('Bağlanıp yeniden dene')).toBeVisible();
+  await expect(page.getByText('Bağlanıp tekrar dene')).toBeVisible();
   await shot(page, 'onboarding-offline');
   await setSwitches(page, { offline: false });
   await button(page, 'Keşfetmeye başla').click();

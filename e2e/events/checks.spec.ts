@@ -62,7 +62,7 @@ test('check 12: offline, saved events stay under a banner and Join is disabled',
   await expect(page.getByText('You’re offline. Showing what was saved.')).toBeVisible();
   await expect(card).toBeVisible();
   await page.getByRole('checkbox', { name: 'Now' }).click();
-  await page.getByRole('button', { name: 'Clear the filters' }).click();
+  await page.getByRole('button', { name: 'Clear filters' }).click();
   await card.click();
   await expect(page.getByRole('button', { name: 'Join' })).toBeDisabled();
   await shot(page, 'event-offline');

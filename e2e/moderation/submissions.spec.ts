@@ -28,9 +28,9 @@ test('a venue goes from added to approved to recommended by another member', asy
   await expect(button(M, /^Admin queue/)).toBeHidden();
   await setRole(stage.backend, emailOf(moderator.id), 'admin');
   await button(M, /^Admin queue/).click();
-  await expect(button(M, 'Venues')).toBeVisible();
+  await expect(button(M, 'Cafes')).toBeVisible();
   await shot(M, 'admin-queue-empty');
-  await button(M, 'Venues').click();
+  await button(M, 'Cafes').click();
   await button(M, /^yokus kahve/).click();
   await shot(M, 'admin-venue');
   await button(M, 'Correct').click();

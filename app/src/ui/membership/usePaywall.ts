@@ -11,7 +11,6 @@ const TIER_FOR_REASON = {
   invites: 'premium',
   profiles: 'premium',
   filters: 'premium',
-  earlyAccess: 'premium',
   photos: 'premium',
   ads: 'premium',
   eventTypes: 'business',

@@ -1,8 +1,4 @@
-import {
-  distanceKm,
-  roundedDistance,
-  type Position,
-} from '@bahane/domain';
+import { distanceKm, roundedDistance, type Position } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
 import { selectViewpoint } from '../../core/account';
 import { useAppSelector, useLanguage } from '../runtime';

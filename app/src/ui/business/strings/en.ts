@@ -5,7 +5,8 @@ export const en = {
   save: { send: 'Save', sent: 'Saved' },
   locked: {
     title: 'This comes with Business',
-    message: 'If your membership has ended, your cafes, brands and coffees are waiting as you left them.',
+    message:
+      'If your membership has ended, your cafes, brands and coffees are waiting as you left them.',
     action: 'See Business',
   },
   unavailable: {

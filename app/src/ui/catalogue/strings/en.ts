@@ -102,8 +102,6 @@ export const en = {
   },
   section: {
     more: 'Show more',
-    offline: 'This will load when you’re back online.',
-    failed: 'This part didn’t load.',
     noCoffees: 'None in the catalogue yet. Have a bag? Scan it and suggest it.',
   },
   gone: {

@@ -99,12 +99,10 @@ export const tr: typeof en = {
     kind: { origin: 'Kökenler', brand: 'Kavurucular ve markalar', coffee: 'Kahveler' },
     nothing: 'Bu adla bir şey bulamadık',
     nothingHint: 'Daha az sözcükle dene. Paket elindeyse barkodunu okut.',
-    narrow: 'Dahası olabilir. Bir sözcük daha ekleyip aramayı daralt.',
+    narrow: 'Başka sonuçlar da olabilir. Bir sözcük daha ekleyip aramayı daralt.',
   },
   section: {
     more: 'Daha fazla',
-    offline: 'Bağlantın gelince burası da yüklenecek.',
-    failed: 'Bu bölüm yüklenemedi.',
     noCoffees: 'Katalogda henüz yok. Elinde bir paket varsa okutup önerebilirsin.',
   },
   gone: {

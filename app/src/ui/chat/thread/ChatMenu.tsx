@@ -33,7 +33,7 @@ export function ChatMenu({ matchId, partner }: ChatMenuProps) {
       <IconButton icon="more-horizontal" label={t('menu')} onPress={menu.show} />
       <SafetyMenu
         {...menu}
-        member={partner ?? undefined}
+        member={partner}
         actions={[{ label, icon: partner ? 'user-x' : 'trash-2', onPress: confirmation.show }]}
         onBlocked={leave}
       />

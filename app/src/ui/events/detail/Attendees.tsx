@@ -3,7 +3,16 @@ import { uniqBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { eventsApi } from '../../../core/events';
-import { Button, ConfirmSheet, IconButton, Row, Section, SectionPending, Stack, Text } from '../../design';
+import {
+  Button,
+  ConfirmSheet,
+  IconButton,
+  Row,
+  Section,
+  SectionPending,
+  Stack,
+  Text,
+} from '../../design';
 import { MemberRow } from '../../matching';
 import { useAttempt } from '../../runtime';
 import { SafetyMenu, useUnblocked } from '../../safety';

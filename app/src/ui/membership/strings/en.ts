@@ -6,7 +6,6 @@ export const en = {
     invites: 'You’ve sent today’s {{invites}} invites.',
     profiles: 'You’ve seen today’s {{profiles}} profiles.',
     filters: 'Find exactly your kind of coffee people.',
-    earlyAccess: 'Take your seat before everyone else.',
     photos: 'Show them what’s in your cup.',
     ads: 'Just coffee, no ads.',
     eventTypes: 'Host cuppings, workshops and festivals.',

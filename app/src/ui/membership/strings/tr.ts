@@ -8,7 +8,6 @@ export const tr: typeof en = {
     invites: 'Bugünkü {{invites}} davet hakkın doldu.',
     profiles: 'Bugünkü {{profiles}} profil hakkın doldu.',
     filters: 'Tam kafana göre kahveseverleri bul.',
-    earlyAccess: 'Yerini herkesten önce ayır.',
     photos: 'Fincanında ne var, göster.',
     ads: 'Sade kahve, reklamsız.',
     eventTypes: 'Cupping, atölye ve festival düzenle.',

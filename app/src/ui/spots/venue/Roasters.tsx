@@ -10,16 +10,20 @@ export function Roasters({ ids }: { ids: string[] }) {
   if ((roasters.data ?? ids).length === 0) return null;
   return (
     <Section title={t('venue.roasters')}>
-      {roasters.data ? <RowGroup>
-        {roasters.data.map(({ id, name }) => (
-          <ListRow
-            key={id}
-            icon="bean"
-            title={name}
-            onPress={() => navigation.navigate('Brand', { brandId: id })}
-          />
-        ))}
-      </RowGroup> : <SectionPending query={roasters} rows={1} />}
+      {roasters.data ? (
+        <RowGroup>
+          {roasters.data.map(({ id, name }) => (
+            <ListRow
+              key={id}
+              icon="bean"
+              title={name}
+              onPress={() => navigation.navigate('Brand', { brandId: id })}
+            />
+          ))}
+        </RowGroup>
+      ) : (
+        <SectionPending query={roasters} rows={1} />
+      )}
     </Section>
   );
 }

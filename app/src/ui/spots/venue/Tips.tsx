@@ -72,8 +72,9 @@ export function Tips({ venue }: { venue: Venue }) {
 
   return (
     <Section title={t('tips.title')} action={own.isOwner ? undefined : write}>
-      {tips?.map((tip) => <TipCard key={tip.id} tip={tip} onMenu={() => setChosen(tip)} />) ??
-        <SectionPending query={list} rows={1} />}
+      {tips?.map((tip) => <TipCard key={tip.id} tip={tip} onMenu={() => setChosen(tip)} />) ?? (
+        <SectionPending query={list} rows={1} />
+      )}
       {list.hasNextPage ? (
         <Button
           label={t('tips.more')}

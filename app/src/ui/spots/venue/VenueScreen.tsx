@@ -1,5 +1,7 @@
 import { cityById, isFeatured, type Venue } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
+import { eventsApi } from '../../../core/events';
+import { spotsApi } from '../../../core/spots';
 import {
   EmptyState,
   IconButton,
@@ -29,6 +31,8 @@ function VenuePage({ venue }: { venue: Venue }) {
   const now = useNow();
   const menu = useSheet();
   const { PageOwnership } = useSlots();
+  const tips = spotsApi.useVenueTipsInfiniteQuery(venue.id);
+  const events = eventsApi.useVenueEventsQuery(venue.id);
   const area = `${venue.district}, ${cityById(venue.cityId).name}`;
 
   return (
@@ -36,6 +40,7 @@ function VenuePage({ venue }: { venue: Venue }) {
       hero={<Storefront name={venue.name} />}
       actions={<IconButton icon="more-horizontal" label={t('venue.menu')} onPress={menu.show} />}
       footer={<VenueActions venue={venue} />}
+      onRefresh={() => Promise.all([tips.refetch(), events.refetch()])}
     >
       <Stack gap="sm">
         <Stack gap="xxs">
