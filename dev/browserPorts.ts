@@ -13,6 +13,7 @@ import { withLinkLogin } from './standIns/linkLogin';
 import { LibreMapView } from './standIns/map/LibreMapView';
 import { DEV_PUBLISHER } from './standIns/publisher';
 import { browserPush } from './standIns/push/browserPush';
+import { countingReads } from './standIns/readCounter';
 import { switchedLocator } from './standIns/switchedLocator';
 import { tabStorage } from './standIns/tabStorage';
 import { webcam } from './standIns/webcam/webcam';
@@ -23,6 +24,7 @@ export function browserPorts(): Ports {
   return {
     ...ports,
     identity: withLinkLogin(ports.identity),
+    documents: countingReads(ports.documents),
     clock: serverClock(Date),
     device: withAirplaneMode({ ...expoDevice(), ...browserSystem }, connection.firestore),
     haptics: { play: noop },

@@ -13,6 +13,8 @@ import type { Services } from './services';
 
 type Page = (backend: Backend, request: Request, response: Response) => Promise<void> | void;
 
+export const PAGES = { photo: servePhoto, legal: serveLegalPage, [SIGN_IN_RELAY]: relaySignIn };
+
 const JOB_TIMEOUT_SECONDS = 540;
 
 /** Services in, Cloud Functions out. `connect` waits for an instance, where secrets exist. */
@@ -38,9 +40,7 @@ export function createFunctions(connect: () => Services, secrets: string[] = [])
   return {
     ...Object.fromEntries(callables),
     ...Object.fromEntries(triggers),
-    photo: serve(servePhoto),
-    legal: serve(serveLegalPage),
-    [SIGN_IN_RELAY]: serve(relaySignIn),
+    ...mapValues(PAGES, serve),
     ...mapValues(CADENCES, (schedule, cadence) =>
       onSchedule({ ...options, schedule, timeoutSeconds: JOB_TIMEOUT_SECONDS }, () =>
         server().runJobs(cadence),

@@ -31,6 +31,7 @@ const CONTEXTS = [
 
 export const OPERATIONS = CONTEXTS.flatMap(({ operations }) => operations);
 export const TRIGGERS = CONTEXTS.flatMap(({ onWritten }) => Object.entries(onWritten ?? {}));
+export const jobsOf = (cadence: Cadence) => CONTEXTS.flatMap(({ jobs }) => jobs?.[cadence] ?? []);
 
 export type Server = ReturnType<typeof createServer>;
 
@@ -44,9 +45,6 @@ export function createServer(services: Services) {
       if (!served) throw new Refusal('not-found');
       return served.run(backend, credentials, input);
     },
-    runJobs(cadence: Cadence): Promise<void> {
-      const due = CONTEXTS.flatMap(({ jobs }) => jobs?.[cadence] ?? []);
-      return runAll(backend, due);
-    },
+    runJobs: (cadence: Cadence) => runAll(backend, jobsOf(cadence)),
   };
 }
