@@ -1,12 +1,12 @@
 import { distanceKm, EVENT_RADIUS_KM } from '@bahane/domain';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { areaAround, axesOf, squaresOf } from './area';
+import { areaAround, axesOf, cellsOf } from './area';
 
 const between = (min: number, max: number) =>
   fc.integer({ min: min * 1e4, max: max * 1e4 }).map((steps) => steps / 1e4);
 
-test('anywhere in Turkey, a point on the edge of a circle lies in its square and its bounds', () => {
+test('anywhere in Turkey, a point on the edge of a circle lies in its cells and its bounds', () => {
   const circles = fc.record({
     lat: between(35, 43),
     lng: between(25, 45),
@@ -22,9 +22,9 @@ test('anywhere in Turkey, a point on the edge of a circle lies in its square and
       for (let step = 0; step < 4; step++) degrees *= radiusKm / distanceKm(centre, away(degrees));
       const edge = away(degrees);
 
-      const { square, bounds } = areaAround(centre, radiusKm);
+      const { cells, bounds } = areaAround(centre, radiusKm);
 
-      expect(squaresOf(edge)).toContain(square);
+      expect(cellsOf(edge).filter((cell) => cells.includes(cell))).toHaveLength(1);
       for (const axis of ['north', 'east', 'northEast', 'northWest'] as const) {
         expect(axesOf(edge)[axis]).toBeGreaterThanOrEqual(bounds[axis].from);
         expect(axesOf(edge)[axis]).toBeLessThanOrEqual(bounds[axis].to);

@@ -1,8 +1,8 @@
 import type { Position } from '@bahane/domain';
-import { mapValues } from 'es-toolkit';
+import { mapValues, uniq } from 'es-toolkit';
 
-/** Cells that are wider than a circle of 3, 13 and 50 km, anywhere in Turkey. */
-const CELL_DEGREES = [0.08, 0.32, 1.28];
+/** Cells that are wider than a circle of 6 km and of 50 km, anywhere in Turkey. */
+const CELL_DEGREES = [0.16, 1.28];
 /** A little short of the true 111.2, so that bounds err on the wide side. */
 const KM_PER_DEGREE = 110.5;
 /** How much shorter a degree of longitude is in the middle of Turkey. */
@@ -23,24 +23,23 @@ const along = (axis: Position, { lat, lng }: Position) => axis.lat * lat + axis.
 export const axesOf = (position: Position): Axes =>
   mapValues(AXES, (axis) => along(axis, position));
 
-/** A square is two cells each way and is named by its south-west cell, so squares overlap. */
-const squareAt = ({ lat, lng }: Position, size: number, south = 0, west = 0) =>
-  `${size}:${Math.floor(lat / size) - south}:${Math.floor(lng / size) - west}`;
+const cellAt = ({ lat, lng }: Position, size: number) =>
+  `${size}:${Math.floor(lat / size)}:${Math.floor(lng / size)}`;
 
-/** The four squares of each size that hold a position. */
-export const squaresOf = (position: Position): string[] =>
-  CELL_DEGREES.flatMap((size) =>
-    [0, 1].flatMap((south) => [0, 1].map((west) => squareAt(position, size, south, west))),
-  );
+export const cellsOf = (position: Position): string[] =>
+  CELL_DEGREES.map((size) => cellAt(position, size));
 
-/** What a query needs to find a circle: one square that holds all of it, and its bounds. */
+/** What a query needs to find a circle: at most four cells that cover it, and its bounds. */
 export function areaAround(centre: Position, radiusKm: number) {
   const reachLat = radiusKm / KM_PER_DEGREE;
   const reachLng = reachLat / Math.cos((centre.lat * Math.PI) / 180);
   // The widest cell falls short only far north or south of Turkey, where there are no events.
   const size = CELL_DEGREES.find((degrees) => degrees >= 2 * reachLng) ?? Math.max(...CELL_DEGREES);
+  const corners = [-reachLat, reachLat].flatMap((north) =>
+    [-reachLng, reachLng].map((east) => ({ lat: centre.lat + north, lng: centre.lng + east })),
+  );
   return {
-    square: squareAt({ lat: centre.lat - reachLat, lng: centre.lng - reachLng }, size),
+    cells: uniq(corners.map((corner) => cellAt(corner, size))),
     bounds: mapValues(AXES, (axis) => {
       const reach = Math.hypot(axis.lat * reachLat, axis.lng * reachLng);
       return { from: along(axis, centre) - reach, to: along(axis, centre) + reach };

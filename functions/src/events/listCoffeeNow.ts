@@ -36,7 +36,7 @@ export const listCoffeeNow = operation(
       readHosted(backend, caller.id),
     ]);
     const nearby = await readVisible(
-      eventsAround(db, search, (square) => [coffeeNowKey(square)], now),
+      eventsAround(db, search, (cells) => cells.map(coffeeNowKey), now),
       {
         viewer,
         now,

@@ -7,7 +7,7 @@ export const listEvents = operation(
   eventsOperations.listEvents,
   async (backend, caller, search) => {
     const now = backend.clock.now();
-    const query = eventsAround(backend.db, search, (square) => [square, caller.id], now);
+    const query = eventsAround(backend.db, search, (cells) => [...cells, caller.id], now);
     return readPage(query, {
       viewer: await readViewer(backend, caller),
       now,

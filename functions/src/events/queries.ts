@@ -34,21 +34,21 @@ interface Search extends EventFilter {
 }
 
 /**
- * Events in the octagon around a circle, soonest first. The index scan skips the rest of its square
+ * Events in the octagon around a circle, soonest first. The index scan skips the rest of the cells
  * at a thousandth of a read each. Firestore allows 100 filters and orders, counted once per
  * listing, so there is room for six listings.
  */
 export function eventsAround(
   db: Firestore,
   { position, radiusKm, when, mood, type, after }: Search,
-  listingsOf: (square: string) => string[],
+  listingsOf: (cells: string[]) => string[],
   now: number,
 ): EventQuery {
-  const { square, bounds } = areaAround(position, radiusKm);
+  const { cells, bounds } = areaAround(position, radiusKm);
   const { endsAfter, startsBy } = eventWindowOf(when, now);
   let query = endingAfter(events(db), endsAfter)
     .where('startsAt', '<=', startsBy)
-    .where('listedUnder', 'array-contains-any', listingsOf(square));
+    .where('listedUnder', 'array-contains-any', listingsOf(cells));
   if (mood) query = query.where('mood', '==', mood);
   if (type) query = query.where('type', '==', type);
   for (const [axis, { from, to }] of Object.entries(bounds)) {

@@ -1,17 +1,17 @@
 import { liveSeatsOf, reminderDueAt, type CoffeeEvent } from '@bahane/domain';
 import { uniq } from 'es-toolkit';
 import type { Change } from '../runtime';
-import { axesOf, squaresOf } from './area';
+import { axesOf, cellsOf } from './area';
 import { events, eventSeats, type StoredEvent } from './collections';
 
 export const coffeeNowKey = (key: string) => `now:${key}`;
 
-/** A public event is found by its squares, an invite-only one by the ids of its members. */
+/** A public event is found by its cells, an invite-only one by the ids of its members. */
 function listingsOf(event: CoffeeEvent): string[] {
   if (event.status !== 'scheduled') return [];
   if (event.visibility === 'inviteOnly') return uniq([...event.attendeeIds, ...event.inviteeIds]);
-  const squares = squaresOf(event.place.position);
-  return event.isCoffeeNow ? squares.map(coffeeNowKey) : squares;
+  const cells = cellsOf(event.place.position);
+  return event.isCoffeeNow ? cells.map(coffeeNowKey) : cells;
 }
 
 export function storedEventOf(event: CoffeeEvent): StoredEvent {
