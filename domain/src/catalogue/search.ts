@@ -1,4 +1,4 @@
-import { range, sortBy, uniq } from 'es-toolkit';
+import { sortBy, uniq } from 'es-toolkit';
 import { foldForSearch } from '../kernel';
 
 const TERM_LENGTH = { min: 2, max: 8 };
@@ -17,19 +17,24 @@ export function searchWordsOf(text: string): string[] {
   return foldForSearch(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
+/** Shortest first, in whole letters: Firestore refuses half of a letter such as 𝓚. */
+export function beginningsOf(word: string, longest: number): string[] {
+  const letters = Array.from(word).slice(0, longest);
+  return letters.map((_, last) => letters.slice(0, last + 1).join(''));
+}
+
+const termsOfWord = (word: string) =>
+  beginningsOf(word, TERM_LENGTH.max).slice(TERM_LENGTH.min - 1);
+
 export function searchTermsOf(texts: string[]): SearchTerms {
-  const beginnings = searchWordsOf(texts.join(' ')).flatMap((word) =>
-    range(TERM_LENGTH.min, Math.min(word.length, TERM_LENGTH.max) + 1).map((end) =>
-      word.slice(0, end),
-    ),
-  );
+  const beginnings = searchWordsOf(texts.join(' ')).flatMap(termsOfWord);
   return Object.fromEntries(beginnings.map((term) => [term, true]));
 }
 
 /** The terms that a result must all have. None while the text is too short to search. */
 export function queryTermsOf(text: string): string[] {
-  const words = searchWordsOf(text).filter((word) => word.length >= TERM_LENGTH.min);
-  return uniq(words.map((word) => word.slice(0, TERM_LENGTH.max))).slice(0, MAX_QUERY_TERMS);
+  const longest = searchWordsOf(text).flatMap((word) => termsOfWord(word).slice(-1));
+  return uniq(longest).slice(0, MAX_QUERY_TERMS);
 }
 
 export function hasAllTerms(texts: string[], terms: string[]): boolean {

@@ -15,8 +15,8 @@ interface TextRules {
   multiline?: boolean;
 }
 
-// Controls, blanks that pose as letters, and marks that reverse the text around them.
-const INVISIBLE = /(?![\t\n])\p{Cc}|[\u200b\u202a-\u202e\u2060-\u2069\u2800\u3164\ufeff]/gu;
+// Controls, halves of an emoji, blanks that pose as letters, and marks that reverse the text.
+const INVISIBLE = /(?![\t\n])\p{Cc}|\p{Cs}|[\u200b\u202a-\u202e\u2060-\u2069\u2800\u3164\ufeff]/gu;
 
 function tidy(text: string, multiline: boolean): string {
   const visible = text.normalize('NFC').replace(INVISIBLE, '');

@@ -1,5 +1,5 @@
 import { z } from 'zod/v3';
-import { defineOperations, idSchema, perHour, returns } from '../kernel';
+import { defineOperations, idSchema, perDay, perHour, returns } from '../kernel';
 import type { MemberCard } from './card';
 import { MAX_SWIPES_PER_CALL, type Deal } from './deck';
 import { deckFiltersSchema } from './filters';
@@ -45,7 +45,8 @@ export const matchingOperations = defineOperations({
     }),
     output: returns<{ matchId: string | null }>(),
     refusals: ['member-unavailable', 'invite-limit', 'profile-paused'],
-    rate: perHour(300),
+    // Each ties its sender for up to 37 days, and all their ties must fit in one document.
+    rate: perDay(500),
   },
   acceptInvite: {
     access: 'member',

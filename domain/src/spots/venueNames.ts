@@ -1,6 +1,6 @@
 import { distance as editDistance } from 'fastest-levenshtein';
-import { range, uniq } from 'es-toolkit';
-import { searchWordsOf } from '../catalogue';
+import { uniq } from 'es-toolkit';
+import { beginningsOf, searchWordsOf } from '../catalogue';
 
 export const DUPLICATE_VENUE_RADIUS_KM = 0.2;
 export const MAX_DUPLICATES_SHOWN = 3;
@@ -20,11 +20,7 @@ const wordsOf = (text: string) => searchWordsOf(text.replace(/['’`]/g, ''));
 
 /** Every beginning of every word: what the search index holds for a name. */
 export const venueSearchTerms = (name: string): string[] =>
-  uniq(
-    wordsOf(name).flatMap((word) =>
-      range(Math.min(word.length, LONGEST_SEARCH_TERM)).map((last) => word.slice(0, last + 1)),
-    ),
-  );
+  uniq(wordsOf(name).flatMap((word) => beginningsOf(word, LONGEST_SEARCH_TERM)));
 
 /** A name matches when each typed word begins one of its words. */
 export function venueNameSearch(text: string) {
@@ -33,7 +29,7 @@ export function venueNameSearch(text: string) {
   const [rarest] = [...typed].sort((a, b) => rarity(b) - rarity(a));
   return {
     /** What to ask the index for. Undefined when the text has no word. */
-    term: rarest?.slice(0, LONGEST_SEARCH_TERM),
+    term: beginningsOf(rarest ?? '', LONGEST_SEARCH_TERM).at(-1),
     matches: (name: string): boolean =>
       typed.every((start) => wordsOf(name).some((word) => word.startsWith(start))),
   };

@@ -5,7 +5,7 @@ import {
   type Coffee,
   type CoffeeFields,
 } from '@bahane/domain';
-import type { Backend, Change } from '../runtime';
+import { changeEach, type Backend, type Change } from '../runtime';
 import { brands, coffees } from './collections';
 import { describeCoffee } from './describeCoffee';
 import { pendingCoffees, pendingSuggestionsOf, type Decision, type Verdict } from './pending';
@@ -65,9 +65,12 @@ export async function decideCoffee(
   const keepsBrand = verdict.status === 'approved' && coffee.brand?.id === pending.brand?.id;
   if (pending.brand && !keepsBrand) await dropUnusedBrand(change, pending.brand.id);
 
-  const { docs } = await pendingSuggestionsOf(db, coffeeId).get();
+  const waiting = pendingSuggestionsOf(db, coffeeId);
+  const { docs } = await waiting.get();
   const reason = verdict.status === 'rejected' ? verdict.reason : null;
-  for (const { ref } of docs)
-    change.update(ref, { status: verdict.status, reason, coffeeId: coffee.id });
+  const outcome = { status: verdict.status, reason, coffeeId: coffee.id };
+  for (const { ref } of docs) change.update(ref, outcome);
+  // For one that was made since the query.
+  change.afterCommit(() => changeEach(waiting, (late, _, ref) => late.update(ref, outcome)));
   return { id: coffee.id, name: coffee.name, authorIds: docs.map((doc) => doc.data().authorId) };
 }

@@ -17,7 +17,7 @@ export const createEvent = operation(
 
       const plan = await planOf(backend, host.id, fields);
       const empty = newEvent(backend, { ...plan, id, hostId: host.id, isCoffeeNow: false });
-      const hosted = takeSeat(backend, change, empty, host.id);
+      const hosted = await takeSeat(backend, change, empty, host.id);
       return writeEvent(change, await inviteMatches(backend, change, hosted, { host, matchIds }));
     });
     return eventSummaryFor(host.id, event, clock.now());

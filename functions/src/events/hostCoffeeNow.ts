@@ -31,7 +31,7 @@ export const hostCoffeeNow = operation(
 
       const plan = await planOf(backend, host.id, coffeeNowAsEvent(fields, clock.now()));
       const empty = newEvent(backend, { ...plan, id, hostId: host.id, isCoffeeNow: true });
-      const hosted = takeSeat(backend, change, empty, host.id);
+      const hosted = await takeSeat(backend, change, empty, host.id);
       await alertNeighbours(backend, change, hosted, host);
       return writeEvent(change, hosted);
     });

@@ -1,7 +1,7 @@
 import { isEventFull, type Attendance, type CoffeeEvent } from '@bahane/domain';
 import { without } from 'es-toolkit';
 import { queueNotice } from '../notifications';
-import { deleteAll, readAll, type Backend, type Change } from '../runtime';
+import { deleteAll, holdCaller, readAll, type Backend, type Change } from '../runtime';
 import { attendanceOf, seatAlertOf, seatAlerts } from './collections';
 import { noticeOf } from './notices';
 import { whoCanSee } from './viewer';
@@ -27,12 +27,13 @@ export function newAttendance(
   };
 }
 
-export function takeSeat(
+export async function takeSeat(
   { db, clock }: Backend,
   change: Change,
   event: CoffeeEvent,
   memberId: string,
-): CoffeeEvent {
+): Promise<CoffeeEvent> {
+  await holdCaller(change, memberId);
   change.set(attendanceOf(db, event.id, memberId), newAttendance(event, memberId, clock.now()));
   change.delete(seatAlertOf(db, event.id, memberId));
   return { ...event, attendeeIds: [...event.attendeeIds, memberId] };

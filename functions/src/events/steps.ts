@@ -1,11 +1,10 @@
 import { canSeeEvent, eventStatusAt, eventSummaryFor, holdsSeat } from '@bahane/domain';
 import { compact, mapValues, omit, pick, without } from 'es-toolkit';
 import {
+  changeEach,
   commitIfUnchanged,
   deleteAll,
-  pagesOf,
   readAll,
-  type Backend,
   type Change,
   type ReportTarget,
   type Steps,
@@ -21,8 +20,9 @@ import {
   seatAlerts,
   type StoredEvent,
 } from './collections';
-import { endingAfter, eventsOfMember } from './queries';
-import { dropSeatAlerts, freeSeat } from './seats';
+import { vacateEvents } from './departure';
+import { eventsOfMember } from './queries';
+import { dropSeatAlerts } from './seats';
 import { readViewer } from './viewer';
 import { writeEvent } from './writeEvent';
 
@@ -34,15 +34,11 @@ function deleteEvent(change: Change, { id, seatsKey, attendeeIds }: StoredEvent)
   dropSeatAlerts(change, id);
 }
 
-function eraseFromEvent({ db }: Backend, eventId: string, memberId: string): Promise<void> {
-  return commitIfUnchanged(db, async (change) => {
-    const event = await change.read(events(db).doc(eventId));
-    if (!event) return;
-    if (event.hostId === memberId) return deleteEvent(change, event);
-    const lists = pick(event, ['attendeeIds', 'inviteeIds', 'removedIds', 'remindedIds']);
-    change.delete(attendanceOf(db, eventId, memberId));
-    writeEvent(change, { ...event, ...mapValues(lists, (ids) => without(ids, memberId)) });
-  });
+function eraseFromEvent(change: Change, event: StoredEvent, memberId: string): void {
+  if (event.hostId === memberId) return deleteEvent(change, event);
+  const lists = pick(event, ['attendeeIds', 'inviteeIds', 'removedIds', 'remindedIds']);
+  change.delete(attendanceOf(change.db, event.id, memberId));
+  writeEvent(change, { ...event, ...mapValues(lists, (ids) => without(ids, memberId)) });
 }
 
 const reportedEvent: ReportTarget = {
@@ -68,29 +64,12 @@ const reportedEvent: ReportTarget = {
 };
 
 export const steps: Steps = {
-  /** A member who is suspended or deleted hosts nothing and holds no seat from that moment. */
-  async profileChanged(backend, change, { before, after }) {
-    if (before?.status !== 'active' || after.status === 'active') return;
-    const upcoming = await endingAfter(
-      eventsOfMember(backend.db, after.id),
-      backend.clock.now(),
-    ).get();
-    for (const { ref } of upcoming.docs) {
-      const event = await change.read(ref);
-      if (event?.status !== 'scheduled' || !holdsSeat(event, after.id)) continue;
-      const isHost = event.hostId === after.id;
-      writeEvent(
-        change,
-        isHost ? callOff(backend, change, event) : await freeSeat(backend, change, event, after.id),
-      );
-    }
-  },
+  profileChanged: vacateEvents,
 
-  async erase(backend, memberId) {
-    const { db } = backend;
-    for await (const page of pagesOf(eventsOfMember(db, memberId))) {
-      await Promise.all(page.map(({ id }) => eraseFromEvent(backend, id, memberId)));
-    }
+  async erase({ db }, memberId) {
+    await changeEach(eventsOfMember(db, memberId), (change, event) =>
+      eraseFromEvent(change, event, memberId),
+    );
     await deleteAll(seatAlerts(db).where('userId', '==', memberId));
     await coffeeNowHosts(db).doc(memberId).delete();
     await coffeeNowAlerts(db).doc(memberId).delete();

@@ -1,7 +1,6 @@
 import { omit, without } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
-import { deleteAll, type Backend } from '../runtime';
-import { changeEach } from './changeEach';
+import { changeEach, deleteAll, type Backend } from '../runtime';
 import { invites, newcomerWatches, pairs, skips, ties, usage } from './collections';
 import { lockPair } from './pair';
 import { matchesOf } from './readMatches';

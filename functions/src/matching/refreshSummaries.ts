@@ -1,8 +1,7 @@
 import { summaryOf, type MemberSummary } from '@bahane/domain';
 import { isEqual } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
-import type { Change, ProfileChange } from '../runtime';
-import { changeEach } from './changeEach';
+import { changeEach, profiles, type Change, type ProfileChange } from '../runtime';
 import { invites } from './collections';
 import { matchesOf } from './readMatches';
 
@@ -12,9 +11,9 @@ export function refreshSummaries(change: Change, { before, after }: ProfileChang
   change.afterCommit(() => spread(change.db, summaryOf(after)));
 }
 
-function spread(db: Firestore, summary: MemberSummary) {
+async function spread(db: Firestore, summary: MemberSummary): Promise<void> {
   const { id } = summary;
-  return Promise.all([
+  await Promise.all([
     changeEach(invites(db).where('fromId', '==', id), (change, _, ref) => {
       change.update(ref, { from: summary });
     }),
@@ -26,4 +25,7 @@ function spread(db: Firestore, summary: MemberSummary) {
       change.set(ref, { ...match, members: { ...match.members, [id]: summary } });
     }),
   ]);
+  // A later edit may have spread first, and just been overwritten.
+  const latest = (await profiles(db).doc(id).get()).data();
+  if (latest && !isEqual(summaryOf(latest), summary)) await spread(db, summaryOf(latest));
 }

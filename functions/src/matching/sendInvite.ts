@@ -11,7 +11,15 @@ import {
 } from '@bahane/domain';
 import { pick } from 'es-toolkit';
 import { queueNotice } from '../notifications';
-import { commitIfUnchanged, operation, purgedAt, type Backend, type Change } from '../runtime';
+import {
+  commitIfUnchanged,
+  holdCaller,
+  operation,
+  profiles,
+  purgedAt,
+  type Backend,
+  type Change,
+} from '../runtime';
 import { isUnlimited, readUsage, saveUsage } from './allowance';
 import { approach } from './approach';
 import { invites } from './collections';
@@ -20,8 +28,12 @@ import { inviteNotice } from './notices';
 
 export const sendInvite = operation(
   matchingOperations.sendInvite,
-  (backend, caller, { memberId, message }) =>
+  (backend, { id }, { memberId, message }) =>
     commitIfUnchanged(backend.db, async (change) => {
+      const [caller] = await Promise.all([
+        holdCaller(change, id),
+        change.hold(profiles(backend.db).doc(memberId)),
+      ]);
       const { pair, member, relation } = await approach(backend, change, caller, memberId);
       if (relation.kind === 'matched' || relation.kind === 'invited')
         return { matchId: pair.matchId };

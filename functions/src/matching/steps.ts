@@ -1,8 +1,7 @@
 import { inviteExpiresAt, inviteStatusAt, type Invite } from '@bahane/domain';
 import { omit } from 'es-toolkit';
-import { readAll, type Purgeable, type ReportTarget, type Steps } from '../runtime';
+import { changeEach, readAll, type Purgeable, type ReportTarget, type Steps } from '../runtime';
 import { announceNewcomer } from './announceNewcomer';
-import { changeEach } from './changeEach';
 import { invites, matches, newcomerWatches, usage } from './collections';
 import { erase, leaveMatches, withdrawInvites } from './departure';
 import { lockPair } from './pair';

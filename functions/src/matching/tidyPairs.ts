@@ -1,5 +1,4 @@
-import type { Job } from '../runtime';
-import { changeEach } from './changeEach';
+import { changeEach, type Job } from '../runtime';
 import { pairs } from './collections';
 import { lockPair } from './pair';
 

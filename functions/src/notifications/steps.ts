@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit';
 import { wantsNotice } from '@bahane/domain';
 import { FieldValue } from 'firebase-admin/firestore';
-import { deleteAll, pagesOf, readAll, type Steps } from '../runtime';
+import { changeEach, deleteAll, readAll, type Steps } from '../runtime';
 import { writeSubscriber } from './alertSubscribers';
 import {
   alertSubscribers,
@@ -28,13 +28,10 @@ export const steps: Steps = {
   async erase({ db }, memberId) {
     await deleteAll(devicesOf(db, memberId));
     await deleteAll(queuedNotices(db).where('senderId', '==', memberId));
-    for await (const page of pagesOf(
+    await changeEach(
       queuedNotices(db).where('memberIds', 'array-contains', memberId),
-    )) {
-      await Promise.all(
-        page.map(({ ref }) => ref.update({ memberIds: FieldValue.arrayRemove(memberId) })),
-      );
-    }
+      (change, _, ref) => change.update(ref, { memberIds: FieldValue.arrayRemove(memberId) }),
+    );
     await alertSubscribers(db).doc(memberId).delete();
     await noticeChoices(db).doc(memberId).delete();
   },

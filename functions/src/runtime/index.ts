@@ -1,6 +1,7 @@
 export type { Backend, ProfileChange, ReportTarget, Steps } from './backend';
-export { profiles, type Credentials } from './caller';
+export { holdCaller, profiles, type Credentials } from './caller';
 export type { Change } from './change';
+export { changeEach } from './changeEach';
 export { collection, declaredCollections, purgedAt, type Purgeable } from './collection';
 export { commitIfUnchanged } from './commitIfUnchanged';
 export type { ServerContext } from './context';

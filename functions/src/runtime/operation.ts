@@ -1,6 +1,7 @@
-import { Refusal, type Operation, type OutputOf, type ParsedInputOf } from '@bahane/domain';
+import type { Operation, OutputOf, ParsedInputOf } from '@bahane/domain';
 import type { Backend } from './backend';
 import { admit, type Callers, type Credentials } from './caller';
+import { parseInput } from './parseInput';
 import { spendCall } from './rateLimit';
 
 export interface ServedOperation {
@@ -21,15 +22,12 @@ export function operation<Op extends Operation>(
     contract,
     async run(backend, credentials, input) {
       const caller = await admit(backend, contract.access, credentials);
-      const parsed = contract.input.safeParse(input);
-      if (!parsed.success) {
-        throw new Refusal('invalid-input', { field: parsed.error.issues[0]?.path.join('.') ?? '' });
-      }
+      const parsed = parseInput(contract, input);
       if (contract.rate) {
         const key = `${contract.name} ${credentials.uid ?? credentials.ip}`;
         await spendCall(backend, key, contract.rate);
       }
-      return handle(backend, caller as Callers[Op['access']], parsed.data);
+      return handle(backend, caller as Callers[Op['access']], parsed);
     },
   };
 }

@@ -1,7 +1,7 @@
 import { isListing } from '@bahane/domain';
 import { pick, without } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
-import { commitIfUnchanged, pagesOf, readAll, type Steps } from '../runtime';
+import { changeEach, commitIfUnchanged, readAll, type Steps } from '../runtime';
 import { blockedIdsOf, editSeparations, readBlockList } from './blocks';
 import { blockLists, reportPhotos, reports, separations } from './collections';
 
@@ -11,6 +11,8 @@ const reportsBy = (db: Firestore, memberId: string) =>
 async function eraseBlocks(db: Firestore, memberId: string) {
   for (const otherId of await blockedIdsOf(db, memberId)) {
     await commitIfUnchanged(db, async (change) => {
+      // The other member may have been erased in the meantime.
+      if (!(await change.read(separations(db).doc(otherId)))) return;
       const members = (await readBlockList(change, otherId)).filter(({ id }) => id !== memberId);
       change.set(blockLists(db).doc(otherId), { members });
       await editSeparations(change, otherId, (ids) => without(ids, memberId));
@@ -24,24 +26,19 @@ async function eraseBlocks(db: Firestore, memberId: string) {
     .commit();
 }
 
-async function eraseReportsAbout(db: Firestore, memberId: string) {
-  for await (const page of pagesOf(reports(db).where('authorId', '==', memberId))) {
-    const batch = db.batch();
-    for (const report of page) {
-      if (isListing(report.data().targetType)) batch.update(report.ref, { authorId: null });
-      else batch.delete(report.ref).delete(reportPhotos(db).doc(report.id));
-    }
-    await batch.commit();
-  }
+function eraseReportsAbout(db: Firestore, memberId: string) {
+  return changeEach(reports(db).where('authorId', '==', memberId), (change, report, ref) => {
+    if (isListing(report.targetType)) return change.update(ref, { authorId: null });
+    change.delete(ref);
+    change.delete(reportPhotos(db).doc(report.id));
+  });
 }
 
 /** Someone who leaves because of abuse still has their report decided. */
-async function anonymiseReportsBy(db: Firestore, memberId: string) {
-  for await (const page of pagesOf(reportsBy(db, memberId))) {
-    const batch = db.batch();
-    for (const { ref } of page) batch.update(ref, { reporterId: null, detail: '' });
-    await batch.commit();
-  }
+function anonymiseReportsBy(db: Firestore, memberId: string) {
+  return changeEach(reportsBy(db, memberId), (change, _, ref) => {
+    change.update(ref, { reporterId: null, detail: '' });
+  });
 }
 
 export const steps: Steps = {

@@ -48,6 +48,14 @@ describe('addVenue', () => {
     expect(JSON.stringify(venue)).not.toContain(author.id);
   });
 
+  it('takes what the author changed before a retry, until a moderator decides', async () => {
+    await add();
+    await add({ name: 'Liman Kahvecisi' });
+    await decide({ status: 'approved' });
+    await add({ name: 'Too late' });
+    expect(await onMap()).toMatchObject([{ name: 'Liman Kahvecisi' }]);
+  });
+
   it('gives the author the reason for a rejection, and takes no second verdict', async () => {
     await add();
     await decide({ status: 'rejected', reason: 'It has closed.' });

@@ -1,10 +1,11 @@
 import { selectViewpoint } from '@bahane/app/src/core/account';
 import { eventsApi, liveSeats, selectListedEvent } from '@bahane/app/src/core/events';
 import { ownEntitlement } from '@bahane/app/src/core/membership';
+import { Failure } from '@bahane/app/src/core/runtime';
 import { eventsOperations, NO_EVENT_FILTER } from '@bahane/domain';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { setTier } from '../../../dev/seed/account';
-import { addEvent } from '../../../dev/seed/events';
+import { addEvent, eventFieldsOf } from '../../../dev/seed/events';
 import { openPhone } from '../../support/phone';
 import { outcomeOf, useStage } from '../../support/stage';
 
@@ -49,4 +50,29 @@ test('seats follow another member’s join, and a listed event outlasts an offli
   await phone.setOnline(false);
   await phone.restart();
   expect(selectListedEvent(phone.state(), id)).toMatchObject({ title: 'Filter break in Moda' });
+});
+
+test('after a lost reply, publishing again gives one event with the latest fields', async () => {
+  const { phone } = await openEventsTab();
+  const { call } = phone.ports.server;
+  async function publish(clientId, changes, { isReplyLost = false } = {}) {
+    vi.spyOn(phone.ports.server, 'call').mockImplementation(async (operation, input) => {
+      const reply = await call(operation, input);
+      return isReplyLost ? Promise.reject(new Failure('unavailable')) : reply;
+    });
+    const input = { ...eventFieldsOf(stage, changes), clientId, matchIds: [] };
+    await phone.dispatch(eventsApi.endpoints.createEvent.initiate(input));
+  }
+  const published = async () =>
+    (await stage.db.collection('events').get()).docs.map((event) => event.get('title')).sort();
+
+  await publish('first-form', { title: 'Fliter hour' }, { isReplyLost: true });
+  await publish('first-form', { title: 'Filter hour' }, { isReplyLost: true });
+  await phone.restart();
+  await publish('second-form', { title: 'Filter hour' });
+  expect(await published()).toEqual(['Filter hour']);
+
+  await publish('third-form', { title: 'Cupping' }, { isReplyLost: true });
+  await publish('fourth-form', { title: 'Latte art' });
+  expect(await published()).toEqual(['Cupping', 'Filter hour', 'Latte art']);
 });

@@ -9,6 +9,7 @@ import {
 import { requirePosition } from '../account';
 import { api, calling, running, type PageRequest } from '../runtime';
 import { PEOPLE_TAG } from '../safety';
+import { publishEvent } from './publishEvent';
 
 export type MyEventsPeriod = InputOf<typeof operations.listMyEvents>['period'];
 type Cursor = EventCursor | null;
@@ -94,7 +95,7 @@ export const eventsApi = api
         ...showsOneEvent,
       }),
 
-      createEvent: build.mutation({ ...calling(operations.createEvent), ...changesEvents }),
+      createEvent: build.mutation({ ...publishEvent, ...changesEvents }),
       hostCoffeeNow: build.mutation({ ...calling(operations.hostCoffeeNow), ...changesEvents }),
       editEvent: build.mutation({ ...calling(operations.editEvent), ...changesEvents }),
       cancelEvent: build.mutation({ ...calling(operations.cancelEvent), ...changesEvents }),

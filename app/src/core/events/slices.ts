@@ -11,6 +11,8 @@ export type EventDraft = Omit<Creation, 'place'> & Partial<Pick<Creation, 'place
 
 interface DraftState {
   draft: EventDraft | null;
+  /** A publication that has had no answer, and so may have got through. */
+  unanswered: { clientId: string; title: string; startsAt: number } | null;
 }
 
 declare module '../runtime/context' {
@@ -34,9 +36,16 @@ export const eventFilterSlice = createSlice({
 /** The event that the member began and has not published. It survives a restart. */
 export const eventDraftSlice = createSlice({
   name: 'eventDraft',
-  initialState: (): DraftState => ({ draft: null }),
+  initialState: (): DraftState => ({ draft: null, unanswered: null }),
   reducers: {
-    eventDraftChanged: (_, { payload }: PayloadAction<EventDraft | null>) => ({ draft: payload }),
+    eventDraftChanged: (state, { payload }: PayloadAction<EventDraft | null>) => ({
+      ...state,
+      draft: payload,
+    }),
+    unansweredChanged: (state, { payload }: PayloadAction<DraftState['unanswered']>) => ({
+      ...state,
+      unanswered: payload,
+    }),
   },
   selectors: { selectEventDraft: ({ draft }) => draft },
 });

@@ -1,5 +1,7 @@
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import { commitIfUnchanged, pagesOf, type Change } from '../runtime';
+import type { Change } from './change';
+import { commitIfUnchanged } from './commitIfUnchanged';
+import { pagesOf } from './pages';
 
 /** Gives each document of a query a change of its own, as it is by then, unless it has gone. */
 export async function changeEach<Doc extends object>(
