@@ -27,7 +27,14 @@ export default defineConfig({
         },
       },
       { test: { name: 'rules', include: ['tests/rules/**/*.test.ts'], ...againstEmulators } },
-      { test: { name: 'release', include: ['tests/release/*.test.ts'], hookTimeout: 900_000 } },
+      {
+        test: {
+          name: 'release',
+          include: ['tests/release/*.test.ts'],
+          hookTimeout: 900_000,
+          testTimeout: 120_000,
+        },
+      },
     ],
   },
 });

@@ -1,6 +1,6 @@
 // Writes the package that `firebase deploy` uploads. Cloud Build knows nothing of the workspace, so
 // all but the `dependencies` is bundled, and the manifest pins those to the versions tested here.
-import { readFile, writeFile } from 'node:fs/promises';
+import { readFile, rm, writeFile } from 'node:fs/promises';
 import { build } from 'esbuild';
 import { mapValues } from 'es-toolkit';
 
@@ -9,6 +9,7 @@ const readJson = async (file) => JSON.parse(await readFile(file, 'utf8'));
 const { name, dependencies } = await readJson('package.json');
 const { packages } = await readJson('../package-lock.json');
 
+await rm('dist', { recursive: true, force: true });
 await build({
   entryPoints: ['src/index.ts'],
   outfile: 'dist/index.js',

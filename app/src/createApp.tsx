@@ -6,10 +6,12 @@ import type { Session } from './core/openSession';
 import { selectMemberId, type Ports } from './core/runtime';
 import { startLanguage } from './ui/language/startLanguage';
 import { Root } from './ui/navigation/Root';
+import { holdSplash } from './ui/navigation/splash';
 import { PortsContext } from './ui/runtime';
 
 /** Adapters in, app out. */
 export function createApp(ports: Ports) {
+  holdSplash();
   const i18n = startLanguage();
 
   return function App() {

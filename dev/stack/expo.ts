@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { ROOT } from './paths';
 import { startService } from './service';
@@ -13,23 +13,16 @@ const OFFLINE = {
   BROWSER: 'none',
 };
 
-/** Runs `expo export` in one of the repository's Expo projects. */
-export async function expoExport(
-  project: string,
-  args: string[],
-  env: Record<string, string> = {},
-) {
-  await promisify(execFile)(process.execPath, [EXPO_CLI, 'export', '--max-workers', '2', ...args], {
-    cwd: join(ROOT, project),
-    env: {
-      ...process.env,
-      ...OFFLINE,
-      NODE_ENV: 'production',
-      EXPO_PUBLIC_DEV_STACK: undefined,
-      ...env,
-    },
+/** Runs a command of Expo's for a release, in one of the repository's Expo projects. */
+export async function runExpo(project: string, args: string[]) {
+  await promisify(execFile)(process.execPath, [EXPO_CLI, ...args], {
+    cwd: resolve(ROOT, project),
+    env: { ...process.env, ...OFFLINE, NODE_ENV: 'production', EXPO_PUBLIC_DEV_STACK: undefined },
   });
 }
+
+export const expoExport = (project: string, args: string[]) =>
+  runExpo(project, ['export', '--max-workers', '2', ...args]);
 
 const ROUTINE = /^$|^(Starting|Waiting on|Logs for|Networking has been disabled|Skipping)|[▓░]/;
 

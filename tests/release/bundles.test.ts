@@ -1,55 +1,38 @@
-import { execFileSync } from 'node:child_process';
-import { readFileSync, statSync } from 'node:fs';
-import { extname, join } from 'node:path';
+import { statSync } from 'node:fs';
+import { join } from 'node:path';
 import { sumBy, uniq } from 'es-toolkit';
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, expect, it } from 'vitest';
 import { expoExport } from '../../dev/stack/expo';
 import { localPath } from '../../dev/stack/paths';
+import { devToolingIn, readJson } from './support';
 
-const DEV_TOOLING = /^[./]*(dev|tests|e2e|bench)\/|@bahane\/dev/;
+const IOS_BUDGET_MB = 7.5;
 const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
-const readJson = (file) => JSON.parse(readFileSync(file, 'utf8'));
 
-describe('the phone bundles', () => {
-  const folder = localPath('release');
+const folder = localPath('release');
+const filesOf = (platform) => readJson(folder, 'metadata.json').fileMetadata[platform];
 
-  beforeAll(() =>
-    expoExport('app', [
-      ...['--platform', 'ios', '--platform', 'android'],
-      ...[
-        '--source-maps',
-        '--output-dir',
-        folder,
-        ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
-      ],
-    ]),
-  );
+beforeAll(() =>
+  expoExport('app', [
+    ...['--platform', 'ios', '--platform', 'android', '--source-maps', '--output-dir', folder],
+    ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
+  ]),
+);
 
-  it.each(['ios', 'android'])('%s has the real adapters and no dev tooling', (platform) => {
-    const { bundle, assets } = readJson(join(folder, 'metadata.json')).fileMetadata[platform];
-    const { sources } = readJson(join(folder, `${bundle}.map`));
-    const shipped = uniq([bundle, ...assets.map(({ path }) => path)]);
-    const megabytes = sumBy(shipped, (file) => statSync(join(folder, file)).size) / 1e6;
-    process.stdout.write(
-      `${platform}: ${megabytes.toFixed(2)} MB (${extname(bundle)} and assets)\n`,
-    );
-
+it.each(['ios', 'android'])(
+  '%s has the real adapters, Sentry’s id and no dev tooling',
+  (platform) => {
+    const { sources, debugId } = readJson(folder, `${filesOf(platform).bundle}.map`);
     expect(sources).toContainEqual(expect.stringContaining('react-native-mmkv-storage'));
-    expect(sources.filter((source) => DEV_TOOLING.test(source))).toEqual([]);
-  });
-});
+    expect(debugId).toMatch(/^[\da-f-]{36}$/);
+    expect(devToolingIn(sources)).toEqual([]);
+  },
+);
 
-describe('the functions package', () => {
-  beforeAll(() => void execFileSync(process.execPath, ['functions/build.mjs']));
-
-  it('has the real services and no dev tooling', () => {
-    const { sources } = readJson('functions/dist/index.js.map');
-    expect(sources).toContain('../src/productionServices.ts');
-    expect(sources.filter((source) => DEV_TOOLING.test(source))).toEqual([]);
-  });
-
-  it('installs outside the workspace', () => {
-    const { dependencies, devDependencies } = readJson('functions/dist/package.json');
-    expect(Object.keys({ ...dependencies, ...devDependencies }).join()).not.toContain('@bahane');
-  });
+it.runIf(HAS_HERMES_COMPILER)(`keeps iOS bytecode and assets within ${IOS_BUDGET_MB} MB`, () => {
+  const { bundle, assets } = filesOf('ios');
+  const shipped = uniq([bundle, ...assets.map(({ path }) => path)]);
+  const megabytes = sumBy(shipped, (file) => statSync(join(folder, file)).size) / 1e6;
+  process.stdout.write(`iOS bytecode and assets: ${megabytes.toFixed(2)} MB\n`);
+  expect(megabytes).toBeLessThanOrEqual(IOS_BUDGET_MB);
 });

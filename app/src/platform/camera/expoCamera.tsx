@@ -1,8 +1,8 @@
 import { SYMBOLOGIES } from '@bahane/domain';
-import { Camera as Permissions, CameraView, type PermissionResponse } from 'expo-camera';
+import { Camera as Permissions, CameraView } from 'expo-camera';
 import { useLayoutEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Camera, CameraPermission, PreviewProps } from '../../core/catalogue';
+import type { Camera, PreviewProps } from '../../core/catalogue';
 
 const RETAIL_CODES = { barcodeTypes: [...SYMBOLOGIES] };
 
@@ -31,10 +31,13 @@ function Preview({ torch, onReady, onCode, onFailure }: PreviewProps) {
   );
 }
 
-const statusOf = ({ status }: PermissionResponse): CameraPermission => status;
-
 export const expoCamera: Camera = {
-  permission: () => Permissions.getCameraPermissionsAsync().then(statusOf),
-  ask: () => Permissions.requestCameraPermissionsAsync().then(statusOf),
+  async permission() {
+    const { granted, canAskAgain } = await Permissions.getCameraPermissionsAsync();
+    if (granted) return 'granted';
+    // Android also says "denied" once an "Only this time" has run out.
+    return canAskAgain ? 'undetermined' : 'denied';
+  },
+  ask: async () => (await Permissions.requestCameraPermissionsAsync()).status,
   Preview,
 };

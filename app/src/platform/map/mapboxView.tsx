@@ -37,6 +37,8 @@ function MapboxView({
     <MapView
       style={StyleSheet.absoluteFill}
       styleURL={StyleURL.Light}
+      // Android's default surface ignores rounded corners and lags behind screen transitions.
+      surfaceView={false}
       scrollEnabled={!still}
       zoomEnabled={!still}
       rotateEnabled={false}

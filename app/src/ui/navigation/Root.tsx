@@ -9,6 +9,7 @@ import { linksFor } from './links';
 import { OpeningScreen } from './OpeningScreen';
 import { screensFor } from './screens';
 import { SLOTS } from './slots';
+import { SplashEnd } from './splash';
 import { TabsScreen } from './TabsScreen';
 import { useProfileLanguage, useStanding } from './useStanding';
 
@@ -34,6 +35,7 @@ export function Root() {
     >
       <StatusBar style="light" />
       <DesignProvider haptics={haptics} offline={!isOnline}>
+        <SplashEnd />
         <ErrorBoundary onError={(error) => crashes.report(error)} FallbackComponent={CrashScreen}>
           <SlotsContext value={SLOTS}>
             {standing === 'unknown' ? <OpeningScreen /> : <Screens standing={standing} />}
