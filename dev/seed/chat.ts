@@ -81,7 +81,7 @@ export async function seedChat(stage: Stage): Promise<void> {
       const match = talking[index];
       if (!match) break;
       const endsAt = Math.min(
-        stage.now(),
+        stage.now() - index * HOUR,
         Math.max(stage.now() - index * DAY, match.createdAt + HOUR),
       );
       const unanswered = takeRightWhile(script, ([speaker]) => speaker !== 'own').length;

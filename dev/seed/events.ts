@@ -5,6 +5,7 @@ import {
   eventsOperations,
   HOUR,
   liveSeatsOf,
+  scoreCompatibility,
   startOfIstanbulDay,
   type CoffeeEvent,
   type EventFields,
@@ -19,7 +20,7 @@ import {
   storedEventOf,
 } from '@bahane/functions/src/events';
 import { profiles, readAll } from '@bahane/functions/src/runtime';
-import { chunk } from 'es-toolkit';
+import { chunk, orderBy } from 'es-toolkit';
 import { PERSONAS } from './personas';
 import { OPEN_TABLES, PROGRAMME } from './programme';
 import type { Stage } from './stage';
@@ -93,7 +94,14 @@ export async function saveEvents({ db, now }: Stage, invented: CoffeeEvent[]): P
 export async function seedEvents(stage: Stage): Promise<void> {
   const now = stage.now();
   const members = await readAll(profiles(stage.db).limit(CROWD));
-  const crowd = members.map(({ id }) => id).filter((id) => !(id in PERSONAS));
+  // The first of them host the nearest tables, so let those suit the Free persona.
+  const crowd = orderBy(
+    members,
+    [(member) => scoreCompatibility(PERSONAS.free, member, now).total],
+    ['desc'],
+  )
+    .map(({ id }) => id)
+    .filter((id) => !(id in PERSONAS));
 
   async function invent(cafe: number, guests: number, spec: Partial<CoffeeEvent>) {
     const [regular = PERSONAS.premium.id, ...others] = crowd.slice(cafe, cafe + guests + 1);

@@ -2,7 +2,7 @@ import { tr } from '@bahane/app/src/ui/language/tr';
 import { en } from '@bahane/app/src/ui/language/en';
 import { CALL_TIMEOUT, type Language } from '@bahane/domain';
 import type { Page } from '@playwright/test';
-import { kebabCase } from 'es-toolkit';
+import { kebabCase, noop } from 'es-toolkit';
 import { devStack } from '../../dev/addresses';
 import { expect, setSwitches, shot } from '../support';
 import { savePictures } from '../support/shot';
@@ -21,10 +21,13 @@ function followLink(path: string) {
   dispatchEvent(new PopStateEvent('popstate'));
 }
 
+export const silenceBackend = (page: Page) =>
+  page.route(({ port }) => Number(port) !== devStack().console, noop);
+
 function take(page: Page, step: Step) {
   if (typeof step !== 'string') return step(page);
   if (step.startsWith('/')) return page.evaluate(followLink, step);
-  return (['button', 'tab', 'radio', 'checkbox'] as const)
+  return (['button', 'tab', 'switch', 'checkbox'] as const)
     .map((role) => page.getByRole(role, { name: step }))
     .reduce((either, control) => either.or(control))
     .first()
@@ -59,13 +62,9 @@ export function guideOf(page: Page, language: Language, visitor: string) {
   return {
     visit: (stops: Stops) => walk(stops, settled),
 
-    /** The backend goes silent, then the app gives up on it, then the phone loses its network. */
+    /** At each stop the app waits for a silent backend, gives up, and then loses its network. */
     async visitUnanswered(stops: Stops) {
       await page.clock.install();
-      await page.route(
-        ({ port }) => Number(port) !== devStack().console,
-        () => undefined,
-      );
       await walk(stops, async (name) => {
         await picture(`${name} loading`);
         await page.clock.fastForward(CALL_TIMEOUT);

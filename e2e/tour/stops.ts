@@ -1,10 +1,12 @@
-import type { Stops, WORDS } from './guide';
+import { silenceBackend, type Stops, type WORDS } from './guide';
 import type { World } from './world';
 
 type Plan = (words: (typeof WORDS)['en'], world: World) => Stops;
 
 const typing = (label: string, text: string) => (page) =>
   page.getByLabel(label, { exact: true }).fill(text);
+
+const seeing = (text: string) => (page) => page.getByText(text).first().waitFor();
 
 const toTheEnd = async (page) => {
   await page.mouse.move(8, 400);
@@ -25,14 +27,16 @@ export const VISITS: Record<string, Plan> = {
     'Onboarding cities': [account.home.pick],
   }),
   suspended: () => ({ Suspended: [] }),
-  free: ({ account, chat, events, spots }, world) => ({
+  free: ({ account, events, spots }, world) => ({
     Discover: [],
     Events: ['/events'],
     'Events map': [events.list.showMap],
     Spots: ['/spots'],
+    'Spots preview': ['Lodos Kavurma Evi'],
     'Spots list': [spots.showList],
     Chats: ['/chats'],
-    Chat: [chat.unread_one.replace(/^\S+ /, '')],
+    Chat: ['Cumartesi Moda'],
+    'Chat with a photo': [`/chats/${world.photoChat}`],
     'Chat with a note': [`/chats/${world.chatWithNote}`],
     Profile: ['/profile'],
     Invites: ['/invites'],
@@ -111,21 +115,33 @@ export const VISITS: Record<string, Plan> = {
 
 /** Each of these is pictured while it loads, once it has failed, and offline. */
 export const UNANSWERED_VISITS: Record<string, Plan> = {
-  free: ({ spots }, world) => ({
+  free: ({ matching: { filters }, spots }, world) => ({
+    Discover: [filters.title, filters.baristasOnly, silenceBackend, filters.apply],
     Events: ['/events'],
     Spots: ['/spots'],
     'Spots list': [spots.showList],
     Chat: [`/chats/${world.chatWithNote}`],
     Member: ['/members/business'],
     Event: [`/events/${world.event}`],
-    CoffeeNow: ['/coffee-now'],
     MyEvents: ['/my-events'],
     Venue: [`/venues/${world.venue}`],
     MyRecommendations: ['/recommendations'],
     Coffee: [`/coffees/${world.coffee}`],
+    Brand: [`/brands/${world.brand}`],
     Shelf: ['/shelf'],
     Origins: ['/origins'],
+    Origin: [`/origins/${world.origin}`],
   }),
-  business: () => ({ Business: ['/business'] }),
-  admin: () => ({ AdminQueue: ['/admin'] }),
+  business: ({ spots }, { brand, event }) => ({
+    'Venue from its row': ['/spots', spots.showList, seeing('Kuytu'), silenceBackend, 'Kuytu'],
+    Business: ['/business'],
+    BrandCoffees: [`/business/brands/${brand}/coffees`],
+    HostedEvents: ['/business/events'],
+    GuestList: [`/business/events/${event}`],
+  }),
+  admin: () => ({
+    AdminQueue: [silenceBackend, '/admin'],
+    SuspendedMembers: ['/admin/suspended'],
+    AuditLog: ['/admin/log'],
+  }),
 };

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import {
   chatOperations,
   cityById,
+  matchingOperations,
   moderationOperations,
   QUEUE_KINDS,
   safetyOperations,
@@ -31,9 +32,18 @@ async function addReportedPhoto(stage: Stage) {
   return matchId;
 }
 
+async function addMatchWithNote(stage: Stage) {
+  const { methods, tasteNotes } = free;
+  const inviter = await stage.addMember({ displayName: 'Defne', methods, tasteNotes });
+  const message = 'Yeni bir Kenya açtım, ikinci bir görüş lazım.';
+  await stage.call(inviter, matchingOperations.sendInvite, { memberId: free.id, message });
+  await stage.call(free, matchingOperations.sendInvite, { memberId: inviter.id });
+  return (await addMatch(stage, free, inviter)).id;
+}
+
 /** Seeds İstanbul, adds what the seed lacks, and finds something for each screen to show. */
 export async function buildWorld(stage: Stage) {
-  await seed(stage, { members: 60 });
+  await seed(stage);
   await stage.addMember({ id: 'kars', cityId: KARS.id, position: KARS.centre });
   await stage.backend.auth.createUser({
     uid: 'newcomer',
@@ -66,10 +76,7 @@ export async function buildWorld(stage: Stage) {
     origin: (await stage.db.doc(`coffees/${GUJI_ID}`).get()).get('originIds')[0],
     brand: await idOf('brands', isManaged),
     venue: await idOf('venues', isManaged),
-    chatWithNote: await idOf(
-      'matches',
-      ({ listedFor, notes }) => listedFor.includes(free.id) && notes.length > 0,
-    ),
+    chatWithNote: await addMatchWithNote(stage),
     event: await idOf('events', ({ type }) => type === 'workshop'),
     queued: Object.fromEntries(await Promise.all(QUEUE_KINDS.map(newestIn))),
   };

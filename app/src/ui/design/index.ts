@@ -37,7 +37,7 @@ export { Row, Stack } from './foundation/Stack';
 export { Surface, useSurface } from './foundation/Surface';
 export { Tappable } from './foundation/Tappable';
 export { Text } from './foundation/Text';
-export { useBottomClearance } from './layout/clearance';
+export { useBottomClearance, useTopEdge } from './layout/clearance';
 export { CrashScreen } from './layout/CrashScreen';
 export { OfflineBanner } from './layout/OfflineBanner';
 export { PagedList } from './layout/PagedList';

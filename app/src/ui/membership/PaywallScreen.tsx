@@ -1,5 +1,6 @@
 import { FREE_INVITES_PER_DAY, FREE_PROFILES_PER_DAY, PAID_TIERS } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Brewer, Button, Notice, Row, Screen, Stack, Text } from '../design';
 import { useAppNavigation, useIsOnline, type ScreenProps } from '../runtime';
 import { Comparison } from './Comparison';
@@ -7,11 +8,14 @@ import { PlanCard } from './PlanCard';
 import { usePaywall } from './usePaywall';
 
 const LIMITS = { invites: FREE_INVITES_PER_DAY, profiles: FREE_PROFILES_PER_DAY };
+/** On a narrower phone the headline needs the whole line. */
+const ROOM_FOR_BREWER = 360;
 
 export function PaywallScreen({ route: { params } }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation(['membership', 'account']);
   const navigation = useAppNavigation();
   const paywall = usePaywall(params?.reason);
+  const hasRoom = useWindowDimensions().width >= ROOM_FOR_BREWER;
 
   return (
     <Screen modal title={t('title')} footer={<Checkout {...paywall} />}>
@@ -19,7 +23,7 @@ export function PaywallScreen({ route: { params } }: ScreenProps<'Paywall'>) {
         <Text role="heading" variant="title" flex>
           {t(`reason.${params?.reason ?? 'none'}`, LIMITS)}
         </Text>
-        <Brewer method={paywall.chosen === 'business' ? 'espresso' : 'pourOver'} />
+        {hasRoom && <Brewer method={paywall.chosen === 'business' ? 'espresso' : 'pourOver'} />}
       </Row>
       <Row role="radiogroup" aria-label={t('title')} gap="xs" align="stretch">
         {PAID_TIERS.map((tier) => (

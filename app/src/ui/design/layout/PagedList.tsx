@@ -91,9 +91,13 @@ export function PagedList<Item>({
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
-      contentContainerStyle={{ paddingHorizontal: space.md, paddingTop: space.xs, paddingBottom }}
+      contentContainerStyle={{ ...styles.content, paddingBottom }}
     />
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingBottom: space.sm } });
+const styles = StyleSheet.create({
+  // It grows so that an empty state stands in the middle.
+  content: { flexGrow: 1, paddingHorizontal: space.md, paddingTop: space.xs },
+  header: { paddingBottom: space.sm },
+});

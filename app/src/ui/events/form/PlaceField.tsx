@@ -36,7 +36,9 @@ function Suggestions({
   if (cafes.length === 0) return null;
   return (
     <Stack>
-      <Text tone="secondary">{title}</Text>
+      <Text tone="secondary" style={styles.suggested}>
+        {title}
+      </Text>
       {cafes.slice(0, CAFES_SUGGESTED).map((cafe) => (
         <VenueRow key={cafe.id} venue={cafe} onPress={() => onChange(placeAt(cafe))} />
       ))}
@@ -82,4 +84,7 @@ export function PlaceField({ value, onChange, startsAt, suggest, ...field }: Pla
   );
 }
 
-const styles = StyleSheet.create({ caption: { paddingHorizontal: space.md } });
+const styles = StyleSheet.create({
+  caption: { paddingHorizontal: space.md },
+  suggested: { paddingVertical: space.xs },
+});

@@ -60,7 +60,7 @@ export const tr: typeof en = {
     live: 'Şu an yakınında',
     showAll: 'Hepsini göster ({{total}})',
     alertReason:
-      'Damağı sana uyan biri yakınında masa açınca haberin olsun. Günde en fazla {{limit}} kez.',
+      'Damak tadı sana uyan biri yakınında masa açınca haberin olsun. Günde en fazla {{limit}} kez.',
     start: 'Ne zaman',
     startNow: 'Hemen',
     startIn: '{{minutes}} dk',
@@ -77,7 +77,7 @@ export const tr: typeof en = {
   },
   place: {
     label: 'Yer',
-    choose: 'Mekân seç ya da haritada işaretle',
+    choose: 'Buluşma yerini seç',
     change: 'Değiştir',
     missing: 'Nerede buluşacağınızı seç.',
     closed: 'Çalışma saatlerine göre bu mekân o saatte kapalı.',

@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapCamera } from '../../../core/places';
 import {
   Chip,
@@ -19,6 +18,7 @@ import {
   Tappable,
   Text,
   useBottomClearance,
+  useTopEdge,
   withAlpha,
 } from '../../design';
 import { PinMap } from '../../places';
@@ -55,7 +55,9 @@ function MapHeader({ spots }: { spots: Spots }) {
 export function SpotsMap({ spots, focus }: { spots: Spots; focus?: MapCamera }) {
   const { t } = useTranslation('spots');
   const { map, note, retry } = useSpotsMap(spots);
-  const top = Math.max(useSafeAreaInsets().top, space.xs);
+  const navigation = useAppNavigation();
+  const addFirst = { icon: 'plus', onPress: () => navigation.navigate('AddVenue') } as const;
+  const top = useTopEdge();
   return (
     <Stack flex>
       {useIsFocused() && <StatusBar style="dark" />}
@@ -69,7 +71,7 @@ export function SpotsMap({ spots, focus }: { spots: Spots; focus?: MapCamera }) 
           {retry ? (
             <Chip icon="refresh-cw" label={t('map.failed')} onPress={retry} />
           ) : (
-            note && !map.selected && <Chip label={t(note)} />
+            note && !map.selected && <Chip label={t(note)} {...(note === 'map.none' && addFirst)} />
           )}
         </Row>
       </View>

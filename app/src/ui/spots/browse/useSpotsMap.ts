@@ -52,6 +52,7 @@ export function useSpotsMap({ query, list, isNarrowed }: Spots) {
   const isPartial = data?.hasMore === true || area?.radiusKm === VENUE_REACH_KM;
 
   function note() {
+    if (!venues) return isOnline ? 'map.loading' : 'map.offline';
     if (isPartial) return 'map.zoomIn';
     if (currentData?.pins.length === 0) return isNarrowed ? 'map.noMatch' : 'map.none';
     return query.openNow ? 'filter.openNowNote' : null;

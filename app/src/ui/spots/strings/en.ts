@@ -25,7 +25,9 @@ export const en = {
   },
   map: {
     zoomIn: 'Zoom in to see every cafe.',
-    none: 'No cafes here yet.',
+    loading: 'Looking for cafes…',
+    offline: 'Connect to see the cafes here.',
+    none: 'No cafes here yet. Add the first',
     noMatch: 'No cafes here match.',
     failed: 'Couldn’t load this area. Try again',
   },

@@ -27,7 +27,9 @@ export const tr: typeof en = {
   },
   map: {
     zoomIn: 'Bütün mekânları görmek için yakınlaştır.',
-    none: 'Buralarda henüz mekân yok.',
+    loading: 'Mekânlar aranıyor…',
+    offline: 'Mekânları görmek için bağlan.',
+    none: 'Henüz mekân yok. İlkini sen ekle',
     noMatch: 'Buralarda aramana uyan mekân yok.',
     failed: 'Bu bölge yüklenemedi. Tekrar dene',
   },
