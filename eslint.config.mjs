@@ -69,6 +69,19 @@ export default defineConfig(
     ),
   },
   {
+    files: ['{app,domain}/src/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        ...['@expo/vector-icons', 'date-fns', 'es-toolkit', 'zod'].map((name) => ({
+          name,
+          message: 'Metro would bundle all of it. Import a subpath, like es-toolkit/array/chunk.',
+        })),
+      ],
+    },
+  },
+  {
     files: ['app/**/*.{ts,tsx}'],
     ignores: [...TESTS, 'app/src/ui/design/tokens.ts', 'app/app.config.ts'],
     rules: {

@@ -1,4 +1,5 @@
-import { range, sum } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
+import { sum } from 'es-toolkit/math/sum';
 import { DAY, MINUTE, startOfIstanbulDay } from '../kernel';
 import type { HoldingKind } from './holding';
 import type { CustomerInsights } from './insights';

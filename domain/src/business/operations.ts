@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import { z } from 'zod/v3';
 import type { MemberSummary } from '../account';
 import { brandFields, COFFEE_LIMITS, coffeeFields, gtinSchema } from '../catalogue';

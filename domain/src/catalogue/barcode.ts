@@ -1,4 +1,5 @@
-import { sum, uniq } from 'es-toolkit';
+import { sum } from 'es-toolkit/math/sum';
+import { uniq } from 'es-toolkit/array/uniq';
 import { z } from 'zod/v3';
 
 export const SYMBOLOGIES = ['ean13', 'ean8', 'upc_a', 'upc_e'] as const;

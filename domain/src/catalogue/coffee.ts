@@ -1,4 +1,5 @@
-import { uniq, uniqBy } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { z } from 'zod/v3';
 import { foldForSearch, idSchema, problem, publicText } from '../kernel';
 import { namesOfOrigin, type OriginSummary } from './origin';

@@ -1,4 +1,5 @@
-import { sortBy, uniq } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniq } from 'es-toolkit/array/uniq';
 import { foldForSearch } from '../kernel';
 
 const TERM_LENGTH = { min: 2, max: 8 };

@@ -1,4 +1,6 @@
-import { sortBy, takeRight, unionBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { takeRight } from 'es-toolkit/array/takeRight';
+import { unionBy } from 'es-toolkit/array/unionBy';
 import { excerptOf } from '../notifications';
 import type { Message } from './message';
 

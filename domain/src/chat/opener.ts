@@ -1,4 +1,5 @@
-import { compact, zip } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { zip } from 'es-toolkit/array/zip';
 import type { BrewMethod, TasteNote } from '../account';
 import type { CommonGround } from '../matching';
 

@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { once } from 'es-toolkit/function/once';
 import { ABUSIVE_SPELLINGS, ABUSIVE_TERMS } from './abusiveTerms';
 
 // Digits, signs, and Cyrillic and Greek letters that stand in for ours. `I` is a stroke that may be

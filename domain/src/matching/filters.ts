@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { z } from 'zod/v3';
 import { BREW_METHODS, MOODS } from '../account';
 import { choiceOf } from '../kernel';

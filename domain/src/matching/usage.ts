@@ -1,4 +1,5 @@
-import { difference, union } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { union } from 'es-toolkit/array/union';
 import { istanbulDay } from '../kernel';
 import { FREE_INVITES_PER_DAY, FREE_PROFILES_PER_DAY } from '../membership';
 

@@ -1,4 +1,5 @@
-import { clamp, orderBy } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import { DAY, HOUR, MINUTE } from '../kernel';
 import { PAID_TIERS, TIERS, type Entitlement, type PaidTier } from './tier';
 

@@ -1,5 +1,5 @@
 import { decode } from '@googlemaps/polyline-codec';
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
 import { z } from 'zod/v3';
 import atlas from './atlas.json';
 import type { Position } from './position';

@@ -1,5 +1,6 @@
 import { decode } from '@googlemaps/polyline-codec';
-import { minBy, once } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
+import { once } from 'es-toolkit/function/once';
 import pointInPolygon from 'point-in-polygon-hao';
 import atlas from './atlas.json';
 import { CITIES, districtsOf, type City } from './cities';

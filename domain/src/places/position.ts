@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit';
+import { round } from 'es-toolkit/math/round';
 import { distanceBetween } from 'geofire-common';
 import { z } from 'zod/v3';
 import { SECOND } from '../kernel';

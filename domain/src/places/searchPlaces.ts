@@ -1,4 +1,5 @@
-import { once, union } from 'es-toolkit';
+import { once } from 'es-toolkit/function/once';
+import { union } from 'es-toolkit/array/union';
 import { foldForSearch } from '../kernel';
 import { CITIES, cityById, districtsOf } from './cities';
 import type { Position } from './position';

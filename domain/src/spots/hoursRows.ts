@@ -1,4 +1,6 @@
-import { groupBy, isEqual, uniqWith } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { uniqWith } from 'es-toolkit/array/uniqWith';
 import { MINUTES_PER_DAY, shiftOf, type OpeningHours } from './openingHours';
 
 /** Hours as a person enters them: the same two clock times on some days. */

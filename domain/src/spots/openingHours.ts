@@ -1,4 +1,6 @@
-import { maxBy, minBy, range } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { minBy } from 'es-toolkit/array/minBy';
+import { range } from 'es-toolkit/math/range';
 import { z } from 'zod/v3';
 import { DAY, MINUTE, startOfIstanbulDay, toIstanbulClock } from '../kernel';
 

@@ -1,5 +1,5 @@
 import { distance as editDistance } from 'fastest-levenshtein';
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import { beginningsOf, searchWordsOf } from '../catalogue';
 
 export const DUPLICATE_VENUE_RADIUS_KM = 0.2;

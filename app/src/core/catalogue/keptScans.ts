@@ -1,6 +1,7 @@
 import { MAX_KEPT_SCANS, type Barcode } from '@bahane/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { orderBy, uniqBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 /** A scan that is not on the server's shelf: not sent yet, or of a code that has no coffee. */
 export interface KeptScan {

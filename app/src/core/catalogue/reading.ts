@@ -1,5 +1,5 @@
 import { companyPrefixOf, type Brand, type BrandSummary, type Coffee } from '@bahane/domain';
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
 import type { DocumentQuery, Documents, UseCase } from '../runtime';
 import { coffeesSeen, type SeenAs } from './seenCoffees';
 

@@ -8,7 +8,8 @@ import {
   type Coffee,
 } from '@bahane/domain';
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { compact, uniqBy } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 /** Two lists, newest first, so that browsing never pushes out a coffee that was opened. */
 type SeenCoffees = Record<'opened' | 'listed', Coffee[]>;

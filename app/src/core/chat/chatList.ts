@@ -1,6 +1,6 @@
 import { partnerIn, unreadIn, type LastMessage, type MemberSummary } from '@bahane/domain';
 import { createSelector } from '@reduxjs/toolkit';
-import { orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import { ownMatches } from '../matching';
 import { selectMemberId, type State } from '../runtime';
 import { selectBlockedIds } from '../safety';

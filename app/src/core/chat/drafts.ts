@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
 
 type Drafts = Record<string, string>;
 type Words = PayloadAction<{ matchId: string; text: string }>;

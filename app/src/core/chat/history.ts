@@ -1,6 +1,6 @@
 import { historyOf, withNewestPage, withOlderPage, type ChatHistory } from '@bahane/domain';
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
 import { api, listen, running, type State, type Stop, type UseCase } from '../runtime';
 import { newestMessages } from './live';
 import { outboxSlice } from './outbox';

@@ -6,7 +6,7 @@ import {
   type MessageContent,
 } from '@bahane/domain';
 import { createSelector } from '@reduxjs/toolkit';
-import { differenceBy } from 'es-toolkit';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { selectMemberId, type State } from '../runtime';
 import { selectHistory } from './history';
 import type { OutboxEntry } from './outbox';

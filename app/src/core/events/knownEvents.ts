@@ -1,5 +1,5 @@
 import type { EventSummary, LiveSeats } from '@bahane/domain';
-import { maxBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
 import { liveQuery, type State } from '../runtime';
 import { eventsApi } from './endpoints';
 

@@ -1,5 +1,5 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import { without } from 'es-toolkit';
+import { without } from 'es-toolkit/array/without';
 import { cameToFront, reconnected, type Problem } from '../runtime';
 import { deckSlice } from './deckSlice';
 
@@ -15,7 +15,14 @@ export interface DealingState {
   gone: string[];
 }
 
-const initialState: DealingState = { isBusy: false, isStale: true, problem: null, cursor: [], inviting: [], gone: [] };
+const initialState: DealingState = {
+  isBusy: false,
+  isStale: true,
+  problem: null,
+  cursor: [],
+  inviting: [],
+  gone: [],
+};
 
 const { dealt, skipped, skipUndone, removed, filtersChosen } = deckSlice.actions;
 
@@ -33,7 +40,12 @@ export const dealingSlice = createSlice({
     ended(dealing) {
       dealing.isBusy = false;
     },
-    failed: (dealing, { payload: problem }: PayloadAction<Problem>) => ({ ...dealing, isBusy: false, isStale: true, problem }),
+    failed: (dealing, { payload: problem }: PayloadAction<Problem>) => ({
+      ...dealing,
+      isBusy: false,
+      isStale: true,
+      problem,
+    }),
     inviteBegan(dealing, { payload: memberId }: PayloadAction<string>) {
       dealing.inviting.push(memberId);
     },

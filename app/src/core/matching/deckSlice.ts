@@ -1,6 +1,16 @@
-import { FREE_HAND_SIZE, NO_DECK_FILTERS, type Deal, type DeckEnd, type DeckFilters, type MemberCard } from '@bahane/domain';
+import {
+  FREE_HAND_SIZE,
+  NO_DECK_FILTERS,
+  type Deal,
+  type DeckEnd,
+  type DeckFilters,
+  type MemberCard,
+} from '@bahane/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { isEqual, omitBy, partition, uniqBy } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { omitBy } from 'es-toolkit/object/omitBy';
+import { partition } from 'es-toolkit/array/partition';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 /** True for a skip and false for one that was undone, by member. */
 type SkipOutbox = Partial<Record<string, boolean>>;
@@ -64,7 +74,10 @@ export const deckSlice = createSlice({
       deck.lastSkipped = null;
     },
     skipsSaved(deck, { payload: saved }: PayloadAction<SkipOutbox>) {
-      deck.unsavedSkips = omitBy(deck.unsavedSkips, (isSkip, memberId) => saved[memberId] === isSkip);
+      deck.unsavedSkips = omitBy(
+        deck.unsavedSkips,
+        (isSkip, memberId) => saved[memberId] === isSkip,
+      );
     },
     removed(deck, { payload: memberId }: PayloadAction<string>) {
       deck.cards = deck.cards.filter(({ id }) => id !== memberId);
@@ -84,7 +97,11 @@ export const deckSlice = createSlice({
   },
 });
 
-export const { skipped: skipCard, skipUndone: undoSkip, filtersChosen: setDeckFilters } = deckSlice.actions;
+export const {
+  skipped: skipCard,
+  skipUndone: undoSkip,
+  filtersChosen: setDeckFilters,
+} = deckSlice.actions;
 
 declare module '../runtime/context' {
   interface State {

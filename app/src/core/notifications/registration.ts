@@ -1,5 +1,5 @@
 import { notificationsOperations as operations, SECOND } from '@bahane/domain';
-import { withTimeout } from 'es-toolkit';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import { selectIsOnline, triage, type UseCase } from '../runtime';
 import { pushSlice } from './pushSlice';
 

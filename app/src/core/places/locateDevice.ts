@@ -1,5 +1,5 @@
 import { POSITION_FIX_TIMEOUT, type Position } from '@bahane/domain';
-import { withTimeout } from 'es-toolkit';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import type { UseCase } from '../runtime';
 import { deviceLocated, locationRefused } from './devicePosition';
 

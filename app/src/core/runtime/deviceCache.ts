@@ -1,4 +1,7 @@
-import { attempt, mapValues, orderBy, throttle } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util/attempt';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { throttle } from 'es-toolkit/function/throttle';
 import { z } from 'zod/v3';
 import type { ApiState } from './api';
 import type { State } from './context';

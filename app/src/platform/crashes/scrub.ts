@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 import type { ErrorEvent } from '@sentry/react-native';
 
 /**
@@ -7,10 +7,23 @@ import type { ErrorEvent } from '@sentry/react-native';
  */
 export function scrub(event: ErrorEvent): ErrorEvent {
   return {
-    ...pick(event, ['type', 'event_id', 'timestamp', 'level', 'platform', 'release', 'dist', 'environment', 'sdk', 'debug_meta']),
+    ...pick(event, [
+      'type',
+      'event_id',
+      'timestamp',
+      'level',
+      'platform',
+      'release',
+      'dist',
+      'environment',
+      'sdk',
+      'debug_meta',
+    ]),
     contexts: { os: event.contexts?.os, device: { model: event.contexts?.device?.model } },
     exception: {
-      values: event.exception?.values?.map((error) => pick(error, ['type', 'stacktrace', 'mechanism'])),
+      values: event.exception?.values?.map((error) =>
+        pick(error, ['type', 'stacktrace', 'mechanism']),
+      ),
     },
   };
 }

@@ -1,5 +1,10 @@
-import { noop } from 'es-toolkit';
-import { impactAsync, notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
+import { noop } from 'es-toolkit/function/noop';
+import {
+  impactAsync,
+  notificationAsync,
+  NotificationFeedbackType,
+  selectionAsync,
+} from 'expo-haptics';
 import type { Haptics } from '../../core/runtime';
 
 const FEEDBACK = {

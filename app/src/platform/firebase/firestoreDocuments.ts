@@ -1,5 +1,5 @@
 import { CALL_TIMEOUT } from '@bahane/domain';
-import { mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import {
   collection,
   doc,

@@ -1,5 +1,5 @@
 import { originName, type Coffee, type OriginSummary } from '@bahane/domain';
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../runtime';
 

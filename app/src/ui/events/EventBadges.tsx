@@ -1,5 +1,5 @@
 import { eventStatusAt, isInEarlyAccess, type EventSummary } from '@bahane/domain';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import { useTranslation } from 'react-i18next';
 import { Badge, Row } from '../design';
 import { useNow } from '../runtime';

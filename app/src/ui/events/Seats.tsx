@@ -1,5 +1,5 @@
 import { isSmallTable, type LiveSeats } from '@bahane/domain';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import { StyleSheet, View } from 'react-native';
 import { radius, Row, Text, useSurface } from '../design';
 import { useEventText } from './useEventText';

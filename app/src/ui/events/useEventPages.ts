@@ -1,5 +1,5 @@
 import type { EventPage } from '@bahane/domain';
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useMemo } from 'react';
 
 /** The events of all pages. One that was moved between two requests could otherwise come twice. */

@@ -6,7 +6,7 @@ import {
   type EventSummary,
   type LiveSeats,
 } from '@bahane/domain';
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import { useTranslation } from 'react-i18next';
 import { useTimeText } from '../runtime';
 

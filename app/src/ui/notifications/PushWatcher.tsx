@@ -1,5 +1,6 @@
 import { NavigationContainerRefContext, useLinkTo } from '@react-navigation/native';
-import { attempt, noop } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util/attempt';
+import { noop } from 'es-toolkit/function/noop';
 import { use, useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { watchPushes } from '../../core/notifications';

@@ -1,5 +1,5 @@
 import type { ReportSubject, ReportTargetType } from '@bahane/domain';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { selectMemberId } from '../../core/runtime';

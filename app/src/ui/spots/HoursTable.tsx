@@ -1,5 +1,5 @@
 import { weekdayOf, WEEKDAYS, type OpeningHours } from '@bahane/domain';
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { useTranslation } from 'react-i18next';
 import { Card, Row, Text } from '../design';
 import { useNow } from '../runtime';

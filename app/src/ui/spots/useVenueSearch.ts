@@ -1,5 +1,5 @@
 import { searchPlaces, VENUE_NAME_LENGTH } from '@bahane/domain';
-import { debounce } from 'es-toolkit';
+import { debounce } from 'es-toolkit/function/debounce';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,5 +1,6 @@
 import { isFeatured, type Venue } from '@bahane/domain';
-import { intersection, union } from 'es-toolkit';
+import { intersection } from 'es-toolkit/array/intersection';
+import { union } from 'es-toolkit/array/union';
 import { useTranslation } from 'react-i18next';
 import { useOwnProfile } from '../account';
 import { Badge, MethodChip, Row, Stack, Text } from '../design';

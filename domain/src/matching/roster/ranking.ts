@@ -1,4 +1,6 @@
-import { intersection, memoize, range } from 'es-toolkit';
+import { intersection } from 'es-toolkit/array/intersection';
+import { memoize } from 'es-toolkit/function/memoize';
+import { range } from 'es-toolkit/math/range';
 import { freshMood, type Profile, type Taste } from '../../account';
 import { istanbulDay } from '../../kernel';
 import { DISTANCE_BANDS } from '../../places';

@@ -1,4 +1,6 @@
-import { groupBy, sortBy, takeWhile } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { takeWhile } from 'es-toolkit/array/takeWhile';
 import { isRecentlyActive, type RosterListing } from './listing';
 import { ranksFor, type MemberRanking } from './ranking';
 import { standingListings, type RosterEdit, type RosterSheet } from './sheets';

@@ -1,4 +1,7 @@
-import { chunk, groupBy, sortBy, uniq } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniq } from 'es-toolkit/array/uniq';
 import { isRecentlyActive, type RosterListing } from './listing';
 
 /** About 60 KB once compressed. */

@@ -1,5 +1,5 @@
 import { BREW_METHODS, type BrewMethod } from '@bahane/domain';
-import { xor } from 'es-toolkit';
+import { xor } from 'es-toolkit/array/xor';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {

@@ -1,7 +1,7 @@
 import { snapToGrid } from '@bahane/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useFocusEffect } from '@react-navigation/native';
-import { cloneDeep } from 'es-toolkit';
+import { cloneDeep } from 'es-toolkit/object/cloneDeep';
 import { useCallback, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { BackHandler, Platform } from 'react-native';

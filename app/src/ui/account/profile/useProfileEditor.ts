@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { accountApi, checkIn } from '../../../core/account';

@@ -1,6 +1,7 @@
 import { venueFields, type Venue, type VenueFields } from '@bahane/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { isEqual, pick } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { pick } from 'es-toolkit/object/pick';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 import { MAX_ROASTERS_PER_VENUE } from '@bahane/domain';
-import { without } from 'es-toolkit';
+import { without } from 'es-toolkit/array/without';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { catalogueApi } from '../../../core/catalogue';

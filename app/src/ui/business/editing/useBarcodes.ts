@@ -1,5 +1,7 @@
 import { parseBarcode } from '@bahane/domain';
-import { isEqual, union, without } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { union } from 'es-toolkit/array/union';
+import { without } from 'es-toolkit/array/without';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,5 +1,5 @@
 import { foldForSearch, type Guest } from '@bahane/domain';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { businessApi } from '../../../core/business';

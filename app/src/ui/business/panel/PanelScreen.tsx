@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 import { useTranslation } from 'react-i18next';
 import { businessApi } from '../../../core/business';
 import {

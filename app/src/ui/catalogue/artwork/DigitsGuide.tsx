@@ -1,4 +1,5 @@
-import { range, sum } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
+import { sum } from 'es-toolkit/math/sum';
 import { View } from 'react-native';
 import Svg, { Circle, Rect } from 'react-native-svg';
 import { art, colors } from '../../design';

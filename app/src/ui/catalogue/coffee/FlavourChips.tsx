@@ -1,5 +1,5 @@
 import { tasteNoteOfFlavour } from '@bahane/domain';
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import { Chip, noteColors, Row } from '../../design';
 
 /** A bag's flavours, each in the colour of the taste note that it belongs to. */

@@ -1,5 +1,6 @@
 import type { Coffee } from '@bahane/domain';
-import { orderBy, uniqBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useEffect } from 'react';
 import {
   resolveKeptScans,

@@ -1,5 +1,6 @@
 import { searchOrigins, type OriginSummary } from '@bahane/domain';
-import { compact, xor } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { xor } from 'es-toolkit/array/xor';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { selectDraft, type ChatSummary } from '../../../core/chat';

@@ -1,6 +1,6 @@
 import type { Message } from '@bahane/domain';
 import { useRecyclingState } from '@shopify/flash-list';
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';

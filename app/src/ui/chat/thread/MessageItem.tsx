@@ -1,5 +1,5 @@
 import type { MemberSummary } from '@bahane/domain';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MessageRow } from '../../../core/chat';

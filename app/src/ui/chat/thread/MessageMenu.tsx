@@ -1,5 +1,5 @@
 import { messageKey, type MemberSummary } from '@bahane/domain';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import { useTranslation } from 'react-i18next';
 import { discardMessage, type MessageRow } from '../../../core/chat';
 import { showToast, type Closable, type MenuAction } from '../../design';

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import { Circle, Path, Rect } from 'react-native-svg';
 import { art, colors } from '../tokens';
 import { Bean } from './shapes';

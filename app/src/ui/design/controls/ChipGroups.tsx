@@ -1,4 +1,4 @@
-import { xor } from 'es-toolkit';
+import { xor } from 'es-toolkit/array/xor';
 import { StyleSheet } from 'react-native';
 import { Row } from '../foundation/Stack';
 import { Chip, type ChipProps } from './Chip';

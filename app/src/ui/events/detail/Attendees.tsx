@@ -1,5 +1,5 @@
 import type { Attendee, EventSummary } from '@bahane/domain';
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { eventsApi } from '../../../core/events';

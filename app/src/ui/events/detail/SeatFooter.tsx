@@ -1,5 +1,5 @@
 import { isGoing, seatsLeft, type EventDetail } from '@bahane/domain';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { useTranslation } from 'react-i18next';
 import { eventsApi } from '../../../core/events';
 import { Button, ConfirmSheet, Row, showToast, useHaptics, useSheet } from '../../design';

@@ -1,5 +1,5 @@
 import { SECOND, type EventDetail, type EventSummary } from '@bahane/domain';
-import { throttle } from 'es-toolkit';
+import { throttle } from 'es-toolkit/function/throttle';
 import { useEffect, useMemo } from 'react';
 import { eventsApi, selectListedEvent } from '../../../core/events';
 import { problemOf } from '../../../core/runtime';

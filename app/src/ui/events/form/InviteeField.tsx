@@ -1,5 +1,6 @@
 import { foldForSearch, MAX_EVENT_INVITES_AT_ONCE, partnerIn } from '@bahane/domain';
-import { sortBy, xor } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { xor } from 'es-toolkit/array/xor';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';

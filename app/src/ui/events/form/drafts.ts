@@ -7,7 +7,7 @@ import {
   type EventType,
   type Profile,
 } from '@bahane/domain';
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 import type { EventDraft } from '../../../core/events';
 
 export const blankDraft = (host: Profile, now: number, type: EventType = 'meetup'): EventDraft => ({

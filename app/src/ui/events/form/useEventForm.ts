@@ -5,7 +5,7 @@ import {
   type RefusalCode,
 } from '@bahane/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { cloneDeep } from 'es-toolkit';
+import { cloneDeep } from 'es-toolkit/object/cloneDeep';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { z } from 'zod/v3';

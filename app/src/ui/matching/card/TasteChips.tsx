@@ -1,5 +1,5 @@
 import type { Taste } from '@bahane/domain';
-import { union } from 'es-toolkit';
+import { union } from 'es-toolkit/array/union';
 import { StyleSheet } from 'react-native';
 import { MethodChip, NoteChip, Row } from '../../design';
 

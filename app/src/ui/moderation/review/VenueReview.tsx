@@ -1,6 +1,7 @@
 import { cityById, venueFields, type Venue } from '@bahane/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { compact, pick } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { pick } from 'es-toolkit/object/pick';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { moderationApi } from '../../../core/moderation';

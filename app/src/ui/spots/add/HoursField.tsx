@@ -7,7 +7,7 @@ import {
   type HoursRow,
   type OpeningHours,
 } from '@bahane/domain';
-import { difference } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -1,5 +1,5 @@
 import { BREW_METHODS, MAP_ZOOM, type BrewMethod, type Place } from '@bahane/domain';
-import { intersection } from 'es-toolkit';
+import { intersection } from 'es-toolkit/array/intersection';
 import { useState } from 'react';
 import type { MapCamera } from '../../../core/places';
 import { useNearbyVenues } from '../useVenues';

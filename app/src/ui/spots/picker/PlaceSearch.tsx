@@ -1,5 +1,6 @@
 import type { BrewMethod, Place, Venue } from '@bahane/domain';
-import { intersection, partition } from 'es-toolkit';
+import { intersection } from 'es-toolkit/array/intersection';
+import { partition } from 'es-toolkit/array/partition';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListSkeleton, Pending, SearchField, Section, Stack, Text } from '../../design';
