@@ -29,6 +29,12 @@ it.each(['ios', 'android'])(
   },
 );
 
+// With two, Auth and Firestore register with one and are looked for in the other.
+it('holds one copy of Firebase’s core', () => {
+  const { sources } = readJson(folder, `${filesOf('ios').bundle}.map`);
+  expect(sources.filter((source) => source.includes('/@firebase/app/'))).toHaveLength(1);
+});
+
 it.runIf(HAS_HERMES_COMPILER)(`keeps iOS bytecode and assets within ${IOS_BUDGET_MB} MB`, () => {
   const { bundle, assets } = filesOf('ios');
   const shipped = uniq([bundle, ...assets.map(({ path }) => path)]);

@@ -1,5 +1,5 @@
 import { openStateOf, type BrewMethod, type EventPlaceChoice, type Venue } from '@bahane/domain';
-import { intersection } from 'es-toolkit';
+import { intersection } from 'es-toolkit/array/intersection';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Field, ListRow, Notice, space, Stack, Text, useSheet } from '../../design';

@@ -1,6 +1,6 @@
 import { distanceKm, isFeatured, snapToGrid, VENUE_REACH_KM, type Position } from '@bahane/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useMemo, useState } from 'react';
 import type { MapRegion } from '../../../core/places';
 import { spotsApi } from '../../../core/spots';
