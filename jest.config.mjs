@@ -34,4 +34,13 @@ const project = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`, '\\.cjs\\.js$'],
 });
 
-export default { projects: ['ios', 'android'].map(project), maxWorkers: 2, testTimeout: 120_000 };
+export default {
+  projects: ['ios', 'android'].map(project),
+  maxWorkers: 2,
+  testTimeout: 120_000,
+  // RTK Query leaves timers of several minutes for the replies that it will drop.
+  forceExit: true,
+  collectCoverage: Boolean(process.env.COVERAGE),
+  coverageReporters: ['json'],
+  coverageDirectory: '.local/coverage/jest',
+};

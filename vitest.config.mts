@@ -11,6 +11,14 @@ export default defineConfig({
   test: {
     maxWorkers: 2,
     teardownTimeout: 30_000,
+    coverage: {
+      enabled: Boolean(process.env.COVERAGE),
+      include: ['{domain,functions,app}/src/**/*.{ts,tsx}', 'ops/**/*.ts'],
+      exclude: ['**/*.test.ts'],
+      reporter: 'json',
+      reportsDirectory: '.local/coverage/vitest',
+      reportOnFailure: true,
+    },
     projects: [
       {
         test: {

@@ -23,9 +23,10 @@ async function fingerprintSources() {
 /** Exports the dev entry for the web, unless the last export was made from the same sources. */
 export async function exportWeb() {
   await publishBarcodeDecoder();
-  const marker = join(FOLDER, await fingerprintSources());
+  const maps = process.env.COVERAGE ? ['--source-maps'] : [];
+  const marker = join(FOLDER, (await fingerprintSources()) + maps.join());
   if (existsSync(marker)) return;
-  await expoExport('dev', ['--platform', 'web', '--no-minify', '--output-dir', FOLDER]);
+  await expoExport('dev', ['--platform', 'web', ...maps, '--no-minify', '--output-dir', FOLDER]);
   await writeFile(marker, '');
 }
 

@@ -7,6 +7,7 @@ import {
   SWITCHES_KEY,
   type Switches,
 } from '../../dev/standIns/switches';
+import { recordCoverage } from './coverage';
 
 type SwitchChanges = Partial<Omit<Switches, 'permissions'>> & {
   permissions?: Partial<Switches['permissions']>;
@@ -49,6 +50,7 @@ export const setSwitches = (page: Page, changes: SwitchChanges) =>
 export function phonesIn(browser: Browser) {
   const contexts: BrowserContext[] = [];
   const faults: string[] = [];
+  const beforeClosing: (() => Promise<void>)[] = [];
   const noteIfOutside = (connection: { url(): string }) => {
     const { hostname } = new URL(connection.url());
     if (hostname && hostname !== LOOPBACK)
@@ -84,9 +86,15 @@ export function phonesIn(browser: Browser) {
     page.on('pageerror', (error) =>
       faults.push((error.stack ?? error.message).split('\n', 4).join('\n')),
     );
+    if (process.env.COVERAGE) beforeClosing.push(await recordCoverage(page));
     await page.goto(address.href);
     return page;
   };
 
-  return { open, faults, close: () => Promise.all(contexts.map((context) => context.close())) };
+  const close = async () => {
+    await Promise.all(beforeClosing.map((step) => step()));
+    await Promise.all(contexts.map((context) => context.close()));
+  };
+
+  return { open, faults, close };
 }

@@ -38,7 +38,12 @@ jest.mock('expo-camera', () => ({
   Camera: { getCameraPermissionsAsync: mockGranted },
 }));
 jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
+  // jest-expo lacks the native module for Android's channels, so the real package cannot load.
+  AndroidImportance: {},
+  setNotificationChannelAsync: jest.fn(),
+  addNotificationReceivedListener: () => ({ remove() {} }),
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
+  clearLastNotificationResponse: jest.fn(),
   getPermissionsAsync: mockGranted,
   getDevicePushTokenAsync: async () => ({ data: 'a'.repeat(64) }),
   getLastNotificationResponse: () => null,
