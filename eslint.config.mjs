@@ -42,8 +42,11 @@ export default defineConfig(
       // An early `return done()` is this code's style, and `void` is RTK Query's "no argument".
       '@typescript-eslint/no-confusing-void-expression': 'off',
       '@typescript-eslint/no-invalid-void-type': 'off',
+      // `Record<never, never>` is how libraries are told "no fields".
+      '@typescript-eslint/no-generated-empty-object-type': 'off',
       // react-native-svg deprecates x and y as transforms, which also marks a Rect's position.
-      '@typescript-eslint/no-deprecated': ['error', { allow: ['x', 'y'] }],
+      // fast-check's plugin that replaces `unbiased` does not apply to `sample`.
+      '@typescript-eslint/no-deprecated': ['error', { allow: ['x', 'y', 'unbiased'] }],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       '@typescript-eslint/restrict-template-expressions': [
         'error',

@@ -47,7 +47,7 @@ const inTurkishOrder = new Intl.Collator('tr').compare;
 function middleOf(cityId: string, key: string) {
   const state = states.find(({ iso2 }) => iso2 === cityId);
   const schema = named.extend({ latitude: degrees, longitude: degrees }).array();
-  const found = read(`${DISTRICTS}/${state?.name}-${cityId}/cities.json`, schema).find(
+  const found = read(`${DISTRICTS}/${state?.name ?? ''}-${cityId}/cities.json`, schema).find(
     ({ name }) => keyOf(name) === key,
   );
   if (!found) throw new Error(`No source places "${key}": add it to corrections.ts`);

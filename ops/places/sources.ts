@@ -22,7 +22,7 @@ export function openSources() {
   }
   const modules = path.resolve(folder, 'node_modules');
   return {
-    read: <Schema extends z.ZodTypeAny>(file: string, schema: Schema): z.output<Schema> =>
+    read: <Value>(file: string, schema: z.ZodType<Value, z.ZodTypeDef, unknown>) =>
       schema.parse(JSON.parse(readFileSync(path.join(modules, file), 'utf8'))),
     /** Runs mapshaper's commands and returns the resulting polygons, as rings of [lng, lat]. */
     trace: (...commands: string[]) => {

@@ -1,11 +1,28 @@
 // Runs Jest against a seeded backend, so that the screens have real data to draw.
 import { spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
+import { chatOperations } from '@bahane/domain';
 import { seed } from '../../dev/seed';
+import { setTier } from '../../dev/seed/account';
 import { PERSONAS } from '../../dev/seed/personas';
 import { openStage } from '../../dev/seed/stage';
 import { runCommand } from '../../dev/stack/command';
 import { withStack } from '../../dev/stack/launcher';
+
+async function receivePhoto(stage, matchId) {
+  const { memberIds } = (await stage.db.doc(`matches/${matchId}`).get()).data();
+  const sender = { id: memberIds.find((id) => id !== PERSONAS.free.id) };
+  const message = {
+    matchId,
+    id: randomUUID(),
+    photo: await readFile('app/assets/icon.png', 'base64'),
+  };
+  await setTier(stage.backend, sender.id, 'premium');
+  await stage.call(sender, chatOperations.sendPhoto, message);
+  return message.id;
+}
 
 /** Something for each route parameter to name. */
 async function seedSubjects() {
@@ -20,9 +37,15 @@ async function seedSubjects() {
   };
   const isApproved = ({ status }) => status === 'approved';
   const isManaged = ({ ownerId }) => ownerId === PERSONAS.business.id;
+  const matchId = await firstOf(
+    'matches',
+    ({ status, listedFor }) => status === 'active' && listedFor.includes(PERSONAS.free.id),
+  );
+  const messageId = await receivePhoto(stage, matchId);
   return {
     memberId: PERSONAS.business.id,
-    matchId: await firstOf('matches', ({ listedFor }) => listedFor.includes(PERSONAS.free.id)),
+    matchId,
+    messageId,
     coffeeId: await firstOf('coffees', isApproved),
     brandId: await firstOf('brands', isManaged),
     originId: await firstOf('origins', () => true),

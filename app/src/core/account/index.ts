@@ -14,7 +14,7 @@ export {
 } from './onboarding';
 export { ownProfile, selectOwnProfile } from './ownProfile';
 export type * from './ports';
-export { requirePosition, selectViewpoint, viewpointMoved, type Viewpoint } from './viewpoint';
+export { requirePosition, selectViewpoint, viewpointMoved } from './viewpoint';
 
 export const accountCore: CoreContext = {
   savedSlices: [onboardingSlice],

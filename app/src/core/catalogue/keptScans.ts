@@ -25,7 +25,7 @@ export const keptScansSlice = createSlice({
 });
 
 export const { scanKept, scanDropped } = keptScansSlice.actions;
-export const selectKeptScans = keptScansSlice.selectSlice;
+export const selectKeptScans = (state: { keptScans: KeptScan[] }) => state.keptScans;
 
 declare module '../runtime/context' {
   interface State {

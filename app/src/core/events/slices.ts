@@ -31,6 +31,7 @@ export const eventFilterSlice = createSlice({
       ...payload,
     }),
   },
+  selectors: { selectEventFilter: (filter) => filter },
 });
 
 /** The event that the member began and has not published. It survives a restart. */
@@ -51,6 +52,6 @@ export const eventDraftSlice = createSlice({
 });
 
 export const { eventFilterChanged } = eventFilterSlice.actions;
-export const selectEventFilter = eventFilterSlice.selectSlice;
+export const { selectEventFilter } = eventFilterSlice.selectors;
 export const { eventDraftChanged } = eventDraftSlice.actions;
 export const { selectEventDraft } = eventDraftSlice.selectors;

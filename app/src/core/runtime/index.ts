@@ -4,7 +4,7 @@ export { calling, running, type PageRequest } from './endpoints';
 export { liveQuery, reopenFailedListeners, type LiveQuery } from './liveQuery';
 export { openStore } from './openStore';
 export type * from './ports';
-export { Failure, problemOf, triage, type FailureCode, type Problem } from './problem';
+export { Failure, problemOf, triage, type Problem } from './problem';
 export { serverClock } from './serverClock';
 export {
   cameToFront,

@@ -36,30 +36,35 @@ export function liveQuery<Data, Arg extends string | void = void>(
   name: string,
   open: (listener: Listener<Data>, ports: Ports & { memberId: string }, arg: Arg) => Stop,
 ): LiveQuery<Data, Arg> {
-  const keyOf = (arg: Arg) => `${name}(${arg ?? ''})`;
-  const put = (data: Data, arg: Arg): UseCase => (dispatch, _getState, { clock }) => {
-    dispatch(received({ key: keyOf(arg), data, at: clock.now() }));
-  };
+  const keyOf = (arg: Arg) => `${name}(${typeof arg === 'string' ? arg : ''})`;
+  const put =
+    (data: Data, arg: Arg): UseCase =>
+    (dispatch, _getState, { clock }) => {
+      dispatch(received({ key: keyOf(arg), data, at: clock.now() }));
+    };
 
-  const subscribe = (arg: Arg): UseCase<Subscription> => (dispatch, getState, ports) => {
-    const listener: Listener<Data> = {
-      next: (data) => dispatch(put(data, arg)),
-      fail: (error) => dispatch(problemChanged({ key: keyOf(arg), problem: triage(error, ports.crashes) })),
+  const subscribe =
+    (arg: Arg): UseCase<Subscription> =>
+    (dispatch, getState, ports) => {
+      const listener: Listener<Data> = {
+        next: (data) => dispatch(put(data, arg)),
+        fail: (error) =>
+          dispatch(problemChanged({ key: keyOf(arg), problem: triage(error, ports.crashes) })),
+      };
+      const start = () => open(listener, { ...ports, memberId: getState().session.memberId }, arg);
+      return {
+        watchers: 0,
+        stop: start(),
+        reopen() {
+          this.stop();
+          this.stop = start();
+        },
+      };
     };
-    const start = () => open(listener, { ...ports, memberId: getState().session.memberId }, arg);
-    return {
-      watchers: 0,
-      stop: start(),
-      reopen() {
-        this.stop();
-        this.stop = start();
-      },
-    };
-  };
 
   return {
     put,
-    select: (state, arg) => (state.live[keyOf(arg)] ?? NOTHING_YET) as LiveEntry<Data>,
+    select: (state, arg) => state.live[keyOf(arg)] ?? NOTHING_YET,
     watch: (arg) => (dispatch, getState) => {
       const subscriptions = subscriptionsOf(getState);
       const subscription = subscriptions.get(keyOf(arg)) ?? dispatch(subscribe(arg));

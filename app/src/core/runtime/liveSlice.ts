@@ -17,7 +17,7 @@ export const liveSlice = createSlice({
   reducers: {
     received(state, { payload }: PayloadAction<{ key: string; data: unknown; at: number }>) {
       // Unchanged rows keep their identity, so lists redraw only what changed.
-      const data = copyWithStructuralSharing(original(state)?.[payload.key]?.data, payload.data);
+      const data = copyWithStructuralSharing(original(state)[payload.key]?.data, payload.data);
       state[payload.key] = { data, receivedAt: payload.at };
     },
     problemChanged(state, { payload }: PayloadAction<{ key: string; problem?: Problem }>) {

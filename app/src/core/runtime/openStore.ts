@@ -46,7 +46,7 @@ export function openStore(contexts: CoreContext[], ports: Ports, memberId: strin
   const { api: savedReplies, ...preloadedState } = cache.restore();
   const listeners = createListenerMiddleware({ extra: ports });
   const store = configureStore({
-    reducer: combineSlices(sessionSlice, ...slices) as unknown as Reducer<
+    reducer: combineSlices(sessionSlice, ...slices) as Reducer<
       State,
       UnknownAction,
       Partial<State>

@@ -1,2 +1,1 @@
-export { InvitesButton } from './invites/InvitesButton';
 export { MemberRow } from './member/MemberRow';

@@ -1,3 +1,2 @@
 export { PushPrompt } from './PushPrompt';
-export { useNotice } from './useNotice';
 export { useSilencedPushes } from './useSilencedPushes';

@@ -1,7 +1,7 @@
 export { VenueFormFields } from './add/VenueFormFields';
 export { VenueThumb } from './artwork/VenueThumb';
 export { HoursTable } from './HoursTable';
-export { PlacePicker, type PickedPlace } from './picker/PlacePicker';
+export { PlacePicker } from './picker/PlacePicker';
 export { useNearbyVenues, useVenue } from './useVenues';
 export { useVenueSearch } from './useVenueSearch';
 export { FeaturedBadge } from './venueFacts';

@@ -39,6 +39,7 @@ export function useLookUp() {
     if (attempt?.result?.kind === 'kept') void lookUp(attempt.barcode);
   });
   useEffect(() => {
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- it starts a request and shows the wait
     if (isOnline) onReconnect();
   }, [isOnline]);
 

@@ -2,7 +2,7 @@ import { Circle, Path, Rect } from 'react-native-svg';
 import { art, colors, noteColors } from '../tokens';
 import { At, Bean, Cup, Saucer, Sparkle, Steam } from './shapes';
 
-const { fruity, floral, bold, nutty } = noteColors;
+const { fruity, floral, bold } = noteColors;
 
 /** Each is drawn on 200 × 150 and stands on the line y = 128. */
 export const scenes = {

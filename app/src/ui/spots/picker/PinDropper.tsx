@@ -3,7 +3,7 @@ import { noop } from 'es-toolkit/function/noop';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { NativeViewGestureHandler } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { MapCamera } from '../../../core/places';
 import { IconButton, radius, space } from '../../design';
 import { PinMap, type MapPin } from '../../places';
@@ -21,9 +21,12 @@ interface PinDropperProps {
 export function PinDropper({ position, onChange, focus, height }: PinDropperProps) {
   const { t } = useTranslation('spots');
   const [centre, setCentre] = useState<Position>();
+  const [mapDrag] = useState(() =>
+    Gesture.Native().disallowInterruption(true).shouldActivateOnStart(true),
+  );
   return (
     // Dragging the map must not drag the sheet or the form around it.
-    <NativeViewGestureHandler disallowInterruption shouldActivateOnStart>
+    <GestureDetector gesture={mapDrag}>
       <View style={[styles.frame, { height }]}>
         <PinMap
           pins={NO_PINS}
@@ -43,7 +46,7 @@ export function PinDropper({ position, onChange, focus, height }: PinDropperProp
           />
         </View>
       </View>
-    </NativeViewGestureHandler>
+    </GestureDetector>
   );
 }
 
