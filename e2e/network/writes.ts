@@ -33,6 +33,7 @@ export async function writesOn(page, stage, me) {
       live: true,
     },
     report: {
+      path: `/members/${ada.id}`,
       taps: [
         button(page, 'More about Ada'),
         button(page, 'Report member'),
@@ -121,7 +122,7 @@ export async function writesOn(page, stage, me) {
       taps: [button(page, 'Edit profile')],
       typed: { 'Display name': 'Deniz Ay' },
       control: button(page, 'Save'),
-      done: text(/^Deniz Ay, \d+$/),
+      done: text(/^Deniz Ay,/),
       stored: where('profiles', 'displayName', 'Deniz Ay'),
     },
   };

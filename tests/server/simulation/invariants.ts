@@ -87,10 +87,12 @@ export function invariantsOf({ stage, ledger, members }, stored, pushes) {
     ),
     'a sent message is stored once, and a refused one never': ledger.messages
       .filter(({ matchId }) => readersOf(matchId).length > 0)
-      .filter(({ text, refusal }) => (copiesOf[text] ?? 0) !== (refusal ? 0 : 1)),
+      .filter(({ text, refusals }) => (copiesOf[text] ?? 0) !== (refusals.every(Boolean) ? 0 : 1)),
     'no message is refused in an open chat': ledger.messages.filter(
-      ({ refusal, matchId, senderId }) =>
-        refusal && byId(liveMatches, matchId) && !ledger.everSuspendedIds.has(senderId),
+      ({ refusals, matchId, senderId }) =>
+        refusals.some(Boolean) &&
+        byId(liveMatches, matchId) &&
+        !ledger.everSuspendedIds.has(senderId),
     ),
     'no preview outlives its chat': pathsOf(
       chats.filter(

@@ -49,8 +49,8 @@ export function unreliablePhone(stage, ledger, profile, dice) {
         await retry(() => port.send(profile.id, { id, matchId, text: id }), WHILE_SLOW);
         await announceMessage.run(stage.backend, { channelId: matchId, clientId: id });
       });
-      const refusal = tries.every((each) => each.refusal) ? tries[0].refusal : null;
-      ledger.messages.push({ text: id, matchId, senderId: profile.id, refusal });
+      const refusals = tries.map(({ refusal }) => refusal);
+      ledger.messages.push({ text: id, matchId, senderId: profile.id, refusals });
     },
   };
 }

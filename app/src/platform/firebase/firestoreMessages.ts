@@ -66,12 +66,15 @@ export function firestoreMessages(db: Firestore): Messages {
 
   return {
     async send(senderId, message) {
-      // Most messages need one round trip. The rules deny a repeat or a stale count, and only
-      // then is it worth reading.
-      lastCount = await commit(senderId, message, lastCount).catch((error: unknown) => {
-        if (error instanceof Refusal && lastCount !== undefined) return commit(senderId, message);
+      const readIfDenied = (error: unknown) => {
+        if (error instanceof Refusal) return commit(senderId, message);
         throw error;
-      });
+      };
+      // Most messages need one round trip. The rules deny a repeat or a stale count, and only
+      // then is it worth reading: twice, since a try that timed out can land just after the read.
+      lastCount = await commit(senderId, message, lastCount)
+        .catch(readIfDenied)
+        .catch(readIfDenied);
     },
 
     async pageBefore(matchId, { id, sentAt }) {
