@@ -12,17 +12,17 @@ import { spotsCore } from './spots';
 import { openStore, type Ports } from './runtime';
 
 const CONTEXTS = [
-placesCore,
-accountCore,
-membershipCore,
-safetyCore,
-notificationsCore,
-matchingCore,
-catalogueCore,
-spotsCore,
-chatCore,
-eventsCore,
-moderationCore,
+  placesCore,
+  accountCore,
+  membershipCore,
+  safetyCore,
+  notificationsCore,
+  matchingCore,
+  catalogueCore,
+  spotsCore,
+  chatCore,
+  eventsCore,
+  moderationCore,
 ];
 
 export type Session = ReturnType<typeof openSession>;

@@ -63,6 +63,8 @@ export function publicProfileOf(profile: PublicProfileSource, now: number): Publ
 }
 
 /** Whether lists may show this member to people whom they have not invited. */
-export function isShownToStrangers(profile: Pick<Profile, 'status' | 'paused' | 'hidden'>): boolean {
+export function isShownToStrangers(
+  profile: Pick<Profile, 'status' | 'paused' | 'hidden'>,
+): boolean {
   return profile.status === 'active' && !profile.paused && !profile.hidden;
 }

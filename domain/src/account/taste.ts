@@ -1,6 +1,12 @@
 import { DAY } from '../kernel';
 
-export const BREW_METHODS = ['espresso', 'pourOver', 'coldBrew', 'frenchPress', 'aeroPress'] as const;
+export const BREW_METHODS = [
+  'espresso',
+  'pourOver',
+  'coldBrew',
+  'frenchPress',
+  'aeroPress',
+] as const;
 export type BrewMethod = (typeof BREW_METHODS)[number];
 
 export const TASTE_NOTES = ['fruity', 'chocolatey', 'nutty', 'floral', 'bold'] as const;

@@ -1,6 +1,12 @@
 import { Refusal, type Profile } from '@bahane/domain';
 import { isEqual } from 'es-toolkit';
-import { commitIfUnchanged, profiles, type Backend, type Change, type ProfileChange } from '../runtime';
+import {
+  commitIfUnchanged,
+  profiles,
+  type Backend,
+  type Change,
+  type ProfileChange,
+} from '../runtime';
 
 /** Writes a Profile together with all that other contexts derive from it. */
 export async function writeProfile(

@@ -11,7 +11,8 @@ export const editProfile = operation(
     await changeProfile(backend, caller.id, ({ photoId }, change) => ({
       ...fields,
       ...home,
-      photoId: photo === undefined ? photoId : encoded && storePhoto(backend, change, caller.id, encoded),
+      photoId:
+        photo === undefined ? photoId : encoded && storePhoto(backend, change, caller.id, encoded),
     }));
   },
 );

@@ -10,7 +10,7 @@ export async function readAll<Doc extends object>(query: Query<Doc, Doc>): Promi
 export async function* pagesOf<Doc extends object>(
   query: Query<Doc, Doc>,
 ): AsyncGenerator<QueryDocumentSnapshot<Doc, Doc>[]> {
-  for (let rest = query; ; ) {
+  for (let rest = query; ;) {
     const { docs } = await rest.limit(PAGE_SIZE).get();
     if (docs.length > 0) yield docs;
     if (docs.length < PAGE_SIZE) return;

@@ -10,17 +10,15 @@ const MIDNIGHT = Date.parse('2027-01-07T21:00:00Z');
 const { stage, all, deal, deckOf, invite, open, skip, swipeThrough, usageOf } = useMatching();
 const tally = async (calls) => countBy(await Promise.all(calls.map(outcomeOf)), String);
 const spend = ({ id }, spent) =>
-  stage.db
-    .doc(`usage/${id}`)
-    .set({
-      userId: id,
-      date: '2027-01-07',
-      invitesSent: 0,
-      profilesSeen: 0,
-      seenIds: [],
-      dealtIds: [],
-      ...spent,
-    });
+  stage.db.doc(`usage/${id}`).set({
+    userId: id,
+    date: '2027-01-07',
+    invitesSent: 0,
+    profilesSeen: 0,
+    seenIds: [],
+    dealtIds: [],
+    ...spent,
+  });
 
 it('keeps at most three cards behind the top one, and charges nothing for dealing them again', async () => {
   const [ada] = await addCrowd(stage, alike(12));

@@ -1,4 +1,10 @@
-import { matchingApi, selectAllowance, selectDeck, skipCard, watchDeck } from '@bahane/app/src/core/matching';
+import {
+  matchingApi,
+  selectAllowance,
+  selectDeck,
+  skipCard,
+  watchDeck,
+} from '@bahane/app/src/core/matching';
 import { onTestFinished } from 'vitest';
 import { openPhone } from '../../support/phone';
 
@@ -33,7 +39,8 @@ export async function openDiscover(stage, member) {
     },
     /** Passes the server's replies to one operation through `onTheWay`. Returns how to stop. */
     intercept(name, onTheWay) {
-      server.call = (operation, input) => (operation.name === name ? call(operation, input).then(onTheWay) : call(operation, input));
+      server.call = (operation, input) =>
+        operation.name === name ? call(operation, input).then(onTheWay) : call(operation, input);
       return () => (server.call = call);
     },
     /** Keeps deals on their way until the returned function is called. */

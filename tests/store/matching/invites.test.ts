@@ -1,4 +1,9 @@
-import { matchingApi, ownMatches, selectWaitingInvites, sentInvites } from '@bahane/app/src/core/matching';
+import {
+  matchingApi,
+  ownMatches,
+  selectWaitingInvites,
+  sentInvites,
+} from '@bahane/app/src/core/matching';
 import { accountOperations, DAY, safetyOperations } from '@bahane/domain';
 import { expect, it, onTestFinished } from 'vitest';
 import { addCrowd } from '../../../dev/seed/matching';

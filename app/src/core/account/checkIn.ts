@@ -28,5 +28,10 @@ export const wheneverMemberArrives =
     };
     effect();
     dispatch(listen({ matcher: isAnyOf(cameToFront, reconnected), effect }));
-    dispatch(listen({ predicate: (_, now, before) => selectIsMember(now) && !selectIsMember(before), effect }));
+    dispatch(
+      listen({
+        predicate: (_, now, before) => selectIsMember(now) && !selectIsMember(before),
+        effect,
+      }),
+    );
   };

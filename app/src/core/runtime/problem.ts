@@ -22,7 +22,8 @@ const isProblem = (value: unknown): value is Problem =>
 /** Reads whatever a port, an endpoint or `unwrap()` threw. */
 export function problemOf(error: unknown): Problem {
   if (isProblem(error)) return error;
-  if (error instanceof Refusal) return { kind: 'refusal', code: error.code, details: error.details };
+  if (error instanceof Refusal)
+    return { kind: 'refusal', code: error.code, details: error.details };
   return { kind: 'failure', code: error instanceof Failure ? error.code : 'unavailable' };
 }
 

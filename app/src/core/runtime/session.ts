@@ -16,7 +16,10 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    changed: (state, { payload }: PayloadAction<Partial<SessionState>>) => ({ ...state, ...payload }),
+    changed: (state, { payload }: PayloadAction<Partial<SessionState>>) => ({
+      ...state,
+      ...payload,
+    }),
   },
   selectors: {
     selectMemberId: (state) => state.memberId,

@@ -1,5 +1,9 @@
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
-import { getReactNativePersistence, type Persistence, type ReactNativeAsyncStorage } from 'firebase/auth';
+import {
+  getReactNativePersistence,
+  type Persistence,
+  type ReactNativeAsyncStorage,
+} from 'firebase/auth';
 
 // The React Native build exports it, but the package's default typings leave it out.
 declare module 'firebase/auth' {

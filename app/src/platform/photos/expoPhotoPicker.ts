@@ -15,7 +15,11 @@ export const expoPhotoPicker: PhotoPicker = {
     const longerEdge = picked.width >= picked.height ? 'width' : 'height';
     if (picked[longerEdge] > PHOTO_EDGES.full) editor.resize({ [longerEdge]: PHOTO_EDGES.full });
     const image = await editor.renderAsync();
-    const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true });
+    const saved = await image.saveAsync({
+      format: SaveFormat.JPEG,
+      compress: JPEG_QUALITY,
+      base64: true,
+    });
     return saved.base64 ?? null;
   },
 };
