@@ -3,7 +3,6 @@ import {
   chatOperations,
   ERASURE_DELAY,
   eventsOperations,
-  matchingOperations,
   moderationOperations,
   safetyOperations,
 } from '@bahane/domain';
@@ -34,7 +33,7 @@ const { commit } = Change.prototype;
 /** Runs `work` between the reads and the commit of the next change, or of a later one. */
 function meanwhile(work, { changesBefore = 0 } = {}) {
   const spy = vi.spyOn(Change.prototype, 'commit');
-  for (const _ of range(changesBefore)) spy.mockImplementationOnce(commit);
+  for (let change = 0; change < changesBefore; change++) spy.mockImplementationOnce(commit);
   spy.mockImplementationOnce(async function () {
     await work();
     return commit.call(this);

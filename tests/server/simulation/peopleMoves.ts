@@ -31,7 +31,7 @@ const inviteTooMany = (me, { memberIds }) =>
 
 async function swipeToTheEnd(me, { memberIds }) {
   const swiped = [];
-  for (const _ of range(FREE_PROFILES_PER_DAY / FREE_HAND_SIZE + 1)) {
+  while (swiped.length <= FREE_PROFILES_PER_DAY) {
     const [deal] = await Promise.all([
       me.call(matching.dealCards, { swiped }),
       me.call(matching.openCard, { memberId: me.dice.oneOf(memberIds) }),

@@ -41,7 +41,7 @@ async function playRound(town, round: number) {
   const [blocksBefore, pushesBefore] = [[...ledger.blocks], push.sent.length];
   await Promise.all(
     members.map(async (me) => {
-      for (const _ of range(MOVES_PER_ROUND)) {
+      for (let move = 0; move < MOVES_PER_ROUND; move++) {
         // Time passes between the server's steps, never within one.
         await setImmediate();
         stage.clock.advance(ROUND_LENGTH / MOVES_PER_ROUND / members.length);
