@@ -1,3 +1,4 @@
+import './standIns/networkProbe';
 import './standIns/sheetInputFix';
 import './console';
 import { createApp } from '@bahane/app/src/createApp';

@@ -1,4 +1,4 @@
-import { SECOND, type Operation } from './kernel';
+import { MINUTE, SECOND, type Operation } from './kernel';
 
 export const REGION = 'europe-west3';
 export const APP_ID = 'app.bahane';
@@ -6,6 +6,9 @@ export const LINK_PREFIX = 'bahane://';
 
 /** After this long the app stops waiting and offers a retry. */
 export const CALL_TIMEOUT = 15 * SECOND;
+
+/** Coming back to the app or to a tab does not fetch a reply again that is younger than this. */
+export const REPLY_FRESH_FOR = MINUTE;
 
 /**
  * Operations for signed-in callers share the callable `api`, so that one warm instance serves

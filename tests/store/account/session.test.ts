@@ -90,6 +90,13 @@ test('signing out leaves nothing behind, not even a reply that comes late', asyn
   expect(JSON.stringify([phone.state(), ...phone.disk.values()])).not.toContain('Zehra');
 });
 
+test('a sign-in that ended while the app was closed takes the saved screens with it', async () => {
+  const { phone } = await signedInPhone();
+  await phone.restart(() => phone.ports.identity.signOut());
+  await phone.until((state) => state.session.memberId === '');
+  expect(phone.disk.size).toBe(0);
+});
+
 test('onboarding answers survive a restart', async () => {
   const phone = await openPhone(stage, { id: 'newcomer' });
   await phone.until((state) => selectOwnProfile(state) === null);

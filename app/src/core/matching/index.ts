@@ -7,7 +7,15 @@ import { ownMatches, ownUsage, receivedInvites } from './live';
 export { refreshDeck } from './dealingSlice';
 export { setDeckFilters, skipCard, undoSkip } from './deckSlice';
 export { matchingApi } from './endpoints';
-export { liveMatch, newcomerNotice, ownMatches, receivedInvites, selectWaitingInvites, sentInvites } from './live';
+export {
+  liveMatch,
+  newcomerNotice,
+  ownMatches,
+  receivedInvites,
+  selectWaitingInvites,
+  sentInvites,
+  unansweredInvites,
+} from './live';
 export { selectAllowance, selectDeck } from './selectors';
 export { watchDeck } from './watchDeck';
 
@@ -15,8 +23,18 @@ export const matchingCore: CoreContext = {
   slices: [dealingSlice],
   savedSlices: [deckSlice],
   start(dispatch) {
-    dispatch(listen({ actionCreator: memberBlocked, effect: ({ payload }) => void dispatch(deckSlice.actions.removed(payload.memberId)) }));
-    dispatch(listen({ matcher: safetyApi.endpoints.unblockMember.matchFulfilled, effect: () => void dispatch(refreshDeck()) }));
+    dispatch(
+      listen({
+        actionCreator: memberBlocked,
+        effect: ({ payload }) => void dispatch(deckSlice.actions.removed(payload.memberId)),
+      }),
+    );
+    dispatch(
+      listen({
+        matcher: safetyApi.endpoints.unblockMember.matchFulfilled,
+        effect: () => void dispatch(refreshDeck()),
+      }),
+    );
     return [receivedInvites, ownMatches, ownUsage].map((query) => dispatch(query.watch()));
   },
 };

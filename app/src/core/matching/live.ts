@@ -1,22 +1,48 @@
-import { INVITES_LISTED, inviteStatusAt, MATCHES_LISTED, type Invite, type Match, type Usage } from '@bahane/domain';
+import {
+  INVITES_LISTED,
+  inviteStatusAt,
+  MATCHES_LISTED,
+  type Invite,
+  type Match,
+  type Usage,
+} from '@bahane/domain';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { liveQuery, type DocumentQuery, type State } from '../runtime';
 import { selectBlockedIds } from '../safety';
 
 const NEWEST_FIRST: DocumentQuery['orderBy'] = [['createdAt', 'desc']];
 
+const pendingInvites = (name: string, side: 'fromId' | 'toId') =>
+  liveQuery<Invite[]>(name, (listener, { documents, memberId }) =>
+    documents.watchList(
+      {
+        path: 'invites',
+        where: [
+          [side, '==', memberId],
+          ['status', '==', 'pending'],
+        ],
+        orderBy: NEWEST_FIRST,
+        limit: INVITES_LISTED,
+      },
+      listener,
+    ),
+  );
+
 /** Some may have expired since they arrived: `selectWaitingInvites` leaves those out. */
-export const receivedInvites = liveQuery<Invite[]>('receivedInvites', (listener, { documents, memberId }) =>
-  documents.watchList(
-    { path: 'invites', where: [['toId', '==', memberId], ['status', '==', 'pending']], orderBy: NEWEST_FIRST, limit: INVITES_LISTED },
-    listener,
-  ),
-);
+export const receivedInvites = pendingInvites('receivedInvites', 'toId');
+
+/** A week of invites at most, where `sentInvites` reads a month of them. */
+export const unansweredInvites = pendingInvites('unansweredInvites', 'fromId');
 
 export const sentInvites = liveQuery<Invite[]>('sentInvites', (listener, { documents, memberId }) =>
   documents.watchList(
-    { path: 'invites', where: [['fromId', '==', memberId]], orderBy: NEWEST_FIRST, limit: INVITES_LISTED },
+    {
+      path: 'invites',
+      where: [['fromId', '==', memberId]],
+      orderBy: NEWEST_FIRST,
+      limit: INVITES_LISTED,
+    },
     listener,
   ),
 );
@@ -24,13 +50,19 @@ export const sentInvites = liveQuery<Invite[]>('sentInvites', (listener, { docum
 /** The matches whose chat the member has, those with a deleted member included. */
 export const ownMatches = liveQuery<Match[]>('ownMatches', (listener, { documents, memberId }) =>
   documents.watchList(
-    { path: 'matches', where: [['listedFor', 'array-contains', memberId]], orderBy: NEWEST_FIRST, limit: MATCHES_LISTED },
+    {
+      path: 'matches',
+      where: [['listedFor', 'array-contains', memberId]],
+      orderBy: NEWEST_FIRST,
+      limit: MATCHES_LISTED,
+    },
     listener,
   ),
 );
 
-export const liveMatch = liveQuery<Match | null, string>('match', (listener, { documents }, matchId) =>
-  documents.watch(`matches/${matchId}`, listener),
+export const liveMatch = liveQuery<Match | null, string>(
+  'match',
+  (listener, { documents }, matchId) => documents.watch(`matches/${matchId}`, listener),
 );
 
 export const ownUsage = liveQuery<Usage | null>('ownUsage', (listener, { documents, memberId }) =>
@@ -38,13 +70,24 @@ export const ownUsage = liveQuery<Usage | null>('ownUsage', (listener, { documen
 );
 
 /** Not null while the member waits to be told of a newcomer. */
-export const newcomerNotice = liveQuery<{ cityId: string } | null>('newcomerNotice', (listener, { documents, memberId }) =>
-  documents.watch(`newcomerWatches/${memberId}`, listener),
+export const newcomerNotice = liveQuery<{ cityId: string } | null>(
+  'newcomerNotice',
+  (listener, { documents, memberId }) => documents.watch(`newcomerWatches/${memberId}`, listener),
 );
 
 export const selectWaitingInvites = createSelector(
-  [(state: State) => receivedInvites.select(state).data, selectBlockedIds, (_: State, now: number) => now],
+  [
+    (state: State) => receivedInvites.select(state).data,
+    selectBlockedIds,
+    (_: State, now: number) => now,
+  ],
   (invites = [], blockedIds, now) =>
-    invites.filter((invite) => inviteStatusAt(invite, now) === 'pending' && !blockedIds.has(invite.fromId)),
-  { memoize: lruMemoize, argsMemoize: lruMemoize, memoizeOptions: { resultEqualityCheck: isEqual } },
+    invites.filter(
+      (invite) => inviteStatusAt(invite, now) === 'pending' && !blockedIds.has(invite.fromId),
+    ),
+  {
+    memoize: lruMemoize,
+    argsMemoize: lruMemoize,
+    memoizeOptions: { resultEqualityCheck: isEqual },
+  },
 );

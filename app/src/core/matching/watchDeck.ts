@@ -1,16 +1,18 @@
 import {
   DECK_REFILL_AT,
-  FREE_HAND_SIZE,
+  FREE_REFILL_AT,
   freshMood,
   istanbulDay,
   matchingOperations,
   MAX_SWIPES_PER_CALL,
   MINUTE,
+  SKIPS_PER_SAVE,
   usesPremiumFilters,
   withoutPremiumFilters,
 } from '@bahane/domain';
 import { removeListener } from '@reduxjs/toolkit';
-import { isEqual, pick } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { pick } from 'es-toolkit/object/pick';
 import { selectIsMember, selectOwnProfile } from '../account';
 import { ownEntitlement } from '../membership';
 import { Failure, listen, triage, type State, type Stop, type UseCase } from '../runtime';
@@ -36,9 +38,13 @@ function selectOccasion(state: State, now: number) {
 function selectNeed(state: State, now: number): 'hand' | 'more' | null {
   const { cards, dealtFor, end, reserve } = state.deck;
   if (state.dealing.isStale || !isEqual(dealtFor, selectOccasion(state, now))) return 'hand';
-  const isLow = reserve === null ? cards.length <= DECK_REFILL_AT : cards.length < FREE_HAND_SIZE;
+  const isLow = cards.length <= (reserve === null ? DECK_REFILL_AT : FREE_REFILL_AT);
   return isLow && !end ? 'more' : null;
 }
+
+/** Until then, each request for cards names them. */
+const selectSkipsAreDue = ({ deck, session }: State) =>
+  Object.keys(deck.unsavedSkips).length >= (session.isInFront ? SKIPS_PER_SAVE : 1);
 
 const idsMarked = (outbox: State['deck']['unsavedSkips'], isSkip: boolean) =>
   Object.keys(outbox).filter((memberId) => outbox[memberId] === isSkip);
@@ -90,7 +96,8 @@ const syncDeck: UseCase<Promise<void>> = async (dispatch, getState, { clock, cra
   if (state.dealing.isBusy || !state.session.isOnline || !selectIsMember(state) || isTierComing)
     return;
   const need = selectNeed(state, clock.now());
-  if (!need && Object.keys(state.deck.unsavedSkips).length === 0) return;
+  const skipsAreDue = selectSkipsAreDue(state);
+  if (!need && !skipsAreDue) return;
 
   dispatch(dealingSlice.actions.began());
   try {
@@ -99,7 +106,10 @@ const syncDeck: UseCase<Promise<void>> = async (dispatch, getState, { clock, cra
       await dispatch(saveSkips);
       await dispatch(deal({ replaces: true }));
     } else {
-      await Promise.all([dispatch(saveSkips), need && dispatch(deal({ replaces: false }))]);
+      await Promise.all([
+        skipsAreDue && dispatch(saveSkips),
+        need && dispatch(deal({ replaces: false })),
+      ]);
     }
     dispatch(dealingSlice.actions.ended());
   } catch (error) {

@@ -16,11 +16,11 @@ export const membershipCore: CoreContext = {
   start(dispatch, _getState, { billing }) {
     const sync = membershipApi.endpoints.syncPurchase.initiate(undefined, { track: false });
     dispatch(wheneverMemberArrives(sync));
-    // What the server shows depends on the tier, so every open screen refreshes.
+    // What the server shows depends on the tier, so every open screen refreshes, as on reconnecting.
     dispatch(
       listen({
         predicate: tierChanged,
-        effect: () => void dispatch(api.internalActions.onFocus()),
+        effect: () => void dispatch(api.internalActions.onOnline()),
       }),
     );
     return [dispatch(ownEntitlement.watch()), billing.watch(() => void dispatch(sync))];

@@ -1,3 +1,4 @@
+import { REPLY_FRESH_FOR, SECOND } from '@bahane/domain';
 import { createAction } from '@reduxjs/toolkit';
 import { createApi, fakeBaseQuery, type CombinedState } from '@reduxjs/toolkit/query/react';
 import type { Problem } from './problem';
@@ -12,7 +13,7 @@ export const api = createApi({
   endpoints: () => ({}),
   keepUnusedDataFor: Infinity,
   refetchOnMountOrArgChange: true,
-  refetchOnFocus: true,
+  refetchOnFocus: REPLY_FRESH_FOR / SECOND,
   refetchOnReconnect: true,
   extractRehydrationInfo: (action): ApiState | undefined =>
     apiRestored.match(action) ? action.payload : undefined,

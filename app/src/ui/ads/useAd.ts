@@ -8,6 +8,7 @@ export function useAd(gap: AdGap): Ad | null | undefined {
   const now = useNow();
   const { currentData, isError } = adsApi.useAdsQuery(useOwnProfile().cityId, {
     refetchOnMountOrArgChange: AD_REFRESH_INTERVAL / SECOND,
+    refetchOnFocus: AD_REFRESH_INTERVAL / SECOND,
   });
   if (currentData) return chooseAd(currentData, gap, now);
   return isError ? null : undefined;

@@ -9,4 +9,5 @@ export { useLive } from './useLive';
 export { useNow } from './useNow';
 export { usePhotoUrl } from './usePhotoUrl';
 export { useProblemText } from './useProblemText';
+export { ONLY_IN_VIEW, useIsInView, useRefreshOnReturn } from './useRefreshOnReturn';
 export { useTimeText } from './useTimeText';

@@ -1,16 +1,20 @@
 import type { Venue } from '@bahane/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useMemo } from 'react';
 import { liveVenue, selectListedVenue, spotsApi, type VenueQuery } from '../../core/spots';
-import { pagingOf, useAppSelector, useLive } from '../runtime';
+import { ONLY_IN_VIEW, pagingOf, useAppSelector, useLive, useRefreshOnReturn } from '../runtime';
 
 /** Venues nearest first, shaped as PagedList takes them. */
 export function useNearbyVenues(query: VenueQuery) {
   // Searches have an endpoint of their own, so that they don't crowd lists out of the saved cache.
-  const nearby = spotsApi.useNearbyVenuesInfiniteQuery(query.text ? skipToken : query);
-  const found = spotsApi.useFoundVenuesInfiniteQuery(query.text ? query : skipToken);
+  const nearby = spotsApi.useNearbyVenuesInfiniteQuery(
+    query.text ? skipToken : query,
+    ONLY_IN_VIEW,
+  );
+  const found = spotsApi.useFoundVenuesInfiniteQuery(query.text ? query : skipToken, ONLY_IN_VIEW);
   const list = query.text ? found : nearby;
+  useRefreshOnReturn(list);
   const pages = list.currentData?.pages;
   return {
     items: useMemo(

@@ -1,16 +1,13 @@
 import { parseBarcode, SIGHTING_TICK_MS, trackSightings, type Symbology } from '@bahane/domain';
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { selectIsInFront } from '../../../core/runtime';
 import { useHaptics } from '../../design';
-import { useAppSelector } from '../../runtime';
+import { useIsInView } from '../../runtime';
 import type { LookUp } from './useLookUp';
 
 /** Turns the camera's stream of reports into one look-up for each showing of a bag. */
 export function useLiveScan(lookUp: LookUp['lookUp']) {
   const haptics = useHaptics();
-  const isInFront = useAppSelector(selectIsInFront);
-  const isRunning = useIsFocused() && isInFront;
+  const isRunning = useIsInView();
   const [isLocked, setLocked] = useState(false);
   const [sightings] = useState(trackSightings);
   const isFilming = useRef(false);

@@ -1,5 +1,4 @@
 import { chatPath } from '@bahane/domain';
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import {
   chatApi,
@@ -10,16 +9,15 @@ import {
   selectHistory,
   selectTimeline,
 } from '../../../core/chat';
-import { selectIsInFront, selectMemberId } from '../../../core/runtime';
+import { selectMemberId } from '../../../core/runtime';
 import { useSilencedPushes } from '../../notifications';
-import { useAppDispatch, useAppSelector, useLive } from '../../runtime';
+import { useAppDispatch, useAppSelector, useIsInView, useLive } from '../../runtime';
 
 /** A chat's rows. What arrives counts as read only while the member is looking at the chat's end. */
 export function useThread(matchId: string, isAtEnd: boolean) {
   const dispatch = useAppDispatch();
   const memberId = useAppSelector(selectMemberId);
-  const isInFront = useAppSelector(selectIsInFront);
-  const isInView = useIsFocused() && isInFront;
+  const isInView = useIsInView();
   const { isError, refetch } = useLive(newestMessages, matchId);
   const history = useAppSelector((state) => selectHistory(state, matchId));
   const [loadOlder, older] = chatApi.useLoadOlderMessagesMutation();

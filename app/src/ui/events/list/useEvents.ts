@@ -5,19 +5,19 @@ import {
   passesEventFilter,
   type EventFilter,
 } from '@bahane/domain';
-import { useIsFocused } from '@react-navigation/native';
-import { omit } from 'es-toolkit';
-import { useEffect, useMemo } from 'react';
+import { omit } from 'es-toolkit/object/omit';
+import { useMemo } from 'react';
 import { selectViewpoint } from '../../../core/account';
 import { eventFilterChanged, eventsApi, selectEventFilter } from '../../../core/events';
-import { selectIsInFront } from '../../../core/runtime';
 import {
+  ONLY_IN_VIEW,
   pagingOf,
   useAppDispatch,
-  useAppNavigation,
   useAppSelector,
+  useIsInView,
   useIsOnline,
   useNow,
+  useRefreshOnReturn,
 } from '../../runtime';
 import { useUnblocked } from '../../safety';
 import { COUNTDOWN_STEP } from '../now/Countdown';
@@ -36,30 +36,11 @@ export function useEventFilter() {
   };
 }
 
-/** A tab stays mounted, so coming back to it would otherwise fetch nothing. */
-function useRefreshOnReturn({
-  refetch,
-  fulfilledTimeStamp = 0,
-}: {
-  refetch: () => unknown;
-  fulfilledTimeStamp?: number;
-}) {
-  const navigation = useAppNavigation();
-  useEffect(
-    () =>
-      navigation.addListener('focus', () => {
-        if (Date.now() - fulfilledTimeStamp > LIVE_REFRESH) refetch();
-      }),
-    [navigation, refetch, fulfilledTimeStamp],
-  );
-}
-
 function useLiveTables(filter: EventFilter) {
-  const isFocused = useIsFocused();
-  const isWatched = useAppSelector(selectIsInFront) && isFocused;
   const now = useNow(COUNTDOWN_STEP);
   const query = eventsApi.useCoffeeNowQuery(omit(filter, ['when']), {
-    pollingInterval: isWatched ? LIVE_REFRESH : 0,
+    ...ONLY_IN_VIEW,
+    pollingInterval: useIsInView() ? LIVE_REFRESH : 0,
   });
   useRefreshOnReturn(query);
   const { data, refetch } = query;
@@ -77,7 +58,7 @@ export function useEvents() {
   const position = useAppSelector(selectViewpoint)?.position;
   const isOnline = useIsOnline();
   const now = useNow();
-  const list = eventsApi.useNearbyEventsInfiniteQuery(filter);
+  const list = eventsApi.useNearbyEventsInfiniteQuery(filter, ONLY_IN_VIEW);
   useRefreshOnReturn(list);
   const unfiltered = eventsApi.endpoints.nearbyEvents.useInfiniteQueryState(NO_EVENT_FILTER);
   const live = useLiveTables(filter);

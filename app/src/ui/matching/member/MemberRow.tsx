@@ -1,7 +1,7 @@
 import { inviteStatusAt, type MemberSummary } from '@bahane/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ownMatches, sentInvites } from '../../../core/matching';
+import { ownMatches, unansweredInvites } from '../../../core/matching';
 import { selectMemberId } from '../../../core/runtime';
 import { MemberAvatar } from '../../account';
 import { Badge, Button, IconButton, ListRow } from '../../design';
@@ -23,7 +23,7 @@ function NextStep({ member }: { member: MemberSummary }) {
   const now = useNow();
   const { invite, isInviting } = useInvite();
   const match = useLive(ownMatches).data?.find(({ memberIds }) => memberIds.includes(member.id));
-  const sent = useLive(sentInvites).data?.find(({ toId }) => toId === member.id);
+  const sent = useLive(unansweredInvites).data?.find(({ toId }) => toId === member.id);
 
   if (match) {
     const openChat = () => navigation.navigate('Chat', { matchId: match.id });
