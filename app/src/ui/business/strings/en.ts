@@ -42,7 +42,7 @@ export const en = {
     title: { venue: 'Claim this cafe', brand: 'Claim this brand' },
     gains: {
       venue:
-        'Once a moderator approves, you can edit its page, follow its figures and wear the Featured badge.',
+        'Once a moderator approves, you can edit its page, follow its figures and get the Featured badge.',
       brand:
         'Once a moderator approves, you can list its coffees and barcodes and follow its figures.',
     },

@@ -90,6 +90,6 @@ export function WelcomeHero({ style }: { style?: StyleProp<ViewStyle> }) {
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, minHeight: 280 },
+  hero: { flexGrow: 1 },
   fade: { top: '86%', bottom: -1 },
 });

@@ -89,7 +89,7 @@ export const en = {
     barcode: 'Barcode',
     origin: 'Origin',
     process: 'Process',
-    notes: 'Notes',
+    notes: 'Tasting notes',
     notGiven: 'Not given',
   },
   brand: {

@@ -6,7 +6,7 @@ export const en = {
   },
   cities: {
     title: 'Choose your city',
-    search: 'Search a province or district',
+    search: 'Province or district',
     none: 'No province or district has that name. Check the spelling.',
   },
   map: {
