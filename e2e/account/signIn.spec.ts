@@ -40,7 +40,7 @@ test('a returning member signs in through trouble, edits, changes language and s
   await button(page, 'Keep editing').click();
   await shot(page, 'profile-edit');
   await button(page, 'Save').click();
-  await expect(page.getByText(/^Deniz Ay, \d+$/)).toBeVisible();
+  await expect(page.getByText(/^Deniz Ay,\s\d+$/)).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Curious' })).toBeChecked();
   await shot(page, 'profile');
 

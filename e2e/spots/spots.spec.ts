@@ -90,7 +90,7 @@ test('the list pages with few rows mounted, filters, searches, and stays readabl
   }).toPass({ intervals: [0] });
   expect(await button(/^Durak/).count()).toBeLessThan(30);
 
-  await button('Method').click();
+  await button(/^Method$/).click();
   await page.getByRole('checkbox', { name: 'Cold brew' }).click();
   await button('Show cafes').click();
   await expect(button(/^Durak/)).toHaveText([/Durak 51/]);

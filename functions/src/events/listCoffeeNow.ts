@@ -3,26 +3,31 @@ import {
   eventsOperations,
   eventStatusAt,
   eventSummaryFor,
+  eventWindowOf,
   holdsSeat,
   isEventFull,
   passesEventFilter,
   type CoffeeEvent,
 } from '@bahane/domain';
-import { sortBy, uniqBy } from 'es-toolkit';
+import { partition, uniqBy } from 'es-toolkit';
 import { readProfiles } from '../account';
-import { operation, type Backend } from '../runtime';
-import { coffeeNowHosts, events } from './collections';
-import { eventsAround, readVisible } from './queries';
+import { operation, readAll, type Backend } from '../runtime';
+import { endingAfter, eventsAround, eventsOfMember, readVisible } from './queries';
 import { personAt, readViewer } from './viewer';
 import { coffeeNowKey } from './writeEvent';
 
-/** Full tables give way to open ones among this many. */
+/** Full tables give way to open ones among about this many. */
 const TABLES_CONSIDERED = 3 * COFFEE_NOW_SHOWN;
 
-async function readHosted({ db, clock }: Backend, hostId: string): Promise<CoffeeEvent[]> {
-  const latest = (await coffeeNowHosts(db).doc(hostId).get()).data();
-  const event = latest && (await events(db).doc(latest.eventId).get()).data();
-  return event && eventStatusAt(event, clock.now()) === 'scheduled' ? [event] : [];
+async function readOwnTables({ db, clock }: Backend, memberId: string): Promise<CoffeeEvent[]> {
+  const now = clock.now();
+  const { startsBy } = eventWindowOf('now', now);
+  const own = await readAll(
+    endingAfter(eventsOfMember(db, memberId), now).where('startsAt', '<=', startsBy),
+  );
+  return own.filter(
+    (event) => event.isCoffeeNow && event.status === 'scheduled' && holdsSeat(event, memberId),
+  );
 }
 
 export const listCoffeeNow = operation(
@@ -31,22 +36,32 @@ export const listCoffeeNow = operation(
     const { db, clock } = backend;
     const now = clock.now();
     const search = { ...filter, when: null };
-    const [viewer, hosted] = await Promise.all([
+    const isWanted = (event: CoffeeEvent) => passesEventFilter(event, search, now);
+    const [viewer, own] = await Promise.all([
       readViewer(backend, caller),
-      readHosted(backend, caller.id),
+      readOwnTables(backend, caller.id),
     ]);
-    const nearby = await readVisible(
+
+    // Open tables end the search. The full ones that it passes are kept in case too few are open.
+    const full: CoffeeEvent[] = [];
+    const open = await readVisible(
       eventsAround(db, search, (cells) => cells.map(coffeeNowKey), now),
       {
         viewer,
         now,
-        count: TABLES_CONSIDERED,
-        accepts: (event) => passesEventFilter(event, search, now),
+        count: COFFEE_NOW_SHOWN,
+        maxReads: TABLES_CONSIDERED,
+        accepts(event) {
+          if (!isWanted(event)) return false;
+          if (isEventFull(event)) full.push(event);
+          return !isEventFull(event);
+        },
       },
     );
 
-    const openFirst = sortBy(nearby, [(event) => !holdsSeat(event, caller.id), isEventFull]);
-    const shown = uniqBy([...hosted, ...openFirst], ({ id }) => id).slice(0, COFFEE_NOW_SHOWN);
+    const [hosted, joined] = partition(own, ({ hostId }) => hostId === caller.id);
+    const ranked = [...hosted, ...joined.filter(isWanted), ...open, ...full];
+    const shown = uniqBy(ranked, ({ id }) => id).slice(0, COFFEE_NOW_SHOWN);
     const hosts = await readProfiles(
       db,
       shown.map(({ hostId }) => hostId),

@@ -70,6 +70,8 @@ interface Wanted {
   now: number;
   count: number;
   accepts?: (event: CoffeeEvent) => boolean;
+  /** Gives up after about this many reads, with what it has. */
+  maxReads?: number;
 }
 
 /** Some more than asked for are read at once, since a few will be hidden or outside the circle. */
@@ -78,11 +80,11 @@ const SPARE_READS = 5;
 /** The query's first events that the viewer can see. Every list is read through here. */
 export async function readVisible(
   query: EventQuery,
-  { viewer, now, count, accepts }: Wanted,
+  { viewer, now, count, accepts, maxReads = Infinity }: Wanted,
 ): Promise<CoffeeEvent[]> {
   const found: CoffeeEvent[] = [];
   const limit = count + SPARE_READS;
-  for (let rest = query; found.length < count;) {
+  for (let rest = query, reads = 0; found.length < count && reads < maxReads; reads += limit) {
     const { docs } = await rest.limit(limit).get();
     const visible = docs
       .map((doc) => doc.data())

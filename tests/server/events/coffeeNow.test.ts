@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  coffeeNowTime,
   DAY,
   eventsOperations as operations,
   HOUR,
@@ -12,7 +13,7 @@ import { events } from '@bahane/functions/src/events';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import type { MemberSpec } from '../../../dev/seed/account';
-import { MODA } from '../../../dev/seed/events';
+import { inventEvent, MODA, saveEvents } from '../../../dev/seed/events';
 import { addVenue, openOn } from '../../../dev/seed/spots';
 import { NOON, outcomeOf } from '../../support/stage';
 import { useEventStage } from './eventStage';
@@ -105,6 +106,25 @@ test('live tables show the score with the host, open ones first, and never where
   expect(await liveTables(other, { lat: 39.9, lng: 32.8 })).toMatchObject([
     { event: { role: 'host' } },
   ]);
+});
+
+test('among 40 live tables the list reads one page, and leads with a late one that was joined', async () => {
+  const viewer = await addMember();
+  const tables = range(40).map((minutes) =>
+    inventEvent(stage, {
+      hostId: `host-${minutes}`,
+      isCoffeeNow: true,
+      ...coffeeNowTime(minutes, NOON),
+    }),
+  );
+  await saveEvents(stage, tables);
+  await stage.call(viewer, operations.joinEvent, { eventId: tables[39].id });
+
+  const { result, reads } = await stage.meter.measure(() => liveTables(viewer));
+  expect(result.map(({ event }) => event.id)).toEqual(
+    [39, ...range(9)].map((index) => tables[index].id),
+  );
+  expect(reads).toBeLessThan(30);
 });
 
 test('only nearby members who opted in, score 50 or more and are not blocked get the alert', async () => {

@@ -22,6 +22,11 @@ const showsOneEvent = {
     [{ type: 'Events', id }, PEOPLE_TAG] as const,
 };
 const changesEvents = { invalidatesTags: ['Events'] } as const;
+/** For what shows on an event's own page and in no list. */
+const changesOnePage = {
+  invalidatesTags: (_: unknown, __: unknown, { eventId }: { eventId: string }) =>
+    [{ type: 'Events', id: eventId }] as const,
+};
 
 const ownEvents = (scope: { hostedOnly: boolean }) => ({
   ...running(
@@ -103,8 +108,8 @@ export const eventsApi = api
       removeAttendee: build.mutation({ ...calling(operations.removeAttendee), ...changesEvents }),
       joinEvent: build.mutation({ ...calling(operations.joinEvent), ...changesEvents }),
       leaveEvent: build.mutation({ ...calling(operations.leaveEvent), ...changesEvents }),
-      markArrival: build.mutation({ ...calling(operations.markArrival), ...changesEvents }),
-      setSeatAlert: build.mutation({ ...calling(operations.setSeatAlert), ...changesEvents }),
+      markArrival: build.mutation({ ...calling(operations.markArrival), ...changesOnePage }),
+      setSeatAlert: build.mutation({ ...calling(operations.setSeatAlert), ...changesOnePage }),
       addToCalendar: build.mutation(
         running(async (eventId: string, { server, device }) => {
           const text = await server.call(operations.getEventCalendar, { eventId });

@@ -1,4 +1,3 @@
-import type { Venue } from '@bahane/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useMemo } from 'react';
@@ -34,6 +33,6 @@ export function useNearbyVenues(query: VenueQuery) {
 export function useVenue(venueId: string) {
   const { data, error, isError, refetch } = useLive(liveVenue, venueId);
   const listed = useAppSelector((state) => selectListedVenue(state, venueId));
-  const venue: Venue | null | undefined = error?.kind === 'refusal' ? null : (data ?? listed);
+  const venue = error?.kind === 'refusal' ? null : (data ?? listed);
   return { venue, failed: isError, onRetry: refetch };
 }
