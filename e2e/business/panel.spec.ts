@@ -82,11 +82,15 @@ test('views, joins and recommendations made in the app fall on their İstanbul d
       await expect(owner.getByRole('status', { name: 'Chosen day' })).toHaveText(day + count);
     }
   };
-  await expectDay('Today', { Views: '1 view', Joins: '1 join', Recommends: '0 recommends' });
+  await expectDay('Today', { Views: '1 view', Joins: '1 join', Recommends: '0 recommendations' });
   const chart = owner.getByRole('img', { name: /by day/ });
   const { width } = await chart.boundingBox();
   await chart.click({ position: { x: (width * 28.5) / 30, y: 60 } });
-  await expectDay('Yesterday', { Views: '1 view', Joins: '0 joins', Recommends: '1 recommend' });
+  await expectDay('Yesterday', {
+    Views: '1 view',
+    Joins: '0 joins',
+    Recommends: '1 recommendation',
+  });
 });
 
 test('a busy cafe’s panel shows its trend and its customers, offline too', async ({
