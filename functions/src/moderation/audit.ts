@@ -6,6 +6,9 @@ import { auditLog } from './collections';
 type Decision = Pick<AuditEntry, 'action' | 'about' | 'moderatorId'> &
   Partial<Pick<AuditEntry, 'alsoRemoved' | 'label' | 'reason' | 'subjectId'>>;
 
+/** All that an entry could say of a member who has deleted their account. */
+export const NO_SUBJECT = { subjectId: null, label: '', reason: '' };
+
 /** Logs a decision in the commit that makes it, so there is never one without the other. */
 export function audit(
   { db, clock, random }: Pick<Services, 'db' | 'clock' | 'random'>,

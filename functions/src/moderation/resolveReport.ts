@@ -1,9 +1,9 @@
 import { moderationOperations, Refusal, RESOLVED_REPORT_LIFETIME } from '@bahane/domain';
 import { compact } from 'es-toolkit';
 import { queueNotice } from '../notifications';
-import { commitIfUnchanged, operation, purgedAt } from '../runtime';
+import { commitIfUnchanged, operation, profiles, purgedAt } from '../runtime';
 import { reportPhotos, reports } from '../safety';
-import { audit } from './audit';
+import { audit, NO_SUBJECT } from './audit';
 import { reportOutcomeNotice } from './notices';
 import { imposeSanction } from './sanctions';
 import { orderTakedown } from './takedowns';
@@ -34,6 +34,8 @@ export const resolveReport = operation(
         });
         if (contentRemoved) orderTakedown(backend, change, report);
       }
+      // Their erasure may already have been through the log.
+      const author = authorId ? await change.read(profiles(db).doc(authorId)) : undefined;
       audit(backend, change, {
         action,
         about,
@@ -42,6 +44,7 @@ export const resolveReport = operation(
         reason,
         subjectId: authorId,
         moderatorId: moderator.id,
+        ...(author?.status === 'deleted' && NO_SUBJECT),
       });
       queueNotice(
         backend,

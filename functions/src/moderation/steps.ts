@@ -1,10 +1,11 @@
 import { pagesOf, type Steps } from '../runtime';
+import { NO_SUBJECT } from './audit';
 import { auditLog, conductRecords } from './collections';
 
 export const steps: Steps = {
   async erase({ db }, memberId) {
     const blanks = {
-      subjectId: { subjectId: null, label: '', reason: '' },
+      subjectId: NO_SUBJECT,
       moderatorId: { moderatorId: null },
     };
     for (const [field, blank] of Object.entries(blanks)) {

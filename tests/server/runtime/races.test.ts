@@ -19,7 +19,7 @@ import { communityOn, inventPhoto } from '../moderation/community';
 import { placesHolding } from '../moderation/traces';
 
 const { stage, all, adaAndBora, invite, pendingInvite, accept } = useMatching();
-const { addAdmin, suggestCoffee } = communityOn(stage);
+const { addAdmin, queue, report, resolve, suggestCoffee } = communityOn(stage);
 
 const suspend = ({ id }) => changeProfile(stage.backend, id, () => ({ status: 'suspended' }));
 const leave = (member) => stage.call(member, moderationOperations.deleteAccount, {});
@@ -118,4 +118,12 @@ test('two members on either side of a block who are erased together leave nothin
   meanwhile(stage.runJobs);
   await safetyContext.steps.erase(stage.backend, ada.id);
   expect(await placesHolding(stage, [bora.id])).toEqual([]);
+});
+
+test('a report that is dismissed during its subject’s erasure does not log them again', async () => {
+  const [[ada, bora], admin] = await Promise.all([adaAndBora(), addAdmin()]);
+  await report(ada, 'member', bora.id);
+  await leave(bora);
+  await resolve(admin, (await queue(admin, 'report'))[0], 'dismiss');
+  expect(await all('auditLog')).toMatchObject([{ action: 'dismiss', subjectId: null, label: '' }]);
 });
