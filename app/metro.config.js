@@ -8,13 +8,4 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: false, inlineRequires: false },
 });
 
-// We import react-hook-form and its zod resolver requires it, which would bundle both its builds.
-const { resolveRequest } = config.resolver;
-config.resolver.resolveRequest = (context, name, platform) =>
-  resolveRequest(
-    name === 'react-hook-form' ? { ...context, isESMImport: true } : context,
-    name,
-    platform,
-  );
-
 module.exports = config;
