@@ -45,8 +45,7 @@ export default defineConfig(
       // `Record<never, never>` is how libraries are told "no fields".
       '@typescript-eslint/no-generated-empty-object-type': 'off',
       // react-native-svg deprecates x and y as transforms, which also marks a Rect's position.
-      // fast-check's plugin that replaces `unbiased` does not apply to `sample`.
-      '@typescript-eslint/no-deprecated': ['error', { allow: ['x', 'y', 'unbiased'] }],
+      '@typescript-eslint/no-deprecated': ['error', { allow: ['x', 'y'] }],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       '@typescript-eslint/restrict-template-expressions': [
         'error',
@@ -114,4 +113,6 @@ export default defineConfig(
       ],
     },
   },
+  // fast-check's plugin that replaces `unbiased` does not apply to `sample`.
+  { files: ['bench/**/*.ts'], rules: { '@typescript-eslint/no-deprecated': 'off' } },
 );

@@ -2,11 +2,10 @@ import {
   combineSlices,
   configureStore,
   createListenerMiddleware,
-  type Reducer,
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { api, apiRestored } from './api';
-import type { CoreContext, State, UseCase } from './context';
+import type { CoreContext, UseCase } from './context';
 import { deviceCache } from './deviceCache';
 import { keepLastingReplies } from './lastingReplies';
 import { reopenFailedListeners } from './liveQuery';
@@ -46,11 +45,7 @@ export function openStore(contexts: CoreContext[], ports: Ports, memberId: strin
   const { api: savedReplies, ...preloadedState } = cache.restore();
   const listeners = createListenerMiddleware({ extra: ports });
   const store = configureStore({
-    reducer: combineSlices(sessionSlice, ...slices) as Reducer<
-      State,
-      UnknownAction,
-      Partial<State>
-    >,
+    reducer: combineSlices(sessionSlice, ...slices),
     preloadedState,
     middleware: (defaults) =>
       // Both checks walk the whole cache on every action.
