@@ -1,5 +1,11 @@
 import { accountApi } from '@bahane/app/src/core/account';
-import { refreshDeck, selectDeck, setDeckFilters, undoSkip } from '@bahane/app/src/core/matching';
+import {
+  refreshDeck,
+  selectAllowance,
+  selectDeck,
+  setDeckFilters,
+  undoSkip,
+} from '@bahane/app/src/core/matching';
 import { Failure } from '@bahane/app/src/core/runtime';
 import { safetyApi } from '@bahane/app/src/core/safety';
 import { DAY, NO_DECK_FILTERS } from '@bahane/domain';
@@ -38,6 +44,10 @@ it('counts down by one a swipe, shows 30 people once each, and ends at zero unti
   await phone.settled();
   expect(phone.ids()).toHaveLength(4);
   expect(phone.allowance()).toEqual({ invitesLeft: 5, profilesLeft: 30 });
+  const laggingScreenTime = stage.now() - DAY;
+  expect(selectAllowance(phone.state(), laggingScreenTime).profilesLeft).toBe(30);
+  phone.skipTop();
+  expect(selectAllowance(phone.state(), laggingScreenTime).profilesLeft).toBe(29);
 });
 
 it('asks for cards at every second swipe, and saves skips ten at a time', async () => {

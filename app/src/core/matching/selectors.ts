@@ -32,7 +32,8 @@ const selectUsage = (state: State, now: number) =>
 /** The deal's own count comes with its cards, so the counter never jumps while the two travel. */
 function selectProfilesLeft(state: State, now: number) {
   const { cards, dealtFor, reserve } = state.deck;
-  const isCurrent = reserve !== null && dealtFor?.day === istanbulDay(now);
+  // A screen's time lags the clock, so after midnight the cards can be a day ahead of it.
+  const isCurrent = reserve !== null && dealtFor !== null && dealtFor.day >= istanbulDay(now);
   return isCurrent ? reserve + cards.length : freeProfilesLeft(selectUsage(state, now));
 }
 
