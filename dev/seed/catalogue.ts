@@ -2,11 +2,13 @@ import {
   catalogueOperations as operations,
   fitOfCoffee,
   HOUR,
+  scoreCompatibility,
   type Coffee,
   type Profile,
 } from '@bahane/domain';
 import { coffees, idOfNames } from '@bahane/functions/src/catalogue';
 import { profiles, readAll } from '@bahane/functions/src/runtime';
+import { orderBy } from 'es-toolkit';
 import { readRow } from '../../ops/import/coffees/readRow';
 import { saveRows } from '../../ops/import/coffees/saveRows';
 import { loadOrigins } from '../../ops/import/origins/loadOrigins';
@@ -32,9 +34,11 @@ const suits = (coffee: Coffee, { tasteNotes }: Pick<Profile, 'tasteNotes'>) =>
 export async function seedCatalogue(stage: Stage): Promise<void> {
   await addCatalogue(stage);
   const all = await readAll(coffees(stage.db));
-  const members = (await readAll(profiles(stage.db).limit(MEMBERS_WITH_LIKES))).filter(
-    ({ status }) => status === 'active',
-  );
+  const members = orderBy(
+    await readAll(profiles(stage.db).limit(MEMBERS_WITH_LIKES)),
+    [(member) => scoreCompatibility(PERSONAS.free, member, stage.now()).total],
+    ['desc'],
+  ).filter(({ status }) => status === 'active');
 
   const likes = all.flatMap((coffee, at) =>
     members

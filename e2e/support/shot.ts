@@ -64,6 +64,7 @@ export async function shot(page: Page, name: string) {
 }
 
 export async function savePictures(page: Page, name: string) {
+  await expect(page.locator('[data-drawing]:visible'), 'maps are drawn').toHaveCount(0);
   const original = page.viewportSize();
   for (const width of WIDTHS) {
     await page.setViewportSize(viewportFor(width));

@@ -2,10 +2,13 @@ import { readFile } from 'node:fs/promises';
 import {
   chatOperations,
   cityById,
+  DAY,
+  HOUR,
   matchingOperations,
   moderationOperations,
   QUEUE_KINDS,
   safetyOperations,
+  startOfIstanbulDay,
 } from '@bahane/domain';
 import { seed } from '../../dev/seed';
 import { GUJI_ID } from '../../dev/seed/catalogue';
@@ -13,6 +16,7 @@ import { addMatch } from '../../dev/seed/matching';
 import { PERSONAS } from '../../dev/seed/personas';
 import { addVenue } from '../../dev/seed/spots';
 import type { Stage } from '../../dev/seed/stage';
+import { devClock } from '../../dev/stack/devClock';
 
 const { free, premium, business, admin } = PERSONAS;
 export const KARS = cityById('36');
@@ -34,7 +38,7 @@ async function addReportedPhoto(stage: Stage) {
 
 async function addMatchWithNote(stage: Stage) {
   const { methods, tasteNotes } = free;
-  const inviter = await stage.addMember({ displayName: 'Defne', methods, tasteNotes });
+  const inviter = await stage.addMember({ displayName: 'Rüya', methods, tasteNotes });
   const message = 'Yeni bir Kenya açtım, ikinci bir görüş lazım.';
   await stage.call(inviter, matchingOperations.sendInvite, { memberId: free.id, message });
   await stage.call(free, matchingOperations.sendInvite, { memberId: inviter.id });
@@ -43,6 +47,8 @@ async function addMatchWithNote(stage: Stage) {
 
 /** Seeds İstanbul, adds what the seed lacks, and finds something for each screen to show. */
 export async function buildWorld(stage: Stage) {
+  // An afternoon, so that the cafes are open.
+  devClock.setTo(startOfIstanbulDay(Date.now()) + DAY + 15 * HOUR);
   await seed(stage);
   await stage.addMember({ id: 'kars', cityId: KARS.id, position: KARS.centre });
   await stage.backend.auth.createUser({

@@ -60,6 +60,9 @@ export function LibreMapView({
       dragRotate: false,
       attributionControl: false,
     });
+    // Screenshots wait for this mark to go.
+    opened.getContainer().setAttribute('data-drawing', '');
+    opened.on('idle', () => opened.getContainer().removeAttribute('data-drawing'));
     const rest = () => {
       opened.getSource<GeoJSONSource>('streets')?.setData(inventStreets(regionOf(opened)));
       onRest(regionOf(opened));
