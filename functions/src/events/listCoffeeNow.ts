@@ -1,7 +1,6 @@
 import {
   COFFEE_NOW_SHOWN,
   eventsOperations,
-  eventStatusAt,
   eventSummaryFor,
   eventWindowOf,
   holdsSeat,
