@@ -2,10 +2,11 @@ import {
   combineSlices,
   configureStore,
   createListenerMiddleware,
+  type Reducer,
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { api, apiRestored } from './api';
-import type { CoreContext, UseCase } from './context';
+import type { CoreContext, State, UseCase } from './context';
 import { deviceCache } from './deviceCache';
 import { keepLastingReplies } from './lastingReplies';
 import { reopenFailedListeners } from './liveQuery';
@@ -44,8 +45,12 @@ export function openStore(contexts: CoreContext[], ports: Ports, memberId: strin
   const cache = deviceCache(ports.storage, memberId ?? '', savedNames);
   const { api: savedReplies, ...preloadedState } = cache.restore();
   const listeners = createListenerMiddleware({ extra: ports });
+  const reducer: Reducer<State, UnknownAction, Partial<State>> = combineSlices(
+    sessionSlice,
+    ...slices,
+  );
   const store = configureStore({
-    reducer: combineSlices(sessionSlice, ...slices),
+    reducer,
     preloadedState,
     middleware: (defaults) =>
       // Both checks walk the whole cache on every action.
