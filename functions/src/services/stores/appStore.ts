@@ -90,7 +90,9 @@ export function appStore(credentials: AppleKey & { issuerId: string }, hosts = H
       const found = data
         .flatMap(({ lastTransactions }) => lastTransactions)
         .flatMap(subscriptionsIn);
-      return found.find(({ state }) => state === 'active') ?? found[0] ?? null;
+      // The reply lists all of the customer's subscriptions, a family member's shared one too.
+      const named = found.find(({ id }) => id === transactionId);
+      return named ?? found.find(({ state }) => state === 'active') ?? found[0] ?? null;
     },
   };
 }
