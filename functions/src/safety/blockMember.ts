@@ -6,7 +6,7 @@ import { blockLists } from './collections';
 
 export const blockMember = operation(
   safetyOperations.blockMember,
-  (backend, { id: blockerId }, { memberId: blockedId }) =>
+  (backend, { id: blockerId }, { memberId: blockedId, knownAs }) =>
     commitIfUnchanged(backend.db, async (change) => {
       const { db, clock, steps } = backend;
       const [earlier, other] = await Promise.all([
@@ -18,10 +18,7 @@ export const blockMember = operation(
       if (earlier.some(({ id }) => id === blockedId)) return { members: earlier };
       if (earlier.length >= MAX_BLOCKED_MEMBERS) throw new Refusal('too-many-blocks');
 
-      const members = [
-        { id: blockedId, displayName: other.displayName, blockedAt: clock.now() },
-        ...earlier,
-      ];
+      const members = [{ id: blockedId, displayName: knownAs, blockedAt: clock.now() }, ...earlier];
       change.set(blockLists(db).doc(blockerId), { members });
       await Promise.all([
         editSeparations(change, blockerId, (ids) => union(ids, [blockedId])),

@@ -1,4 +1,4 @@
-import { MAX_BLOCKED_MEMBERS, safetyOperations } from '@bahane/domain';
+import { accountOperations, MAX_BLOCKED_MEMBERS, safetyOperations } from '@bahane/domain';
 import { blockedIdsOf, isBlocked } from '@bahane/functions/src/safety';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
@@ -6,7 +6,8 @@ import { outcomeOf, useStage } from '../../support/stage';
 
 const stage = useStage();
 const two = () => Promise.all([stage.addMember(), stage.addMember({ displayName: 'Berk' })]);
-const block = (by, { id }) => stage.call(by, safetyOperations.blockMember, { memberId: id });
+const block = (by, { id, displayName }) =>
+  stage.call(by, safetyOperations.blockMember, { memberId: id, knownAs: displayName });
 const unblock = (by, { id }) => stage.call(by, safetyOperations.unblockMember, { memberId: id });
 const bothWays = (a, b) =>
   Promise.all([isBlocked(stage.db, a.id, b.id), isBlocked(stage.db, b.id, a.id)]);
@@ -21,6 +22,13 @@ test('a block holds both ways, is known in one read, and is harmless to repeat',
     result: new Set([a.id]),
     reads: 1,
   });
+});
+
+test('blocking back does not reveal the name that the other has taken since', async () => {
+  const [a, b] = await two();
+  await block(b, a);
+  await stage.call(b, accountOperations.editProfile, { displayName: 'Yeni Ad' });
+  expect((await block(a, b)).members).toMatchObject([{ displayName: 'Berk' }]);
 });
 
 test('only the blocker can lift a block, and two blocks need two unblocks', async () => {

@@ -172,7 +172,7 @@ it('drops a reply for filters that have changed since, and Premium filters when 
 it('takes a blocked member out of the hand, and out of reach of undo', async () => {
   const { phone } = await discoverAmong(alike(2));
   for (const memberId of [phone.skipTop(), phone.ids()[0]]) {
-    await phone.dispatch(safetyApi.endpoints.blockMember.initiate(memberId));
+    await phone.dispatch(safetyApi.endpoints.blockMember.initiate({ memberId }));
   }
   expect(phone.deck()).toMatchObject({ cards: [], canUndo: false });
 });

@@ -16,7 +16,11 @@ test('a block empties the chat list as its reply arrives, and an unblock elsewhe
   const phone = await openPhone(stage, member);
   await phone.until((state) => selectChats(state)?.length);
 
-  await phone.dispatch(safetyApi.endpoints.blockMember.initiate(other.id)).unwrap();
+  await phone
+    .dispatch(
+      safetyApi.endpoints.blockMember.initiate({ memberId: other.id, knownAs: other.displayName }),
+    )
+    .unwrap();
   expect(selectChats(phone.state())).toEqual([]);
   await phone.setOnline(false);
   await phone.restart();

@@ -1,4 +1,4 @@
-import { safetyOperations as operations } from '@bahane/domain';
+import { safetyOperations as operations, type InputOf } from '@bahane/domain';
 import { api, calling, running } from '../runtime';
 import { memberBlocked, ownBlocks } from './ownBlocks';
 
@@ -8,10 +8,12 @@ export const PEOPLE_TAG = 'People';
 export const safetyApi = api.enhanceEndpoints({ addTagTypes: [PEOPLE_TAG] }).injectEndpoints({
   endpoints: (build) => ({
     blockMember: build.mutation({
-      ...running(async (memberId: string, { server }, { dispatch }) => {
-        dispatch(ownBlocks.put(await server.call(operations.blockMember, { memberId })));
-        dispatch(memberBlocked({ memberId }));
-      }),
+      ...running(
+        async (input: InputOf<typeof operations.blockMember>, { server }, { dispatch }) => {
+          dispatch(ownBlocks.put(await server.call(operations.blockMember, input)));
+          dispatch(memberBlocked({ memberId: input.memberId }));
+        },
+      ),
       invalidatesTags: (_, problem) => (problem ? [] : [PEOPLE_TAG]),
     }),
     unblockMember: build.mutation({

@@ -16,7 +16,7 @@ export function useBlock() {
     { id, displayName: name }: NamedMember,
     done: 'block.done' | 'report.doneAndBlocked',
   ) {
-    const { error } = await blockMember(id);
+    const { error } = await blockMember({ memberId: id, knownAs: name });
     if (error)
       showToast(`${t('block.failed', { name })} ${problemText(error)}`, { tone: 'danger' });
     else showToast(t(done, { name }), { tone: 'success' });
