@@ -12,6 +12,7 @@ import { act, configure, render, screen, waitFor } from '@testing-library/react-
 import { uniqBy } from 'es-toolkit';
 import { deleteApp, getApps } from 'firebase/app';
 import { emulatedFirebase, testLogin } from '../../dev/standIns/emulatedFirebase';
+import { LISTENER_PATIENCE } from '../support/patience';
 
 const ACCOUNTS = {
   guest: null,
@@ -45,7 +46,7 @@ const ports = {
 };
 const App = createApp(ports);
 
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: LISTENER_PATIENCE });
 // Replies from a real backend arrive when they will, not inside act().
 beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 afterEach(() => captureException.mockClear());

@@ -7,8 +7,9 @@ import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { expect, onTestFinished, vi } from 'vitest';
 import { emulatedFirebase, testLogin } from '../../dev/standIns/emulatedFirebase';
 import { fakeHardware } from './fakeHardware';
+import { LISTENER_PATIENCE } from './patience';
 
-const PATIENCE = { timeout: 20_000, interval: 10 };
+const PATIENCE = { timeout: LISTENER_PATIENCE, interval: 10 };
 
 /**
  * A member's phone without its screens: the real store and Firestore adapters on the emulators.

@@ -52,7 +52,7 @@ test('the SDK’s empty offline answer is never passed on as the server’s', as
     const stop = phone.ports.documents.watch(path, { next: (doc) => heard.push(doc) });
     await expect(phone.ports.documents.get(path)).rejects.toMatchObject({ code: 'unavailable' });
     await phone.setOnline(true);
-    await expect.poll(() => heard.length, { timeout: 20_000 }).toBeGreaterThan(0);
+    await expect.poll(() => heard.length).toBeGreaterThan(0);
     stop();
   });
   expect(heard[0]).toMatchObject({ displayName: 'Zehra' });
