@@ -1,8 +1,11 @@
 import type { Position } from '@bahane/domain';
 import { mapValues, uniq } from 'es-toolkit';
 
-/** Cells that are wider than a circle of 6 km and of 50 km, anywhere in Turkey. */
-const CELL_DEGREES = [0.16, 1.28];
+/**
+ * Cells that are wider than a circle of 6 km and of 50 km, anywhere in Turkey. A query scans once
+ * per cell, and at 2° no edge cuts through İstanbul.
+ */
+const CELL_DEGREES = [0.16, 2];
 /** A little short of the true 111.2, so that bounds err on the wide side. */
 const KM_PER_DEGREE = 110.5;
 /** How much shorter a degree of longitude is in the middle of Turkey. */
