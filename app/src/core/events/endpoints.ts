@@ -7,14 +7,13 @@ import {
   type OutputOf,
 } from '@bahane/domain';
 import { requirePosition } from '../account';
-import { api, calling, running, type PageRequest } from '../runtime';
+import { api, byCursor, calling, running, type PageRequest } from '../runtime';
 import { PEOPLE_TAG } from '../safety';
 import { publishEvent } from './publishEvent';
 
 export type MyEventsPeriod = InputOf<typeof operations.listMyEvents>['period'];
 type Cursor = EventCursor | null;
 
-const byCursor = { initialPageParam: null, getNextPageParam: ({ next }: EventPage) => next };
 // A block can hide an event as well as a person.
 const showsEvents = { providesTags: ['Events', PEOPLE_TAG] } as const;
 const showsOneEvent = {

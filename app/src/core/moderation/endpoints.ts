@@ -10,7 +10,7 @@ import {
   type QueueKind,
   type SuspendedMember,
 } from '@bahane/domain';
-import { api, problemOf, running, type PageRequest, type Ports } from '../runtime';
+import { api, byCursor, problemOf, running, type PageRequest, type Ports } from '../runtime';
 
 /** A role can be newer than the token, so a refusal is believed only of a fresh one. */
 async function callAsModerator<Op extends Operation>(
@@ -44,10 +44,7 @@ const paging = <Row, Arg>(
   ...running(({ queryArg, pageParam }: PageRequest<Arg, After>, ports) =>
     list(ports, pageParam, queryArg),
   ),
-  infiniteQueryOptions: {
-    initialPageParam: null,
-    getNextPageParam: ({ next }: ModerationPage<Row>) => next,
-  },
+  infiniteQueryOptions: byCursor,
   providesTags: [TAG],
 });
 

@@ -15,6 +15,12 @@ export interface PageRequest<Arg, Param> {
   pageParam: Param;
 }
 
+/** The paging of an infinite query whose reply names its next page. */
+export const byCursor = {
+  initialPageParam: null,
+  getNextPageParam: <Next>({ next }: { next: Next }) => next,
+};
+
 /** The body of an endpoint that does its own work over the ports. Offline, it fails at once. */
 export function running<Result, Arg = void>(
   work: (arg: Arg, ports: Ports, store: Store) => Promise<Result>,

@@ -1,6 +1,6 @@
 export { api } from './api';
 export { listen, type CoreContext, type Dispatch, type State, type UseCase } from './context';
-export { calling, running, type PageRequest } from './endpoints';
+export { byCursor, calling, running, type PageRequest } from './endpoints';
 export { liveQuery, reopenFailedListeners, type LiveQuery } from './liveQuery';
 export { openStore } from './openStore';
 export type * from './ports';

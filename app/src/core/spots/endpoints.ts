@@ -5,18 +5,13 @@ import {
   type RecommendationCursor,
 } from '@bahane/domain';
 import { requirePosition } from '../account';
-import { api, calling, running, type PageRequest } from '../runtime';
+import { api, byCursor, calling, running, type PageRequest } from '../runtime';
 import { PEOPLE_TAG } from '../safety';
 
 /** The position is no part of it: it is neither saved with the reply nor a reason to miss it. */
 export type VenueQuery = Omit<InputOf<typeof operations.listVenues>, 'position' | 'offset'>;
 
 type Cursor = RecommendationCursor | null;
-const byCursor = {
-  initialPageParam: null,
-  getNextPageParam: <Next>({ next }: { next: Next }) => next,
-};
-
 type VenuePage = OutputOf<typeof operations.listVenues>;
 const venuePages = {
   ...running(
