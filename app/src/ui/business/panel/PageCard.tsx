@@ -21,6 +21,7 @@ import { useAppNavigation } from '../../runtime';
 import { FeaturedBadge } from '../../spots';
 import { ReleaseSheet } from '../claims/ReleaseSheet';
 import { HoldingPicture } from '../HoldingPicture';
+import { useOpenHolding } from '../useOpenHolding';
 import type { OwnPage } from './usePanel';
 
 function Tool({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }) {
@@ -63,14 +64,10 @@ function Tools({ kind, id }: Holding) {
 
 export function PageCard({ page }: { page: OwnPage }) {
   const { t } = useTranslation(['business', 'catalogue']);
-  const navigation = useAppNavigation();
   const menu = useSheet();
   const release = useSheet();
   const { kind, id, name } = page;
-  const view = () =>
-    kind === 'venue'
-      ? navigation.navigate('Venue', { venueId: id })
-      : navigation.navigate('Brand', { brandId: id });
+  const view = useOpenHolding(page);
 
   return (
     <Card glow gap="sm">

@@ -1,21 +1,17 @@
 import type { QueuedClaim } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
 import { moderationApi } from '../../../core/moderation';
+import { useOpenHolding } from '../../business';
 import { Card, ListRow, Notice, RowGroup, Section } from '../../design';
-import { useAppNavigation } from '../../runtime';
 import { Quote } from '../Quote';
 import { SubmissionHeading } from './SubmissionHeading';
 import { SubmissionReview } from './SubmissionReview';
 
 export function ClaimReview({ claim }: { claim: QueuedClaim }) {
   const { t } = useTranslation('moderation');
-  const navigation = useAppNavigation();
   const [review] = moderationApi.useReviewClaimMutation();
-  const { kind, id } = claim.target;
-  const openPage = () =>
-    kind === 'venue'
-      ? navigation.navigate('Venue', { venueId: id })
-      : navigation.navigate('Brand', { brandId: id });
+  const { kind } = claim.target;
+  const openPage = useOpenHolding(claim.target);
 
   return (
     <SubmissionReview<never, never>

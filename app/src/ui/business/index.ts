@@ -1,0 +1,1 @@
+export { useOpenHolding } from './useOpenHolding';
