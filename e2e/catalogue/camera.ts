@@ -15,6 +15,8 @@ export const withVideoCamera = launchOptions(
   `--use-file-for-fake-video-capture=${VIDEO}`,
 );
 
+const emptyView = () => sharp({ create: { ...FRAME, channels: 3, background: 'grey' } });
+
 /** A camera's view of an EAN-13 label, a little askew, as a PNG. */
 export async function pictureOfLabel(text: string) {
   const label = await toBuffer({
@@ -26,15 +28,16 @@ export async function pictureOfLabel(text: string) {
     backgroundcolor: 'FFFFFF',
   });
   const askew = await sharp(label).rotate(4, { background: 'grey' }).toBuffer();
-  return sharp({ create: { ...FRAME, channels: 3, background: 'grey' } })
+  return emptyView()
     .composite([{ input: askew, left: 115, top: 230 }])
     .png()
     .toBuffer();
 }
 
 /** Chromium plays the film from the next time that its camera starts. */
-export async function film(text: string) {
-  const brightness = await sharp(await pictureOfLabel(text))
+export async function film(label?: string) {
+ const view = label ? sharp(await pictureOfLabel(label)) : emptyView();
+ const brightness = await view
     .extractChannel('green')
     .raw()
     .toBuffer();

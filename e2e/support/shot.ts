@@ -2,7 +2,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
-import { chunk, kebabCase } from 'es-toolkit';
+import { chunk, groupBy, kebabCase } from 'es-toolkit';
 import sharp from 'sharp';
 import { localPath } from '../../dev/stack/paths';
 import { viewportFor } from './phone';
@@ -12,7 +12,7 @@ const PHONES_PER_ROW = 5;
 const PHONES_PER_SHEET = 10;
 const MOST_TAKES = 6;
 
-const pictures: { width: number; image: Buffer }[] = [];
+const pictures: { view: string; image: Buffer }[] = [];
 
 async function accessFaults(page: Page) {
   const { violations } = await new AxeBuilder({ page })
@@ -49,8 +49,7 @@ async function save(name: string, image: Buffer) {
   await writeFile(file, image);
 }
 
-/** Checks the screen with axe and, under `npm run screenshots`, saves it at both phone widths. */
-export async function shot(page: Page, name: string) {
+export async function expectAccessible(page: Page, name: string) {
   // Polled, because text that is still fading in has too little contrast.
   await expect
     .configure({ soft: true })
@@ -60,31 +59,36 @@ export async function shot(page: Page, name: string) {
       intervals: [500, 2000, 10_000],
     })
     .toEqual([]);
-  if (process.env.SCREENSHOTS) await savePictures(page, name);
 }
 
-export async function savePictures(page: Page, name: string) {
+export async function savePicture(page: Page, name: string, view: string) {
   await expect(page.locator('[data-drawing]:visible'), 'maps are drawn').toHaveCount(0);
+  const image = await stillPicture(page);
+  pictures.push({ view, image });
+  await save(`${name}-${view}`, image);
+}
+
+/** Checks the screen with axe and, under `npm run screenshots`, saves it at both phone widths. */
+export async function shot(page: Page, name: string) {
+  await expectAccessible(page, name);
+  if (!process.env.SCREENSHOTS) return;
   const original = page.viewportSize();
   for (const width of WIDTHS) {
     await page.setViewportSize(viewportFor(width));
-    const image = await stillPicture(page);
-    pictures.push({ width, image });
-    await save(`${name}-${width}`, image);
+    await savePicture(page, name, String(width));
   }
   if (original) await page.setViewportSize(original);
 }
 
-/** Lays the pictures of the journey that just ended side by side, on sheets of one width. */
+/** Lays the pictures of the journey that just ended side by side, on sheets of one view. */
 export async function saveContactSheets(journey: string) {
-  const taken = pictures.splice(0);
-  for (const width of WIDTHS) {
-    const all = taken.filter((picture) => picture.width === width).map(({ image }) => image);
-    for (const [index, images] of chunk(all, PHONES_PER_SHEET).entries()) {
+  for (const [view, all] of Object.entries(groupBy(pictures.splice(0), ({ view }) => view))) {
+    const sheets = chunk(all.map(({ image }) => image), PHONES_PER_SHEET);
+    for (const [index, images] of sheets.entries()) {
       if (images.length < 2) continue;
       const across = Math.min(PHONES_PER_ROW, images.length);
       const sheet = sharp(images, { join: { across, shim: 12, background: 'dimgray' } });
-      const name = `sheets/${kebabCase(journey).slice(0, 60)}-${index + 1}-${width}`;
+      const name = `sheets/${kebabCase(journey).slice(0, 60)}-${index + 1}-${view}`;
       await save(name, await sheet.png().toBuffer());
     }
   }

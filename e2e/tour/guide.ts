@@ -1,78 +1,89 @@
-import { tr } from '@bahane/app/src/ui/language/tr';
-import { en } from '@bahane/app/src/ui/language/en';
-import { CALL_TIMEOUT, type Language } from '@bahane/domain';
-import type { Page } from '@playwright/test';
-import { kebabCase, noop } from 'es-toolkit';
-import { devStack } from '../../dev/addresses';
-import { expect, setSwitches, shot } from '../support';
-import { savePictures } from '../support/shot';
+import type { Locator, Page } from '@playwright/test';
+import { kebabCase } from 'es-toolkit';
+import { DEFAULT_SWITCHES } from '../../dev/standIns/switches';
+import { expect, setSwitches } from '../support';
+import { viewportFor } from '../support/phone';
+import { expectAccessible, savePicture } from '../support/shot';
+import { layoutFaults, scaleText } from './layout';
+import { take, thenRestart } from './steps';
+import type { Stop, Words } from './stops';
 
-export const WORDS = { tr, en };
+const VIEWS = [
+  { name: '390', width: 390, textScale: 1 },
+  { name: '320', width: 320, textScale: 1 },
+  { name: 'large', width: 390, textScale: 2 },
+];
 
-/** A link to follow, which starts with a slash; the name of a control to tap; or anything else. */
-type Step = string | ((page: Page) => Promise<unknown>);
-
-/** Each stop's name starts with its screen's, and its steps start where the last stop ended. */
-export type Stops = Record<string, Step[]>;
-
-// Loading the page again would take ten times as long.
-function followLink(path: string) {
-  history.pushState(null, '', path);
-  dispatchEvent(new PopStateEvent('popstate'));
-}
-
-export const silenceBackend = (page: Page) =>
-  page.route(({ port }) => Number(port) !== devStack().console, noop);
-
-function take(page: Page, step: Step) {
-  if (typeof step !== 'string') return step(page);
-  if (step.startsWith('/')) return page.evaluate(followLink, step);
-  return (['button', 'tab', 'switch', 'checkbox'] as const)
-    .map((role) => page.getByRole(role, { name: step }))
-    .reduce((either, control) => either.or(control))
-    .first()
-    .click();
-}
+/** Their screens have no links, so they get back to the start by restarting the app. */
+const OUTSIDERS = ['guest', 'newcomer', 'suspended'];
 
 /** Leads one phone along its stops. A stop that fails does not end the walk. */
-export function guideOf(page: Page, language: Language, visitor: string) {
-  const loading = page.getByLabel(WORDS[language].design.loading).filter({ visible: true });
-  // What axe checks is the same in both languages.
-  const picture = (name: string) =>
-    (language === 'tr' ? shot : savePictures)(
-      page,
-      `tour/${language}/${kebabCase(`${visitor} ${name}`)}`,
-    );
-
-  async function walk(stops: Stops, atStop: (name: string) => Promise<void>) {
-    for (const [name, steps] of Object.entries(stops)) {
-      const visit = async () => {
-        for (const step of steps) await take(page, step);
-        await atStop(name);
-      };
-      await expect.soft(visit(), name).resolves.toBeUndefined();
-    }
-  }
-
-  async function settled(name: string) {
-    await expect.soft(loading, `${name} stops loading`).toHaveCount(0);
-    await picture(name);
-  }
-
-  return {
-    visit: (stops: Stops) => walk(stops, settled),
-
-    /** At each stop the app waits for a silent backend, gives up, and then loses its network. */
-    async visitUnanswered(stops: Stops) {
-      await page.clock.install();
-      await walk(stops, async (name) => {
-        await picture(`${name} loading`);
-        await page.clock.fastForward(CALL_TIMEOUT);
-        await settled(`${name} failed`);
-        await setSwitches(page, { offline: true });
-        await settled(`${name} offline`);
-        await setSwitches(page, { offline: false });
-      });
-    },
+export async function walk(page: Page, stops: Stop[], words: Words, folder: string) {
+  const { design, account } = words;
+  const loading = page.getByRole('progressbar', { name: design.loading });
+  const busy = page.locator('[aria-busy=true]:visible');
+  const banner = page.getByRole('status').getByText(design.offline.banner);
+  const alert = page.getByRole('alert');
+  /** What proves that a picture shows the state it is named for. */
+  const signs: Record<string, Locator> = {
+    loading,
+    failed: page.getByRole('button', { name: design.retry }),
+    unreachable: banner,
+    offline: banner,
+    invalid: alert,
+    unsaved: alert,
   };
+
+  async function arrive({ state, steps }: Stop) {
+    for (const step of steps) await take(page, step);
+    if (state !== 'loading') await expect(loading.or(busy)).toHaveCount(0);
+    if (state === 'offline') await setSwitches(page, { offline: true });
+    const sign = signs[state.split(' ')[0]];
+    if (sign) await expect.soft(sign.first(), `it is ${state}`).toBeVisible();
+  }
+
+  async function show({ width, textScale }: (typeof VIEWS)[number]) {
+    await page.setViewportSize(viewportFor(width));
+    await page.evaluate(scaleText, textScale);
+  }
+
+  async function look({ screen, state }: Stop) {
+    const name = `${folder}/${kebabCase(screen)}/${state === 'way' ? 'usual' : kebabCase(state)}`;
+    for (const view of VIEWS) {
+      await show(view);
+      await savePicture(page, name, view.name);
+      expect.soft(await page.evaluate(layoutFaults), `${name}-${view.name}`).toEqual([]);
+    }
+    await show(VIEWS[0]);
+    await expectAccessible(page, name);
+  }
+
+  async function leave({ visitor, outage, steps }: Stop) {
+    await page.unrouteAll();
+    const { permissions, billing } = DEFAULT_SWITCHES;
+    await setSwitches(page, { offline: outage === 'unreachable', permissions, billing });
+    if (OUTSIDERS.includes(visitor) || steps.includes(thenRestart)) await page.reload();
+  }
+
+  /** Stands on a screen with nothing to load, so that the next is opened afresh. */
+  async function rest() {
+    const resting = page.getByText(account.credits.icons);
+    const discard = page.getByRole('button', { name: design.discard.confirm });
+    await expect(async () => {
+      if (await discard.isVisible()) await discard.click();
+      await take(page, '/credits');
+      await resting.waitFor({ timeout: 1000 });
+    }).toPass({ timeout: 30_000 });
+    await expect(alert, 'the last toast has gone').toHaveCount(0);
+  }
+
+  for (const stop of stops) {
+    const visit = async () => {
+      if (!OUTSIDERS.includes(stop.visitor)) await rest();
+      await arrive(stop);
+      await look(stop);
+    };
+    await expect.soft(visit(), `${stop.screen}: ${stop.state}`).resolves.toBeUndefined();
+    await leave(stop);
+  }
 }

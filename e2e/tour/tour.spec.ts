@@ -1,22 +1,22 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
+import { en } from '@bahane/app/src/ui/language/en';
+import { tr } from '@bahane/app/src/ui/language/tr';
 import { LANGUAGES } from '@bahane/domain';
-import { uniq } from 'es-toolkit';
+import { compact, difference, sortBy, uniq } from 'es-toolkit';
+import { globSync } from 'tinyglobby';
 import { openStage } from '../../dev/seed/stage';
+import { withVideoCamera } from '../catalogue/camera';
 import { expect, test as journey } from '../support';
-import { guideOf, WORDS } from './guide';
-import { UNANSWERED_VISITS, VISITS } from './stops';
-import { buildWorld, KARS, type World } from './world';
+import { walk } from './guide';
+import { everyScreen } from './screens';
+import { STATES, stopsOf, withUsualStates, type Stop } from './stops';
+import { setOut } from './visitors';
+import { FIRST_MEMBERS, worldOf } from './world';
 
-// The tour only looks, so unlike the journeys its tests share one seeded database.
-const test = journey.extend<object, { world: World }>({
-  world: [
-    async ({}, provide) => {
-      const stage = openStage();
-      await provide(await buildWorld(stage));
-      await stage.close();
-    },
-    { scope: 'worker' },
-  ],
+const WORDS = { tr, en };
+
+// The tour only looks, so unlike the journeys its tests share a database.
+const test = journey.extend({
   stage: async ({}, provide) => {
     const stage = openStage();
     await provide(stage);
@@ -24,44 +24,42 @@ const test = journey.extend<object, { world: World }>({
   },
 });
 
-test.describe.configure({ timeout: 900_000 });
+test.use({ launchOptions: withVideoCamera });
+test.describe.configure({ timeout: 1_800_000 });
 
 /** Read as text, because Node cannot load the screens that the routes import. */
 const registeredScreens = () =>
-  readdirSync('app/src/ui')
-    .map((context) => `app/src/ui/${context}/routes.ts`)
-    .filter(existsSync)
-    .flatMap((file) => readFileSync(file, 'utf8').match(/\w+(?=: \{\s+component:)/g) ?? []);
+  globSync('app/src/ui/*/routes.ts').flatMap(
+    (file) => readFileSync(file, 'utf8').match(/\w+(?=: \{\s+component:)/g) ?? [],
+  );
 
-test('the tour stops at every screen', ({ world }) => {
-  const stops = Object.values(VISITS).flatMap((plan) => Object.keys(plan(WORDS.en, world)));
-  const screens = uniq(stops.map((name) => name.split(' ')[0]));
-  expect(screens.sort()).toEqual(registeredScreens().sort());
+test('the tour has every screen in every state, or says why not', () => {
+  const entries = everyScreen(en, {});
+  const lacks = registeredScreens().flatMap((screen) => {
+    const planned = screen in entries ? Object.keys(withUsualStates(entries[screen])) : [];
+    return difference(STATES, planned).map((state) => `${screen}: ${state}`);
+  });
+  expect(lacks).toEqual([]);
 });
 
-async function setOut({ stage, phone }, visitor, language) {
-  const profile = stage.db.doc(`profiles/${visitor}`);
-  if ((await profile.get()).exists) await profile.update({ language });
-  const page = await phone(visitor === 'guest' ? null : { id: visitor }, {
-    locale: language,
-    permissions: { camera: 'undetermined' },
-    ...(visitor === 'kars' && { position: KARS.centre }),
-  });
-  await expect(page.getByRole('heading').first()).toBeVisible();
-  return guideOf(page, language, visitor);
-}
+const wanted = new RegExp(process.env.STOPS ?? '');
+const stopsIn = (...plan: Parameters<typeof everyScreen>) =>
+  Object.entries(everyScreen(...plan))
+    .flatMap(([screen, entry]) => stopsOf(screen, entry))
+    .filter(({ screen, state }) => wanted.test(`${screen}: ${state}`));
 
-for (const language of LANGUAGES) {
-  for (const [visitor, plan] of Object.entries(VISITS)) {
-    test(`tour ${language} ${visitor}`, async ({ world, stage, phone }) => {
-      const guide = await setOut({ stage, phone }, visitor, language);
-      await guide.visit(plan(WORDS[language], world));
-    });
-  }
-  for (const [visitor, plan] of Object.entries(UNANSWERED_VISITS)) {
-    test(`tour ${language} unanswered ${visitor}`, async ({ world, stage, phone }) => {
-      const guide = await setOut({ stage, phone }, visitor, language);
-      await guide.visitUnanswered(plan(WORDS[language], world));
+/** One phone walks all the stops of a leg. */
+const legOf = ({ visitor, outage }: Stop) => compact([visitor, outage]).join(' ');
+const byWorld = sortBy(stopsIn(en, {}), [({ visitor }) => visitor in FIRST_MEMBERS]);
+
+for (const leg of uniq(byWorld.map(legOf))) {
+  for (const language of LANGUAGES) {
+    test(`tour ${language} ${leg}`, async ({ stage, phone }) => {
+      const words = WORDS[language];
+      const world = await worldOf(stage, leg.split(' ')[0]);
+      const stops = stopsIn(words, world).filter((stop) => legOf(stop) === leg);
+      const page = await setOut({ stage, phone }, stops[0], language);
+      await walk(page, stops, words, `tour/${language}`);
     });
   }
 }

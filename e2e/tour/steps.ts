@@ -1,0 +1,69 @@
+import type { Page } from '@playwright/test';
+import { escapeRegExp } from 'es-toolkit';
+import { film } from '../catalogue/camera';
+import { setSwitches } from '../support';
+
+/** `@visitor`, `/link`, the name of a control to tap, or anything else. */
+export type Step = string | ((page: Page) => Promise<unknown>);
+
+const ROLES = ['button', 'tab', 'switch', 'checkbox', 'radio'] as const;
+
+/** One of the app's strings, whatever fills its gaps. */
+export const worded = (text: string, whole = false) => {
+  const pattern = text.split(/{{\w+}}/).map(escapeRegExp).join('.+');
+  return new RegExp(whole ? `^${pattern}$` : pattern);
+};
+
+async function inFront(page: Page) {
+  const sheet = page.getByRole('dialog').last();
+  return (await sheet.count()) > 0 ? sheet : page;
+}
+
+// Loading the page again would take ten times as long.
+function followLink(path: string) {
+  history.pushState(null, '', path);
+  dispatchEvent(new PopStateEvent('popstate'));
+}
+
+async function tap(page: Page, label: string) {
+  const controls = (scope: Pick<Page, 'getByRole'>, whole: boolean) =>
+    ROLES.map((role) => scope.getByRole(role, { name: worded(label, whole) }))
+      .reduce((either, control) => either.or(control))
+      .first();
+  await controls(page, false).waitFor();
+  const scope = await inFront(page);
+  await controls(scope, (await controls(scope, true).count()) > 0).click();
+}
+
+export function take(page: Page, step: Step) {
+  if (typeof step !== 'string') return step(page);
+  return step.startsWith('/') ? page.evaluate(followLink, step) : tap(page, step);
+}
+
+export const typing = (label: string, text: string) => (page: Page) =>
+  page.getByLabel(label, { exact: true }).and(page.locator('input, textarea')).fill(text);
+
+export const seeing = (text: string) => (page: Page) =>
+  page.getByText(worded(text)).filter({ visible: true }).first().waitFor();
+
+export const switching = (changes: Parameters<typeof setSwitches>[1]) => (page: Page) =>
+  setSwitches(page, changes);
+
+export const filming = (code?: string) => () => film(code);
+
+export const scrolling = (by: number) => async (page: Page) => {
+  await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
+  await page.mouse.move(8, 400);
+  await page.mouse.wheel(0, by);
+};
+
+export const toTheEnd = scrolling(10_000);
+
+export const losingCalls = (page: Page) =>
+  page.route(/\/(api|requestCode|verifyCode)$/, (route) => route.abort());
+
+export const pickingPhoto = async (page: Page) =>
+  page.once('filechooser', (chooser) => chooser.setFiles('app/assets/icon.png'));
+
+/** Marks a stop that leaves something on the phone, such as a filter, which a restart then clears. */
+export const thenRestart = async () => undefined;
