@@ -3,7 +3,7 @@ import { freeInviteLimit } from '../../dev/scenarios/matching';
 import { button } from '../account/joining';
 import { expect, setSwitches, shot, test } from '../support';
 
-test('the limit opens the Paywall; after each scripted result the invite goes', async ({
+test('the limit opens the Paywall; only a purchase sends the invite, with no other tap', async ({
   phone,
   stage,
 }) => {
@@ -32,9 +32,8 @@ test('the limit opens the Paywall; after each scripted result the invite goes', 
   expect(await readTier(stage.backend, member.id)).toBe('free');
 
   await buy('delay');
-  await expect(page.getByRole('article', { name: /Bora/ })).toBeVisible();
-  await button(page, 'Invite for coffee').click();
-  await expect.poll(invitesToSixth).toBe(1);
+  await expect(page.getByText('Your invite is on its way to Bora.')).toBeVisible();
+  expect(await invitesToSixth()).toBe(1);
 });
 
 test('a purchase that the server never heard of is caught up, by restore elsewhere and by itself', async ({
@@ -54,9 +53,10 @@ test('a purchase that the server never heard of is caught up, by restore elsewhe
   await expect(first.getByText('Bahane’ye ulaşamadık')).toBeVisible();
   expect(await tier()).toBe('free');
 
-  // Another tab shares the store account and nothing else.
-  const second = await first.context().newPage();
-  await second.goto(`/membership?as=${member.id}`);
+  // Another phone, which shares the store account and nothing else.
+  const second = await phone(member, { path: '/membership' });
+  const storeAccount = await first.evaluate(() => localStorage.getItem('bahane.purchase'));
+  await second.evaluate((owned) => localStorage.setItem('bahane.purchase', owned), storeAccount);
   await button(second, 'Satın alımı geri yükle').click();
   await expect(second.getByText('Üyeliğin geri yüklendi.')).toBeVisible();
   await second.close();

@@ -94,4 +94,6 @@ export const accountOperations = defineOperations({
     input: z.object({ position: positionSchema.nullish() }),
     output: returns<{ serverTime: number }>(),
   },
+  /** For those who cannot check in: a newcomer, or a suspended member. */
+  tellTime: { access: 'signedIn', input: z.object({}), output: returns<number>() },
 });

@@ -43,7 +43,8 @@ export const matchingOperations = defineOperations({
       memberId: idSchema,
       message: inviteMessageSchema.nullish().transform((text) => (text?.length ? text : null)),
     }),
-    output: returns<{ matchId: string | null }>(),
+    // A note that may have been read is never rewritten, so a retry with another one says so.
+    output: returns<{ matchId: string | null; keptFirstNote?: true }>(),
     refusals: ['member-unavailable', 'invite-limit', 'profile-paused'],
     // Each ties its sender for up to 37 days, and all their ties must fit in one document.
     rate: perDay(500),

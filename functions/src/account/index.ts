@@ -7,6 +7,7 @@ import { redeemGrant } from './providers/redeemGrant';
 import { requestCode } from './requestCode';
 import { setMood } from './setMood';
 import { steps } from './steps';
+import { tellTime } from './tellTime';
 import { verifyCode } from './verifyCode';
 
 export { barAddress } from './barredAddresses';
@@ -20,7 +21,16 @@ export { serveLegalPage } from './serveLegalPage';
 export { servePhoto } from './servePhoto';
 
 export const accountContext: ServerContext = {
-  operations: [requestCode, verifyCode, redeemGrant, createProfile, editProfile, setMood, checkIn],
+  operations: [
+    requestCode,
+    verifyCode,
+    redeemGrant,
+    createProfile,
+    editProfile,
+    setMood,
+    checkIn,
+    tellTime,
+  ],
   jobs: { everyHour: [revokeAppleTokens] },
   steps,
 };

@@ -40,7 +40,7 @@ async function approve(
 }
 
 /** A roaster that was suggested with this coffee alone has nothing left to wait for. */
-async function dropUnusedBrand(change: Change, brandId: string): Promise<void> {
+export async function dropUnusedBrand(change: Change, brandId: string): Promise<void> {
   const ref = brands(change.db).doc(brandId);
   if ((await change.read(ref))?.status !== 'pending') return;
   const users = await pendingCoffees(change.db).where('brand.id', '==', brandId).limit(2).get();

@@ -35,14 +35,19 @@ export const sendInvite = operation(
         change.hold(profiles(backend.db).doc(memberId)),
       ]);
       const { pair, member, relation } = await approach(backend, change, caller, memberId);
-      if (relation.kind === 'matched' || relation.kind === 'invited')
-        return { matchId: pair.matchId };
+      if (relation.kind === 'matched') return { matchId: pair.matchId };
 
-      const theirs = pair.invite && (await change.read(invites(backend.db).doc(pair.invite.id)));
-      if (theirs) {
+      const pending = pair.invite && (await change.read(invites(backend.db).doc(pair.invite.id)));
+      if (relation.kind === 'invited') {
+        return {
+          matchId: null,
+          ...(pending?.message !== message && { keptFirstNote: true as const }),
+        };
+      }
+      if (pending) {
         const acceptance = {
           pair,
-          invite: theirs,
+          invite: pending,
           sender: member,
           recipient: caller,
           reply: message,

@@ -63,6 +63,15 @@ it('merges simultaneous suggestions of one code, each filling the others’ blan
   ).toBeNull();
 });
 
+it('lets a suggestion’s only author correct it, and nobody once it is shared', async () => {
+  await suggest(author, { name: 'Bensq', brandName: 'Yeni Kavurucuu', process: 'washed' });
+  const { coffeeId } = await suggest(author);
+  await suggest(await stage.addMember(), { name: 'Başka' });
+  await suggest(author, { name: 'Bambaşka' });
+  expect(await read(coffees, coffeeId)).toMatchObject({ name: 'Bensa', process: null });
+  expect(await readAll(pendingBrands(db))).toMatchObject([{ name: 'Yeni Kavurucu' }]);
+});
+
 it('files another spelling of a roaster under the known one', async () => {
   const { coffeeId } = await suggest(author, { brandName: ' LODOS-kavurucu' });
   expect((await read(coffees, coffeeId)).brand.name).toBe(GUJI.roaster);

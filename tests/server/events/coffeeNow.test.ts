@@ -86,6 +86,19 @@ test('a host has one table at a time, however fast they tap', async () => {
   expect(outcomes.sort()).toEqual(['already-hosting', 'already-hosting', 'ok']);
 });
 
+test('a retry opens no second table, and brings what the host has changed since', async () => {
+  const host = await addMember();
+  const clientId = randomUUID();
+  const first = await openTable(host, { clientId });
+  stage.clock.set(NOON + MINUTE);
+  expect(await openTable(host, { clientId })).toEqual(first);
+  expect(await openTable(host, { clientId, title: 'Later', startsInMinutes: 30 })).toMatchObject({
+    id: first.id,
+    title: 'Later',
+    startsAt: NOON + 30 * MINUTE,
+  });
+});
+
 test('live tables show the score with the host, open ones first, and never where the host is', async () => {
   const [viewer, twin] = [await addMember(), await addMember()];
   const other = await addMember({

@@ -13,6 +13,8 @@ it('sends one invite, one charge and one push in the recipient’s language, how
   const [ada, bora] = await adaAndBora({}, { language: 'tr' });
   const phone = await addPhone(stage, bora);
   await Promise.all(alike(3).map(() => invite(ada, bora, '  Bir   kahve? ')));
+  expect(await invite(ada, bora, 'Bir kahve?')).toEqual({ matchId: null });
+  expect(await invite(ada, bora, 'İki kahve?')).toEqual({ matchId: null, keptFirstNote: true });
   expect(await all('invites')).toMatchObject([
     { status: 'pending', message: 'Bir kahve?', score: 80 },
   ]);

@@ -22,7 +22,7 @@ async function openEventsTab() {
   return { member, phone };
 }
 
-test('a Free member’s phone cannot read an early-access event, and lists it on upgrading', async () => {
+test('a Free member’s phone cannot read an early-access event, and lists it while they have Premium', async () => {
   const { id } = await addEvent(stage, await stage.addMember({ tier: 'business' }), {
     earlyAccess: true,
   });
@@ -34,6 +34,10 @@ test('a Free member’s phone cannot read an early-access event, and lists it on
   expect(await outcomeOf(documents.list({ path: 'eventSeats', limit: 1 }))).toBe('forbidden');
   expect(await documents.get(`eventSeats/${id}`)).toBeNull();
 
+  await setTier(stage.backend, member.id, 'premium');
+  await phone.until((state) => selectListedEvent(state, id));
+  await setTier(stage.backend, member.id, 'premium', -1);
+  await phone.until((state) => !selectListedEvent(state, id));
   await setTier(stage.backend, member.id, 'premium');
   await phone.until((state) => selectListedEvent(state, id));
 });

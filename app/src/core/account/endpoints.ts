@@ -32,5 +32,11 @@ export const accountApi = api.injectEndpoints({
         clock.setTo((await server.call(operations.checkIn, input)).serverTime);
       }),
     ),
+    setClock: build.query({
+      ...running(async (_: void, { server, clock }) => {
+        clock.setTo(await server.call(operations.tellTime, {}));
+      }),
+      keepUnusedDataFor: 0,
+    }),
   }),
 });

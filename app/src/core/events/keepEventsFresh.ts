@@ -1,22 +1,15 @@
 import type { EventDetail } from '@bahane/domain';
 import { viewpointMoved } from '../account';
-import { ownEntitlement } from '../membership';
-import { listen, type State, type UseCase } from '../runtime';
+import { listen, type UseCase } from '../runtime';
 import { eventsApi } from './endpoints';
 
 const { endpoints, util } = eventsApi;
 
-function tierChanged(now: State, before: State): boolean {
-  const earlier = ownEntitlement.select(before).data;
-  return earlier !== undefined && earlier !== ownEntitlement.select(now).data;
-}
-
 export const keepEventsFresh: UseCase = (dispatch) => {
-  // What a member sees depends on where they are and on their tier, and neither is in a cache key.
+  // What a member sees depends on where they are, which is in no cache key.
   dispatch(
     listen({
-      predicate: (action, now, before) =>
-        viewpointMoved(action, now, before) || tierChanged(now, before),
+      predicate: viewpointMoved,
       effect: () => void dispatch(util.invalidateTags(['Events'])),
     }),
   );

@@ -1,12 +1,11 @@
 import {
   membershipOperations as operations,
   Refusal,
-  tierOf,
   type PaidTier,
   type Tier,
 } from '@bahane/domain';
 import { api, running, type UseCase } from '../runtime';
-import { ownEntitlement } from './ownEntitlement';
+import { ownEntitlement, readTier } from './ownEntitlement';
 import type { OwnedPurchase } from './ports';
 
 const storeFailed = () => Promise.reject(new Refusal('store-unreachable'));
@@ -45,9 +44,9 @@ export const membershipApi = api.injectEndpoints({
 
     /** Catches up on a purchase that the server has not heard of: cut short, approved late or renewed. */
     syncPurchase: build.mutation(
-      running(async (_: void, { billing, clock }, { dispatch, getState }) => {
+      running(async (_: void, { billing }, { dispatch }) => {
         const owned = await billing.currentEntitlement().catch(storeFailed);
-        const held = tierOf(ownEntitlement.select(getState()).data, clock.now());
+        const held = dispatch(readTier);
         if (owned && (!owned.isFinished || owned.tier !== held)) await dispatch(redeem(owned));
       }),
     ),

@@ -1,15 +1,17 @@
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { wheneverMemberArrives } from '../account';
 import { api, listen, type CoreContext, type State } from '../runtime';
 import { membershipApi } from './endpoints';
 import { ownEntitlement } from './ownEntitlement';
 
 export { membershipApi } from './endpoints';
-export { ownEntitlement } from './ownEntitlement';
+export { ownEntitlement, readTier } from './ownEntitlement';
 export type * from './ports';
 
-function tierChanged(_action: unknown, now: State, before: State): boolean {
+/** A renewal counts too: it can bring back a tier that had lapsed. */
+function entitlementChanged(_action: unknown, now: State, before: State): boolean {
   const [was, is] = [ownEntitlement.select(before).data, ownEntitlement.select(now).data];
-  return was !== undefined && was?.tier !== is?.tier;
+  return was !== undefined && !isEqual(was, is);
 }
 
 export const membershipCore: CoreContext = {
@@ -19,7 +21,7 @@ export const membershipCore: CoreContext = {
     // What the server shows depends on the tier, so every open screen refreshes, as on reconnecting.
     dispatch(
       listen({
-        predicate: tierChanged,
+        predicate: entitlementChanged,
         effect: () => void dispatch(api.internalActions.onOnline()),
       }),
     );

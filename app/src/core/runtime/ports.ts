@@ -68,6 +68,7 @@ export interface CrashReporter {
 
 export interface SettableClock extends Clock {
   setTo(serverTime: number): void;
+  watch(onSet: () => void): Stop;
 }
 
 /** Everything outside the app's own logic. Each context adds its ports to this interface. */

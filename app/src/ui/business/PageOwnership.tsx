@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { businessApi } from '../../core/business';
 import { useOwnProfile } from '../account';
 import { ListRow, RowGroup } from '../design';
-import { useTier } from '../membership';
+import { useTier, useUpgrade } from '../membership';
 import { useAppNavigation, useIsOnline, type Slots } from '../runtime';
 
 /** On a venue's or a brand's page: offers to claim or manage it, or else counts the view. */
@@ -11,6 +11,7 @@ export function PageOwnership({ kind, id, ownerId }: ComponentProps<Slots['PageO
   const { t } = useTranslation('business');
   const navigation = useAppNavigation();
   const tier = useTier();
+  const upgrade = useUpgrade();
   const isOnline = useIsOnline();
   const isOwn = useOwnProfile().id === ownerId;
   const isAnothers = ownerId !== null && !isOwn;
@@ -20,10 +21,10 @@ export function PageOwnership({ kind, id, ownerId }: ComponentProps<Slots['PageO
   }, [isAnothers, isOnline, kind, id, recordView]);
 
   function open() {
-    if (tier !== 'business') navigation.navigate('Paywall', { reason: 'business' });
-    else if (isOwn) navigation.navigate('Business', { holdingId: id }, { pop: true });
+    if (isOwn) navigation.navigate('Business', { holdingId: id }, { pop: true });
     else navigation.navigate('Claim', { kind, id });
   }
+  const unlock = () => upgrade('business', (isUnlocked) => isUnlocked && open());
 
   if (isAnothers || !tier) return null;
   return (
@@ -32,7 +33,7 @@ export function PageOwnership({ kind, id, ownerId }: ComponentProps<Slots['PageO
         icon="briefcase"
         title={t(isOwn ? 'page.manage' : `page.isYours.${kind}`)}
         subtitle={isOwn ? undefined : t('page.claim')}
-        onPress={open}
+        onPress={tier === 'business' ? open : unlock}
       />
     </RowGroup>
   );

@@ -1,1 +1,2 @@
 export { useTier } from './useTier';
+export { useUpgrade } from './useUpgrade';

@@ -1,4 +1,4 @@
-import type { PaidTier } from '@bahane/domain';
+import type { PaidTier, Tier } from '@bahane/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { membershipApi } from '../../core/membership';
@@ -7,7 +7,7 @@ import { useAppNavigation, usePorts, useProblemText } from '../runtime';
 import { useTier } from './useTier';
 
 /** Why the Paywall opened, and the tier that answers it. */
-const TIER_FOR_REASON = {
+export const TIER_FOR_REASON = {
   invites: 'premium',
   profiles: 'premium',
   filters: 'premium',
@@ -30,7 +30,9 @@ export function usePaywall(reason?: PaywallReason) {
   const [purchase, purchasing] = membershipApi.usePurchaseMutation();
   const [restore, restoring] = membershipApi.useRestorePurchaseMutation();
   const [picked, choose] = useState<PaidTier | undefined>(reason && TIER_FOR_REASON[reason]);
-  const [notice, setNotice] = useState<string>();
+  // A late approval or a store that answers at last changes the tier, and outdates the notice.
+  const [notice, keepNotice] = useState<{ text?: string; held: Tier }>();
+  const setNotice = (text: string | undefined) => keepNotice({ text, held });
   const chosen = picked ?? (held === 'free' ? 'premium' : held);
 
   const finish = (message: string) => {
@@ -43,7 +45,7 @@ export function usePaywall(reason?: PaywallReason) {
     held,
     chosen,
     choose,
-    notice,
+    notice: notice?.held === held ? notice.text : undefined,
     priceOf: (tier: PaidTier) => offers.data?.find((offer) => offer.tier === tier)?.price,
     hasNoPrices: !offers.isFetching && !offers.data?.length,
     reloadPrices: offers.refetch,

@@ -11,7 +11,7 @@ import { screensFor } from './screens';
 import { SLOTS } from './slots';
 import { SplashEnd } from './splash';
 import { TabsScreen } from './TabsScreen';
-import { useProfileLanguage, useStanding } from './useStanding';
+import { useProfileLanguage, useServerClock, useStanding } from './useStanding';
 
 const Stack = createNativeStackNavigator();
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.backdrop } };
@@ -24,6 +24,7 @@ export function Root() {
   const standing = useStanding();
   const isOnline = useIsOnline();
   useProfileLanguage();
+  useServerClock();
 
   // A new container reads the link that opened the app, so that link outlives sign-in.
   return (

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { selectOwnProfile } from '../../core/account';
+import { accountApi, selectOwnProfile } from '../../core/account';
 import { selectMemberId, type State } from '../../core/runtime';
 import { useAppSelector, type Standing } from '../runtime';
 
@@ -14,6 +14,14 @@ function selectStanding(state: State): Standing | 'unknown' {
 }
 
 export const useStanding = () => useAppSelector(selectStanding);
+
+/** A member's phone takes the server's time when it checks in. The others have to ask. */
+export function useServerClock() {
+  const standing = useStanding();
+  accountApi.useSetClockQuery(undefined, {
+    skip: standing !== 'newcomer' && standing !== 'suspended',
+  });
+}
 
 export function useProfileLanguage() {
   const { i18n } = useTranslation();

@@ -1,29 +1,26 @@
-import { includesTier } from '@bahane/domain';
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { imageUri, sendPhoto } from '../../../core/chat';
 import { Button, IconButton, Sheet, showToast } from '../../design';
-import { useTier } from '../../membership';
-import { useAppDispatch, useAppNavigation, useIsOnline, usePorts } from '../../runtime';
+import { useTier, useUpgrade } from '../../membership';
+import { useAppDispatch, useIsOnline, usePorts } from '../../runtime';
 
 export function PhotoButton({ matchId }: { matchId: string }) {
   const { t } = useTranslation(['chat', 'refusals']);
   const { photoPicker } = usePorts();
-  const navigation = useAppNavigation();
+  const upgrade = useUpgrade();
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
   const tier = useTier();
   const [picked, setPicked] = useState<string | null>(null);
 
-  async function pick() {
-    if (tier && !includesTier(tier, 'premium'))
-      return navigation.navigate('Paywall', { reason: 'photos' });
-    await photoPicker
+  const pick = () =>
+    photoPicker
       .pick()
       .then(setPicked, () => showToast(t('refusals:not-a-photo'), { tone: 'danger' }));
-  }
+  const unlock = () => upgrade('photos', (isUnlocked) => isUnlocked && pick());
 
   function send(photo: string) {
     setPicked(null);
@@ -37,7 +34,7 @@ export function PhotoButton({ matchId }: { matchId: string }) {
         icon="image"
         label={t('photo.add')}
         disabled={!isOnline || !tier}
-        onPress={pick}
+        onPress={tier === 'free' ? unlock : pick}
       />
       {picked ? (
         <Sheet

@@ -3,7 +3,8 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useOwnProfile } from '../../account';
 import { Field, SingleChoice, Stack, Stepper } from '../../design';
-import { useAppNavigation, useNow } from '../../runtime';
+import { useUpgrade } from '../../membership';
+import { useNow } from '../../runtime';
 import { TYPE_ICONS } from '../artwork/EventCover';
 import { MomentRow } from '../MomentRow';
 import { PlaceField } from './PlaceField';
@@ -79,7 +80,7 @@ export function TypeField({
   keptType,
 }: Bound & { isBusiness: boolean; keptType?: EventType }) {
   const { t } = useTranslation('events');
-  const navigation = useAppNavigation();
+  const upgrade = useUpgrade();
   const {
     field: { value, onChange },
     fieldState,
@@ -97,7 +98,9 @@ export function TypeField({
       }))}
       value={value}
       onChange={(type) =>
-        isLocked(type) ? navigation.navigate('Paywall', { reason: 'eventTypes' }) : onChange(type)
+        isLocked(type)
+          ? upgrade('eventTypes', (isUnlocked) => isUnlocked && onChange(type))
+          : onChange(type)
       }
     />
   );

@@ -24,14 +24,11 @@ export function Deck() {
   const [noteFor, setNoteFor] = useState<MemberCard>();
   const [top] = cards;
 
-  function addNote(card: MemberCard) {
-    if (swipes.needsPremium(card)) {
-      swipes.offerPremium();
-      return;
-    }
-    setNoteFor(card);
-    note.show();
-  }
+  const addNote = (card: MemberCard) =>
+    swipes.withInviteFor(card, () => {
+      setNoteFor(card);
+      note.show();
+    });
 
   return (
     <>

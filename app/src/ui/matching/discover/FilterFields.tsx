@@ -2,24 +2,22 @@ import { DECK_REACHES, DISTANCE_BAND_RANGES, type DeckFilters } from '@bahane/do
 import { useTranslation } from 'react-i18next';
 import { Badge, MultiChoice, SingleChoice, SwitchRow, useTasteOptions } from '../../design';
 import { useTier } from '../../membership';
-import { useAppNavigation } from '../../runtime';
 
 const SCORE_STEPS = [50, 65, 80];
 
 interface DraftProps {
   draft: DeckFilters;
   onChange: (change: Partial<DeckFilters>) => void;
+  /** A Free member has asked for a change that needs Premium. */
+  onLocked: DraftProps['onChange'];
 }
 
-/** A Free member sees these with padlocks, and any of them opens the paywall. */
-function PremiumFilters({ draft, onChange }: DraftProps) {
+/** A Free member sees these with padlocks. */
+function PremiumFilters({ draft, onChange, onLocked }: DraftProps) {
   const { t } = useTranslation('matching');
-  const navigation = useAppNavigation();
   const { methods } = useTasteOptions();
   const locked = (useTier() ?? 'free') === 'free';
-  const change: typeof onChange = locked
-    ? () => navigation.navigate('Paywall', { reason: 'filters' })
-    : onChange;
+  const change = locked ? onLocked : onChange;
 
   return (
     <>
@@ -55,7 +53,7 @@ function PremiumFilters({ draft, onChange }: DraftProps) {
   );
 }
 
-export function FilterFields({ draft, onChange }: DraftProps) {
+export function FilterFields({ draft, onChange, onLocked }: DraftProps) {
   const { t } = useTranslation('matching');
   const { moods } = useTasteOptions();
   return (
@@ -71,7 +69,7 @@ export function FilterFields({ draft, onChange }: DraftProps) {
         value={draft.baristasOnly}
         onChange={(baristasOnly) => onChange({ baristasOnly })}
       />
-      <PremiumFilters draft={draft} onChange={onChange} />
+      <PremiumFilters draft={draft} onChange={onChange} onLocked={onLocked} />
     </>
   );
 }

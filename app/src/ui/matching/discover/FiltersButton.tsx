@@ -2,19 +2,26 @@ import { countDeckFilters, NO_DECK_FILTERS, type DeckFilters } from '@bahane/dom
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { selectDeck, setDeckFilters } from '../../../core/matching';
-import { Button, IconButton, Row, Sheet, useSheet } from '../../design';
+import { Button, IconButton, Row, Sheet } from '../../design';
+import { useUpgrade } from '../../membership';
 import { useAppDispatch, useAppSelector, useIsOnline } from '../../runtime';
 import { FilterFields } from './FilterFields';
 
-/** Mounted at each opening, so that the draft starts from the filters in force. */
-function FilterSheet({ filters, onClose }: { filters: DeckFilters; onClose: () => void }) {
+interface FilterSheetProps {
+  draft: DeckFilters;
+  /** Null closes the sheet. */
+  setDraft: (draft: DeckFilters | null) => void;
+}
+
+function FilterSheet({ draft, setDraft }: FilterSheetProps) {
   const { t } = useTranslation('matching');
   const dispatch = useAppDispatch();
+  const upgrade = useUpgrade();
   const disabled = !useIsOnline();
-  const [draft, setDraft] = useState(filters);
+  const change = (changed: Partial<DeckFilters>) => setDraft({ ...draft, ...changed });
   const apply = (chosen: DeckFilters) => {
     dispatch(setDeckFilters(chosen));
-    onClose();
+    setDraft(null);
   };
   const buttons = (
     <Row gap="xs">
@@ -31,8 +38,13 @@ function FilterSheet({ filters, onClose }: { filters: DeckFilters; onClose: () =
   );
 
   return (
-    <Sheet open onClose={onClose} title={t('filters.title')} footer={buttons}>
-      <FilterFields draft={draft} onChange={(changed) => setDraft({ ...draft, ...changed })} />
+    <Sheet open onClose={() => setDraft(null)} title={t('filters.title')} footer={buttons}>
+      <FilterFields
+        draft={draft}
+        onChange={change}
+        // The Paywall closes the sheet. With a purchase or without, it opens again as it was.
+        onLocked={(wanted) => upgrade('filters', (isUnlocked) => change(isUnlocked ? wanted : {}))}
+      />
     </Sheet>
   );
 }
@@ -41,7 +53,7 @@ function FilterSheet({ filters, onClose }: { filters: DeckFilters; onClose: () =
 export function FiltersButton() {
   const { t } = useTranslation('matching');
   const filters = useAppSelector((state) => selectDeck(state).filters);
-  const { open, show, onClose } = useSheet();
+  const [draft, setDraft] = useState<DeckFilters | null>(null);
   return (
     <>
       <IconButton
@@ -49,9 +61,9 @@ export function FiltersButton() {
         label={t('filters.title')}
         badge={countDeckFilters(filters)}
         badgeMeans="active"
-        onPress={show}
+        onPress={() => setDraft(filters)}
       />
-      {open && <FilterSheet filters={filters} onClose={onClose} />}
+      {draft && <FilterSheet draft={draft} setDraft={setDraft} />}
     </>
   );
 }

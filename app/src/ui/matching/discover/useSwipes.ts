@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { skipCard } from '../../../core/matching';
 import { useHaptics } from '../../design';
-import { useAppDispatch, useAppNavigation, useIsOnline } from '../../runtime';
+import { useUpgrade } from '../../membership';
+import { useAppDispatch, useIsOnline } from '../../runtime';
 import { useInvite } from '../invites/useInvite';
 import { useWaitingInvites } from '../invites/useWaitingInvites';
 import type { Swipe } from './Stamp';
@@ -20,7 +21,7 @@ interface Layer {
 export function useSwipes(cards: readonly MemberCard[]) {
   const { t } = useTranslation('matching');
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
+  const upgrade = useUpgrade();
   const haptics = useHaptics();
   const isOnline = useIsOnline();
   const allowance = useAllowance();
@@ -31,20 +32,24 @@ export function useSwipes(cards: readonly MemberCard[]) {
   const invitedYou = ({ id }: MemberCard) => waiting.some(({ fromId }) => fromId === id);
   const needsPremium = (card: MemberCard) => allowance?.invitesLeft === 0 && !invitedYou(card);
   const canInvite = (card: MemberCard) => isOnline && !needsPremium(card);
-  const offerPremium = () => navigation.navigate('Paywall', { reason: 'invites' });
+
+  /** Carries on at once, or after a purchase if today's invites are spent. */
+  function withInviteFor(card: MemberCard, carryOn: () => void) {
+    if (needsPremium(card)) upgrade('invites', (isUnlocked) => isUnlocked && carryOn());
+    else carryOn();
+  }
 
   // A screen reader's focus stays on the button, so it would not notice the new card.
   const announce = ({ displayName: name, score }: MemberCard) =>
     AccessibilityInfo.announceForAccessibility(t('discover.next', { name, value: score.total }));
 
-  function swipe(card: MemberCard, way: Swipe) {
+  function play(card: MemberCard, way: Swipe) {
     haptics.play('impact');
-    if (way === 'skip' || canInvite(card)) {
+    if (way === 'skip' || isOnline) {
       setFlying((layers) => [...layers, { card, leaving: way }]);
       if (cards[1]) announce(cards[1]);
     }
     if (way === 'skip') dispatch(skipCard(card.id));
-    else if (needsPremium(card)) offerPremium();
     else void invite(card);
   }
 
@@ -59,9 +64,9 @@ export function useSwipes(cards: readonly MemberCard[]) {
     land: ({ id }: MemberCard) =>
       setFlying((layers) => layers.filter(({ card }) => card.id !== id)),
     invitedYou,
-    needsPremium,
-    offerPremium,
+    withInviteFor,
     canInvite,
-    swipe,
+    swipe: (card: MemberCard, way: Swipe) =>
+      way === 'skip' ? play(card, way) : withInviteFor(card, () => play(card, way)),
   };
 }

@@ -1,8 +1,6 @@
-import { useEffect } from 'react';
 import { matchingApi } from '../../../core/matching';
 import { problemOf } from '../../../core/runtime';
 import { selectBlockedIds } from '../../../core/safety';
-import { useTier } from '../../membership';
 import { useAppSelector } from '../../runtime';
 
 function barrierOf(error: unknown) {
@@ -16,12 +14,5 @@ export function useMemberCard(memberId: string) {
   const { currentData: opened, error, isError, refetch } = matchingApi.useOpenCardQuery(memberId);
   const isBlocked = useAppSelector((state) => selectBlockedIds(state).has(memberId));
   const barrier = isBlocked ? 'unavailable' : barrierOf(error);
-
-  const tier = useTier() ?? 'free';
-  const hasJustUpgraded = barrier === 'limit' && tier !== 'free';
-  useEffect(() => {
-    if (hasJustUpgraded) void refetch();
-  }, [hasJustUpgraded, refetch]);
-
   return { opened, barrier, failed: isError, retry: refetch };
 }

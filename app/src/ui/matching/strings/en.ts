@@ -53,6 +53,7 @@ export const en = {
     named: 'Invite {{name}}',
     done: 'Invited',
     sent: 'Your invite is on its way to {{name}}.',
+    sentBefore: 'Your first try had reached {{name}}. Changes to the note since then weren’t sent.',
     waiting: 'You’ve invited {{name}}. A chat opens if they accept.',
     addNote: 'Add a note',
     noteTitle: 'Invite {{name}} with a note',

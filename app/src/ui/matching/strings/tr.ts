@@ -55,6 +55,8 @@ export const tr: typeof en = {
     named: 'Davet et: {{name}}',
     done: 'Davet edildi',
     sent: '{{name}} için davetin yola çıktı.',
+    sentBefore:
+      '{{name}} davetini ilk denemende almış. Notta sonradan yaptığın değişiklik gitmedi.',
     waiting: 'Davetini gönderdin. {{name}} kabul ederse sohbetiniz açılır.',
     addNote: 'Not ekle',
     noteTitle: '{{name}} için bir not yaz',
