@@ -39,7 +39,7 @@ export const business: Plan = ({ business: words, spots, catalogue }, world) => 
       ...NO_LIST,
     },
     EditVenue: { ...editor(`/venues/${world.venue}`, spots.add.name), end: [toTheEnd] },
-    EditBrand: editor(`/brands/${world.brand}`, words.brand.name),
+    EditBrand: editor(`/brands/${world.brand}`, catalogue.brand.name),
     BrandCoffees: {
       way: at(`/brands/${world.brand}/coffees`),
       removal: [words.remove],

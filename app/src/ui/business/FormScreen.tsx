@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { problemOf, type Problem } from '../../core/runtime';
-import { Button, DiscardGuard, Notice, Screen, showToast } from '../design';
-import { useAppNavigation, useIsOnline, useProblemText } from '../runtime';
+import { DiscardGuard, FormFooter, Screen, showToast } from '../design';
+import { useAppNavigation, useProblemText } from '../runtime';
 
 interface FormScreenProps<Values extends FieldValues> {
   title: string;
@@ -32,7 +32,6 @@ export function FormScreen<Values extends FieldValues>({
   const { t } = useTranslation('business');
   const navigation = useAppNavigation();
   const problemText = useProblemText();
-  const isOnline = useIsOnline();
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
 
   const submit = form.handleSubmit(async (values) => {
@@ -54,15 +53,13 @@ export function FormScreen<Values extends FieldValues>({
     <Screen
       title={title}
       footer={
-        <>
-          {errors.root?.message ? <Notice tone="danger" message={errors.root.message} /> : null}
-          <Button
-            label={t(`${wording}.send`)}
-            busy={isSubmitting}
-            disabled={!isOnline}
-            onPress={submit}
-          />
-        </>
+        <FormFooter
+          label={t(`${wording}.send`)}
+          errors={errors}
+          problem={errors.root?.message}
+          busy={isSubmitting}
+          onPress={submit}
+        />
       }
     >
       {children}

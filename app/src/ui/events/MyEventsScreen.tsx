@@ -1,18 +1,13 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { eventsApi, type MyEventsPeriod } from '../../core/events';
 import { EmptyState, IconButton, Screen } from '../design';
-import { pagingOf, useAppNavigation } from '../runtime';
+import { useAppNavigation } from '../runtime';
 import { Agenda } from './Agenda';
-import { PeriodChoice } from './PeriodChoice';
-import { useEventPages } from './useEventPages';
+import { useEventsByPeriod } from './useEventsByPeriod';
 
 export function MyEventsScreen() {
   const { t } = useTranslation('events');
   const navigation = useAppNavigation();
-  const [period, setPeriod] = useState<MyEventsPeriod>('upcoming');
-  const list = eventsApi.useMyEventsInfiniteQuery(period);
-  const events = useEventPages(list.currentData?.pages);
+  const { period, list } = useEventsByPeriod('myEvents');
 
   return (
     <Screen
@@ -27,9 +22,8 @@ export function MyEventsScreen() {
       }
     >
       <Agenda
-        {...pagingOf(list)}
-        items={events}
-        header={<PeriodChoice value={period} onChange={setPeriod} />}
+        {...list}
+
         empty={
           <EmptyState
             scene="events"

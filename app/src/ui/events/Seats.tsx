@@ -1,13 +1,13 @@
 import { isSmallTable, type LiveSeats } from '@bahane/domain';
 import { range } from 'es-toolkit/math/range';
 import { StyleSheet, View } from 'react-native';
-import { radius, Row, Text, useSurface } from '../design';
+import { Meter, radius, Row, Text, useSurface } from '../design';
 import { useEventText } from './useEventText';
 
 /** A dot for each seat of a small table, or a bar for a crowd, and how many are left. */
 export function Seats({ seats }: { seats: LiveSeats }) {
   const text = useEventText();
-  const { tones, outline } = useSurface();
+  const { tones } = useSurface();
   const taken = { backgroundColor: tones.primary, borderColor: tones.primary };
   return (
     <Row gap="xs">
@@ -24,9 +24,7 @@ export function Seats({ seats }: { seats: LiveSeats }) {
           ))}
         </Row>
       ) : (
-        <View aria-hidden style={[styles.bar, { backgroundColor: outline }]}>
-          <View style={[taken, { flex: seats.seatsTaken / seats.capacity }]} />
-        </View>
+        <Meter share={seats.seatsTaken / seats.capacity} color={tones.primary} width={56} />
       )}
       <Text tone="secondary">{text.seats(seats)}</Text>
     </Row>
@@ -35,11 +33,4 @@ export function Seats({ seats }: { seats: LiveSeats }) {
 
 const styles = StyleSheet.create({
   dot: { width: 10, height: 10, borderRadius: radius.pill, borderWidth: 1.5 },
-  bar: {
-    width: 56,
-    height: 6,
-    flexDirection: 'row',
-    borderRadius: radius.pill,
-    overflow: 'hidden',
-  },
 });

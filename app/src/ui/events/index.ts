@@ -1,6 +1,5 @@
 export { ArrivalBadge } from './ArrivalBadge';
 export { EventCover, TYPE_ICONS } from './artwork/EventCover';
 export { EventBadges } from './EventBadges';
-export { PeriodChoice } from './PeriodChoice';
-export { useEventPages } from './useEventPages';
+export { useEventsByPeriod } from './useEventsByPeriod';
 export { useEventText } from './useEventText';

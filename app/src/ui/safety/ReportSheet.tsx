@@ -1,6 +1,6 @@
 import { REPORT_DETAIL_LENGTH, reportReasonsFor } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
-import { Button, Checkbox, FormTextField, Notice, Sheet, SingleChoice, Text } from '../design';
+import { Checkbox, FormFooter, FormTextField, Notice, Sheet, SingleChoice, Text } from '../design';
 import { useProblemText } from '../runtime';
 import { useReportForm, type ReportFormOptions } from './useReportForm';
 
@@ -17,10 +17,12 @@ export function ReportSheet({ open, ...options }: ReportFormOptions & { open: bo
       open={open}
       onClose={onClose}
       footer={
-        <>
-          {form.error && <Notice tone="danger" message={problemText(form.error)} />}
-          <Button label={t('report.send')} busy={form.isSending} onPress={form.send} />
-        </>
+        <FormFooter
+          label={t('report.send')}
+          problem={form.error && problemText(form.error)}
+          busy={form.isSending}
+          onPress={form.send}
+        />
       }
       title={t(`report.action.${subject.targetType}`)}
     >

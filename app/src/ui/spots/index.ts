@@ -1,3 +1,4 @@
+export { useVenueForm } from './add/useVenueForm';
 export { VenueFormFields } from './add/VenueFormFields';
 export { VenueThumb } from './artwork/VenueThumb';
 export { HoursTable } from './HoursTable';

@@ -1,6 +1,6 @@
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, DiscardGuard, ListRow, Notice, Screen } from '../../design';
+import { DiscardGuard, FormFooter, ListRow, Screen } from '../../design';
 import { AboutFields } from '../fields/AboutFields';
 import { HomeField } from '../fields/HomeField';
 import { TasteFields } from '../fields/TasteFields';
@@ -9,12 +9,15 @@ import { useProfileEditor } from './useProfileEditor';
 export function EditProfileScreen() {
   const { t } = useTranslation('account');
   const { profile, form, save, problem } = useProfileEditor();
-  const { isDirty, isSubmitting } = form.formState;
+  const { errors, isDirty, isSubmitting } = form.formState;
   const footer = (
-    <>
-      {problem ? <Notice tone="danger" message={problem} /> : null}
-      <Button label={t('profile.save')} busy={isSubmitting} onPress={save} />
-    </>
+    <FormFooter
+      label={t('profile.save')}
+      errors={errors}
+      problem={problem}
+      busy={isSubmitting}
+      onPress={save}
+    />
   );
 
   return (

@@ -25,16 +25,13 @@ export function useProfileEditor() {
     },
   });
 
-  const save = form.handleSubmit(
-    async (fields) => {
-      if ((await editProfile(fields)).error) return;
-      // The member may have just allowed location.
-      void dispatch(checkIn({ ask: false }));
-      showToast(t('profile.saved'), { tone: 'success' });
-      navigation.goBack();
-    },
-    () => showToast(t('profile.fixFirst'), { tone: 'danger' }),
-  );
+  const save = form.handleSubmit(async (fields) => {
+    if ((await editProfile(fields)).error) return;
+    // The member may have just allowed location.
+    void dispatch(checkIn({ ask: false }));
+    showToast(t('profile.saved'), { tone: 'success' });
+    navigation.goBack();
+  });
 
   return { profile, form, save, problem: error && problemText(error) };
 }

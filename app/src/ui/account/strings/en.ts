@@ -81,7 +81,6 @@ export const en = {
     edit: 'Edit profile',
     save: 'Save',
     saved: 'Profile saved.',
-    fixFirst: 'Check the marked fields first.',
     events: 'My events',
     recommendations: 'My recommendations',
     shelf: 'My shelf',

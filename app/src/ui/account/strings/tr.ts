@@ -79,7 +79,6 @@ export const tr: typeof en = {
     edit: 'Profili düzenle',
     save: 'Kaydet',
     saved: 'Profilin kaydedildi.',
-    fixFirst: 'Önce işaretli alanlara bak.',
     events: 'Etkinliklerim',
     recommendations: 'Önerilerim',
     shelf: 'Rafım',

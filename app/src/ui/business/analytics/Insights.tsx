@@ -1,18 +1,16 @@
 import { CHART_DAYS, SMALLEST_CUSTOMER_GROUP, type CustomerInsights } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import {
   Card,
   colors,
   Icon,
+  Meter,
   noteColors,
   Notice,
-  radius,
   Row,
   Section,
   Stack,
   Text,
-  useSurface,
   type IconName,
 } from '../../design';
 
@@ -33,7 +31,6 @@ function Breakdown({
   visitors: number;
 }) {
   const { t } = useTranslation(['business', 'design']);
-  const { hairline } = useSurface();
   return (
     <Card gap="sm" aria-label={title}>
       <Text variant="label">{title}</Text>
@@ -49,9 +46,7 @@ function Breakdown({
               {t('design:percent', { value: Math.round((100 * size) / visitors) })}
             </Text>
           </Row>
-          <Row style={[styles.bar, { backgroundColor: hairline }]}>
-            <View style={[styles.bar, { flex: size / visitors, backgroundColor: color }]} />
-          </Row>
+          <Meter share={size / visitors} color={color} />
         </Stack>
       ))}
     </Card>
@@ -106,5 +101,3 @@ export function Insights({ insights }: { insights: CustomerInsights | null }) {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ bar: { height: 8, borderRadius: radius.pill } });

@@ -1,6 +1,6 @@
 import type { Claim } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, Card, Row, Stack, Text, useSheet } from '../../design';
+import { Badge, Button, Card, REVIEW_LOOKS, Row, Stack, Text, useSheet } from '../../design';
 import { useAppNavigation, useTimeText } from '../../runtime';
 import { HoldingPicture } from '../HoldingPicture';
 import { ReleaseSheet } from './ReleaseSheet';
@@ -11,17 +11,14 @@ export function ClaimCard({ claim: { target, name, reason, createdAt } }: { clai
   const navigation = useAppNavigation();
   const { format } = useTimeText();
   const withdrawal = useSheet();
+  const status = reason ? 'rejected' : 'pending';
   return (
     <Card gap="sm" aria-label={name}>
       <Row gap="sm">
         <HoldingPicture kind={target.kind} name={name} size={56} />
         <Stack flex gap="xxs">
           <Text variant="subheading">{name}</Text>
-          {reason ? (
-            <Badge tone="danger" icon="x" label={t('claim.status.rejected')} />
-          ) : (
-            <Badge tone="accent" icon="clock" label={t('claim.status.pending')} />
-          )}
+          <Badge {...REVIEW_LOOKS[status]} label={t(`claim.status.${status}`)} />
         </Stack>
       </Row>
       <Text tone="secondary">

@@ -1,7 +1,6 @@
 import { HOLDING_KINDS, type HoldingKind } from '@bahane/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useBrandSearch } from '../../catalogue';
 import {
   Avatar,
@@ -12,8 +11,8 @@ import {
   SearchField,
   Segmented,
   size,
-  space,
   Stack,
+  Toolbar,
 } from '../../design';
 import { useAppNavigation } from '../../runtime';
 import { useNearbyVenues, useVenueSearch, VenueRow } from '../../spots';
@@ -91,17 +90,13 @@ export function FindHoldingScreen() {
       title={t('find.title')}
       scroll={kind === 'brand'}
       toolbar={
-        <Stack gap="xs" style={styles.toolbar}>
+        <Toolbar>
           <Segmented options={kinds} value={kind} onChange={setKind} />
           <SearchField {...field} label={t(`find.search.${kind}`)} />
-        </Stack>
+        </Toolbar>
       }
     >
       {kind === 'venue' ? <Venues text={text} /> : <Brands text={field.value} />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  toolbar: { paddingHorizontal: space.md, paddingVertical: space.xs },
-});

@@ -1,13 +1,10 @@
-import { venueFields, type Venue, type VenueFields } from '@bahane/domain';
-import { zodResolver } from '@hookform/resolvers/zod';
+import { type Venue } from '@bahane/domain';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
-import { pick } from 'es-toolkit/object/pick';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { businessApi, ownVenues } from '../../../core/business';
 import { useLive, type ScreenProps } from '../../runtime';
-import { VenueFormFields } from '../../spots';
+import { useVenueForm, VenueFormFields } from '../../spots';
 import { FormScreen } from '../FormScreen';
 import { Unavailable } from '../Unavailable';
 import { RoastersField } from './RoastersField';
@@ -16,10 +13,7 @@ function VenueEditor({ venue }: { venue: Venue }) {
   const { t } = useTranslation('business');
   const [editVenue] = businessApi.useEditVenueMutation();
   const [roasterIds, setRoasterIds] = useState(venue.roasterIds);
-  const form = useForm<VenueFields>({
-    resolver: zodResolver(venueFields),
-    defaultValues: pick(venue, venueFields.keyof().options),
-  });
+  const form = useVenueForm(venue);
   return (
     <FormScreen
       title={t('venue.title')}

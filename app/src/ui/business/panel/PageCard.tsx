@@ -3,19 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   ActionMenu,
+  ActionTile,
   Card,
-  colors,
-  Icon,
   IconButton,
-  radius,
   Row,
   space,
   Stack,
-  Tappable,
   Text,
   useSheet,
-  withAlpha,
-  type IconName,
 } from '../../design';
 import { useAppNavigation } from '../../runtime';
 import { FeaturedBadge } from '../../spots';
@@ -23,17 +18,6 @@ import { ReleaseSheet } from '../claims/ReleaseSheet';
 import { HoldingPicture } from '../HoldingPicture';
 import { useOpenHolding } from '../useOpenHolding';
 import type { OwnPage } from './usePanel';
-
-function Tool({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }) {
-  return (
-    <Tappable onPress={onPress} style={styles.tool}>
-      <Icon name={icon} tone="accent" />
-      <Text variant="caption" align="center">
-        {label}
-      </Text>
-    </Tappable>
-  );
-}
 
 function Tools({ kind, id }: Holding) {
   const { t } = useTranslation('business');
@@ -45,15 +29,15 @@ function Tools({ kind, id }: Holding) {
       : navigation.navigate('EditBrand', { brandId: id });
   return (
     <Row gap="xs" align="stretch">
-      <Tool icon="edit-2" label={t('panel.edit')} onPress={edit} />
+      <ActionTile icon="edit-2" label={t('panel.edit')} onPress={edit} />
       {kind === 'brand' && (
-        <Tool
+        <ActionTile
           icon="bag"
           label={t('coffees.title')}
           onPress={() => navigation.navigate('BrandCoffees', { brandId: id })}
         />
       )}
-      <Tool
+      <ActionTile
         icon="calendar"
         label={t('panel.events')}
         onPress={() => navigation.navigate('HostedEvents', { venueId })}
@@ -103,14 +87,4 @@ export function PageCard({ page }: { page: OwnPage }) {
   );
 }
 
-const styles = StyleSheet.create({
-  headline: { marginRight: -space.xs },
-  tool: {
-    flex: 1,
-    alignItems: 'center',
-    gap: space.xxs,
-    paddingVertical: space.sm,
-    borderRadius: radius.md,
-    backgroundColor: withAlpha(colors.backdrop, 0.45),
-  },
-});
+const styles = StyleSheet.create({ headline: { marginRight: -space.xs } });

@@ -115,9 +115,7 @@ export const en = {
   },
   brand: {
     title: 'Edit brand',
-    name: 'Name',
     nameHint: 'You can correct its capitals, accents and spacing.',
-    type: 'Kind',
   },
   coffees: {
     title: 'Coffees',

@@ -117,9 +117,7 @@ export const tr: typeof en = {
   },
   brand: {
     title: 'Markayı düzenle',
-    name: 'Ad',
     nameHint: 'Büyük-küçük harfleri, Türkçe karakterleri ve boşlukları düzeltebilirsin.',
-    type: 'Tür',
   },
   coffees: {
     title: 'Kahveler',

@@ -1,8 +1,7 @@
 import { queryTermsOf } from '@bahane/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Chip, ChipBar, IconButton, Screen, SearchField, space, Stack } from '../../design';
+import { Chip, ChipBar, IconButton, Screen, SearchField, Toolbar } from '../../design';
 import { useAppNavigation } from '../../runtime';
 import { ScanButton } from '../ScanButton';
 import { Brands, Coffees } from './AlphabeticalLists';
@@ -39,10 +38,10 @@ export function OriginsScreen() {
         </>
       }
       toolbar={
-        <Stack gap="xxs" style={styles.toolbar}>
-          <View style={styles.search}>
+        <>
+          <Toolbar>
             <SearchField label={t('search.label')} value={text} onChangeText={setText} />
-          </View>
+          </Toolbar>
           {!isSearching && (
             <ChipBar>
               {LISTS.map((list) => (
@@ -56,15 +55,10 @@ export function OriginsScreen() {
               ))}
             </ChipBar>
           )}
-        </Stack>
+        </>
       }
     >
       {isSearching ? <SearchResults text={text} /> : shown.view}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  toolbar: { paddingBottom: space.xs },
-  search: { paddingHorizontal: space.md },
-});

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Screen, Segmented, space } from '../../design';
+import { Screen, Segmented, Toolbar } from '../../design';
 import { useAppNavigation, type ScreenProps } from '../../runtime';
 import { ScanButton } from '../ScanButton';
 import { ShelfList } from './ShelfList';
@@ -18,20 +17,16 @@ export function ShelfScreen({ route }: ScreenProps<'Shelf'>) {
       title={t('shelf.title')}
       actions={<ScanButton />}
       toolbar={
-        <View style={styles.views}>
+        <Toolbar>
           <Segmented
             options={VIEWS.map((value) => ({ value, label: t(`shelf.view.${value}`) }))}
             value={shown}
             onChange={(view) => navigation.setParams({ view })}
           />
-        </View>
+        </Toolbar>
       }
     >
       {shown === 'suggestions' ? <SuggestionList /> : <ShelfList key={shown} view={shown} />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  views: { paddingHorizontal: space.md, paddingBottom: space.xs },
-});

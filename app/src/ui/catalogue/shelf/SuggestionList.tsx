@@ -1,15 +1,19 @@
 import { printGtin, type CoffeeSuggestion } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
 import { ownSuggestions } from '../../../core/catalogue';
-import { Badge, Button, Card, EmptyState, PagedList, Row, Stack, Text } from '../../design';
+import {
+  Badge,
+  Button,
+  Card,
+  EmptyState,
+  PagedList,
+  REVIEW_LOOKS,
+  Row,
+  Stack,
+  Text,
+} from '../../design';
 import { dotted, useAppNavigation, useLive, useTimeText } from '../../runtime';
 import { useScanAction } from '../ScanButton';
-
-const LOOKS = {
-  pending: { tone: 'secondary', icon: 'clock' },
-  approved: { tone: 'success', icon: 'check' },
-  rejected: { tone: 'danger', icon: 'x' },
-} as const;
 
 function SuggestionCard({ suggestion }: { suggestion: CoffeeSuggestion }) {
   const { name, brandName, gtin, status, reason, coffeeId, createdAt } = suggestion;
@@ -19,7 +23,7 @@ function SuggestionCard({ suggestion }: { suggestion: CoffeeSuggestion }) {
   return (
     <Card gap="sm" aria-label={name}>
       <Row wrap gap="xs" justify="space-between">
-        <Badge {...LOOKS[status]} label={t(`suggest.status.${status}`)} />
+        <Badge {...REVIEW_LOOKS[status]} label={t(`suggest.status.${status}`)} />
         <Text tone="secondary">{time.day(createdAt, 'shortDay')}</Text>
       </Row>
       <Stack>

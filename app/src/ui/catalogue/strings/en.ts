@@ -63,6 +63,8 @@ export const en = {
     wetHulled: 'Hulled while still moist: heavy and earthy.',
   },
   brand: {
+    name: 'Name',
+    kind: 'Kind',
     type: { roaster: 'Roaster', brand: 'Brand' },
     coffees: 'Their coffees',
     cafes: 'Cafes that serve this roaster',

@@ -64,6 +64,8 @@ export const tr: typeof en = {
     wetHulled: 'Kabuğu henüz yaşken soyulur: ağır ve topraksı.',
   },
   brand: {
+    name: 'Ad',
+    kind: 'Tür',
     type: { roaster: 'Kavurucu', brand: 'Marka' },
     coffees: 'Kahveleri',
     cafes: 'Bu kavurucuyla çalışan mekânlar',

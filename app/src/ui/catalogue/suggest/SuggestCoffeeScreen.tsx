@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { catalogueApi } from '../../../core/catalogue';
-import { Button, DiscardGuard, EmptyState, Notice, Screen, useOffline } from '../../design';
+import { Button, DiscardGuard, EmptyState, FormFooter, Screen } from '../../design';
 import { PushPrompt } from '../../notifications';
 import { useAppNavigation, useProblemText, type ScreenProps } from '../../runtime';
 import { BarcodeHintNotice } from '../BarcodeHintNotice';
@@ -36,21 +36,23 @@ export function SuggestCoffeeScreen({ route }: ScreenProps<'SuggestCoffee'>) {
   const { gtin } = route.params;
   const { t } = useTranslation('catalogue');
   const problemText = useProblemText();
-  const offline = useOffline();
   const likelyBrand = catalogueApi.useLikelyBrandQuery(gtin, {
     refetchOnMountOrArgChange: false,
   }).data;
-  const { control, error, isSending, isSent, isDirty, send } = useSuggestion(gtin);
+  const { control, errors, error, isSending, isSent, isDirty, send } = useSuggestion(gtin);
   if (isSent) return <Thanks />;
 
   return (
     <Screen
       title={t('suggest.title')}
       footer={
-        <>
-          {error && <Notice tone="danger" message={problemText(error)} />}
-          <Button label={t('suggest.send')} busy={isSending} disabled={offline} onPress={send} />
-        </>
+        <FormFooter
+          label={t('suggest.send')}
+          errors={errors}
+          problem={error && problemText(error)}
+          busy={isSending}
+          onPress={send}
+        />
       }
     >
       <BagPreview control={control} gtin={gtin} />

@@ -17,6 +17,7 @@ export function useSuggestion(gtin: string) {
 
   return {
     control,
+    errors: formState.errors,
     error,
     isSending: isLoading,
     isSent: outcome !== undefined,

@@ -7,6 +7,13 @@ import { colors, radius, space, withAlpha, type Tone } from '../tokens';
 
 const LARGEST_COUNT = 99;
 
+/** A Badge's look for something that a moderator decides. */
+export const REVIEW_LOOKS = {
+  pending: { tone: 'accent', icon: 'clock' },
+  approved: { tone: 'success', icon: 'check' },
+  rejected: { tone: 'danger', icon: 'x' },
+} as const;
+
 interface BadgeProps {
   label: string;
   icon?: IconName;

@@ -4,6 +4,7 @@ export const en = {
   cancel: 'Cancel',
   retry: 'Try again',
   loading: 'Loading',
+  checkFields: 'Check the marked fields.',
   clearSearch: 'Clear search',
   increase: 'Increase: {{label}}',
   decrease: 'Decrease: {{label}}',

@@ -6,6 +6,7 @@ export const tr: typeof en = {
   cancel: 'Vazgeç',
   retry: 'Tekrar dene',
   loading: 'Yükleniyor',
+  checkFields: 'İşaretli alanlara bir bak.',
   clearSearch: 'Aramayı temizle',
   increase: 'Artır: {{label}}',
   decrease: 'Azalt: {{label}}',

@@ -1,32 +1,10 @@
 import { eventLink, type EventSummary } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { eventsApi } from '../../../core/events';
-import {
-  colors,
-  Icon,
-  radius,
-  Row,
-  space,
-  Tappable,
-  Text,
-  type Action,
-  type IconName,
-} from '../../design';
+import { ActionTile, Row } from '../../design';
 import { useDirections } from '../../places';
 import { useAttempt, usePorts } from '../../runtime';
 import { useEventText } from '../useEventText';
-
-function Tile({ icon, label, busy, onPress }: Action & { icon: IconName }) {
-  return (
-    <Tappable disabled={busy} onPress={onPress} style={styles.tile}>
-      <Icon name={icon} tone="accent" />
-      <Text variant="caption" align="center">
-        {label}
-      </Text>
-    </Tappable>
-  );
-}
 
 export function PlanActions({ event }: { event: EventSummary }) {
   const { t } = useTranslation('events');
@@ -45,26 +23,14 @@ export function PlanActions({ event }: { event: EventSummary }) {
 
   return (
     <Row gap="xs" align="stretch">
-      <Tile
+      <ActionTile
         icon="calendar"
         label={t('detail.calendar')}
         busy={isLoading}
         onPress={() => attempt(addToCalendar(event.id))}
       />
-      <Tile icon="share" label={t('detail.share')} onPress={() => device.share(plan)} />
-      <Tile {...directions} />
+      <ActionTile icon="share" label={t('detail.share')} onPress={() => device.share(plan)} />
+      <ActionTile {...directions} />
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  tile: {
-    flex: 1,
-    alignItems: 'center',
-    gap: space.xxs,
-    paddingVertical: space.sm,
-    paddingHorizontal: space.xxs,
-    borderRadius: radius.md,
-    backgroundColor: colors.panel,
-  },
-});

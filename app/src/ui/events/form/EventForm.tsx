@@ -8,16 +8,14 @@ import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
-  Button,
   DiscardGuard,
+  FormFooter,
   FormTextField,
-  Notice,
   Screen,
   SingleChoice,
   useTasteOptions,
 } from '../../design';
 import { useTier } from '../../membership';
-import { useIsOnline } from '../../runtime';
 import { BusinessFields } from './BusinessFields';
 import { SeatsField, TimeField, TypeField, WhereField } from './fields';
 import { InviteeField } from './InviteeField';
@@ -40,7 +38,6 @@ export function EventForm({
 }: EventFormProps) {
   const { t } = useTranslation('events');
   const { moods } = useTasteOptions();
-  const isOnline = useIsOnline();
   const isBusiness = useTier() === 'business';
   const { form, submit } = useEventForm(options);
   const { control } = form;
@@ -53,17 +50,13 @@ export function EventForm({
       modal
       title={title}
       footer={
-        <>
-          {Object.keys(errors).length > 0 && (
-            <Notice tone="danger" message={errors.root?.message ?? t('form.fix')} />
-          )}
-          <Button
-            label={t(editing ? 'form.save' : 'form.publish')}
-            busy={isSubmitting}
-            disabled={!isOnline}
-            onPress={submit}
-          />
-        </>
+        <FormFooter
+          label={t(editing ? 'form.save' : 'form.publish')}
+          errors={errors}
+          problem={errors.root?.message}
+          busy={isSubmitting}
+          onPress={submit}
+        />
       }
     >
       {notice}

@@ -7,16 +7,15 @@ import {
 import { useTranslation } from 'react-i18next';
 import { eventsApi } from '../../../core/events';
 import {
-  Button,
   DiscardGuard,
-  Notice,
+  FormFooter,
   Screen,
   SingleChoice,
   Stepper,
   TextField,
   useTasteOptions,
 } from '../../design';
-import { useIsOnline, useProblemText, type ScreenProps } from '../../runtime';
+import { useProblemText, type ScreenProps } from '../../runtime';
 import { useVenue } from '../../spots';
 import { PlaceField } from '../form/PlaceField';
 import { useEventText } from '../useEventText';
@@ -28,7 +27,6 @@ function CoffeeNowForm({ cafe }: { cafe: Venue | null | undefined }) {
   const { moods } = useTasteOptions();
   const text = useEventText();
   const problemText = useProblemText();
-  const isOnline = useIsOnline();
   const { values, time, errors, choose, problem, goToOpenTable, ...form } = useCoffeeNow(cafe);
   const lacksCafe = cafe === null && !values.place;
 
@@ -37,23 +35,15 @@ function CoffeeNowForm({ cafe }: { cafe: Venue | null | undefined }) {
       modal
       title={t('now.name')}
       footer={
-        <>
-          {errors && <Notice tone="danger" message={t('form.fix')} />}
-          {problem && (
-            <Notice
-              tone="danger"
-              message={problemText(problem)}
-              action={goToOpenTable && { label: t('now.openTable'), onPress: goToOpenTable }}
-            />
-          )}
-          <Button
-            icon="zap"
-            label={t('now.submit')}
-            busy={form.isSubmitting}
-            disabled={!isOnline}
-            onPress={form.submit}
-          />
-        </>
+        <FormFooter
+          icon="zap"
+          label={t('now.submit')}
+          errors={errors}
+          problem={problem && problemText(problem)}
+          remedy={goToOpenTable && { label: t('now.openTable'), onPress: goToOpenTable }}
+          busy={form.isSubmitting}
+          onPress={form.submit}
+        />
       }
     >
       <PlaceField

@@ -162,7 +162,6 @@ export const en = {
     earlyAccessOver: 'There is no time left for early access.',
     draft: 'We kept the event you started.',
     startOver: 'Start over',
-    fix: 'Check the marked fields above.',
     publish: 'Publish',
     save: 'Save changes',
   },

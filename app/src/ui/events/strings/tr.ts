@@ -164,7 +164,6 @@ export const tr: typeof en = {
     earlyAccessOver: 'Erken erişim için süre kalmadı.',
     draft: 'Yarım bıraktığın etkinliği sakladık.',
     startOver: 'Baştan başla',
-    fix: 'Yukarıda işaretli alanlara bir bak.',
     publish: 'Yayımla',
     save: 'Değişiklikleri kaydet',
   },

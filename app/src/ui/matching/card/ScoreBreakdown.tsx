@@ -1,7 +1,6 @@
 import type { Compatibility } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Card, radius, Row, Stack, Text, withAlpha } from '../../design';
+import { Card, Meter, Row, Stack, Text } from '../../design';
 import { dotted } from '../../runtime';
 import { scoreParts } from './scoreParts';
 
@@ -25,11 +24,7 @@ export function ScoreBreakdown({ score }: { score: Compatibility }) {
             </Text>
             <Text variant="label">{t('score.points', { points: value, most })}</Text>
           </Row>
-          <View style={[styles.bar, { backgroundColor: withAlpha(color, 0.18) }]}>
-            <View
-              style={[styles.bar, { backgroundColor: color, width: `${(100 * value) / most}%` }]}
-            />
-          </View>
+          <Meter share={value / most} color={color} />
           <Text tone="secondary">{dotted(...shared[name]) || t(`score.none.${name}`)}</Text>
         </Card>
       ))}
@@ -39,5 +34,3 @@ export function ScoreBreakdown({ score }: { score: Compatibility }) {
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ bar: { height: 6, borderRadius: radius.pill } });

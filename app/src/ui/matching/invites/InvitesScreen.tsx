@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { EmptyState, PagedList, Screen, Segmented, space } from '../../design';
+import { EmptyState, PagedList, Screen, Segmented, Toolbar } from '../../design';
 import { PushPrompt } from '../../notifications';
 import { useAppNavigation, useNow, useSlots } from '../../runtime';
 import { SafetyMenu } from '../../safety';
@@ -22,9 +21,9 @@ export function InvitesScreen() {
 
   return (
     <Screen title={t('invites.title')} scroll={false}>
-      <View style={styles.boxes}>
+      <Toolbar>
         <Segmented options={boxes} value={box} onChange={setBox} />
-      </View>
+      </Toolbar>
       <PagedList
         key={box}
         {...list}
@@ -54,7 +53,3 @@ export function InvitesScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  boxes: { paddingHorizontal: space.md, paddingVertical: space.xs },
-});

@@ -1,24 +1,19 @@
-import { cityById, venueFields, type Venue } from '@bahane/domain';
-import { zodResolver } from '@hookform/resolvers/zod';
+import { cityById, type Venue } from '@bahane/domain';
 import { compact } from 'es-toolkit/array/compact';
 import { pick } from 'es-toolkit/object/pick';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { moderationApi } from '../../../core/moderation';
 import { Button, MethodChip, Notice, Row, Section, Stack, Text } from '../../design';
 import { MiniMap, useDirections } from '../../places';
 import { useAppNavigation } from '../../runtime';
-import { HoursTable, VenueFormFields } from '../../spots';
+import { HoursTable, useVenueForm, VenueFormFields } from '../../spots';
 import { SubmissionHeading } from './SubmissionHeading';
 import { SubmissionReview } from './SubmissionReview';
 
 export function VenueReview({ venue }: { venue: Venue }) {
   const { t } = useTranslation('moderation');
   const [review] = moderationApi.useReviewVenueMutation();
-  const form = useForm({
-    resolver: zodResolver(venueFields),
-    defaultValues: pick(venue, venueFields.keyof().options),
-  });
+  const form = useVenueForm(venue);
   const { data: duplicates = [] } = moderationApi.useLikelyDuplicatesQuery(
     pick(venue, ['name', 'position']),
   );

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Button, DiscardGuard, Notice, Screen, Sheet, Stack, Text } from '../../design';
-import { useAppNavigation, useIsOnline } from '../../runtime';
+import { Button, DiscardGuard, FormFooter, Notice, Screen, Sheet, Stack, Text } from '../../design';
+import { useAppNavigation } from '../../runtime';
 import { VenueRow } from '../VenueRow';
 import { useAddVenue } from './useAddVenue';
 import { VenueFormFields } from './VenueFormFields';
@@ -8,23 +8,20 @@ import { VenueFormFields } from './VenueFormFields';
 export function AddVenueScreen() {
   const { t } = useTranslation('spots');
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
   const { form, problem, duplicates, dismissDuplicates, submit, submitAnyway } = useAddVenue();
-  const { isDirty, isSubmitting } = form.formState;
+  const { errors, isDirty, isSubmitting } = form.formState;
 
   return (
     <Screen
       title={t('add.title')}
       footer={
-        <>
-          {problem ? <Notice tone="danger" message={problem} /> : null}
-          <Button
-            label={t('add.submit')}
-            busy={isSubmitting}
-            disabled={!isOnline}
-            onPress={submit}
-          />
-        </>
+        <FormFooter
+          label={t('add.submit')}
+          errors={errors}
+          problem={problem}
+          busy={isSubmitting}
+          onPress={submit}
+        />
       }
     >
       <VenueFormFields control={form.control} />

@@ -1,13 +1,9 @@
-import { venueFields, type VenueFields } from '@bahane/domain';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { spotsApi } from '../../../core/spots';
 import { showToast } from '../../design';
 import { useAppNavigation, usePorts, useProblemText } from '../../runtime';
-
-const resolver = zodResolver(venueFields);
+import { useVenueForm } from './useVenueForm';
 
 export function useAddVenue() {
   const { t } = useTranslation('spots');
@@ -16,21 +12,15 @@ export function useAddVenue() {
   const problemText = useProblemText();
   const [venueId] = useState(() => device.newId());
   const [addVenue, { data, error, reset }] = spotsApi.useAddVenueMutation();
-  const form = useForm<VenueFields>({
-    resolver,
-    defaultValues: { name: '', address: '', methods: [], hours: null },
-  });
+  const form = useVenueForm();
 
   const send = (despiteDuplicates: boolean) =>
-    form.handleSubmit(
-      async (fields) => {
-        const reply = await addVenue({ ...fields, venueId, despiteDuplicates });
-        if (reply.data?.duplicates.length !== 0) return;
-        showToast(t('add.sent'), { tone: 'success' });
-        navigation.replace('MyRecommendations');
-      },
-      () => showToast(t('add.incomplete'), { tone: 'danger' }),
-    );
+    form.handleSubmit(async (fields) => {
+      const reply = await addVenue({ ...fields, venueId, despiteDuplicates });
+      if (reply.data?.duplicates.length !== 0) return;
+      showToast(t('add.sent'), { tone: 'success' });
+      navigation.replace('MyRecommendations');
+    });
 
   return {
     form,

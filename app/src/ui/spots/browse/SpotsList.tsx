@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import {
   Button,
   EmptyState,
@@ -8,8 +7,8 @@ import {
   RowGroup,
   Screen,
   SearchField,
-  space,
   Text,
+  Toolbar,
 } from '../../design';
 import { PlaceRow } from '../../places';
 import { useAppNavigation, useSlots } from '../../runtime';
@@ -76,9 +75,9 @@ export function SpotsList({ spots, toSearch }: { spots: Spots; toSearch?: boolea
       }
       toolbar={
         <>
-          <View style={styles.search}>
+          <Toolbar>
             <SearchField {...field} autoFocus={toSearch} />
-          </View>
+          </Toolbar>
           <FilterChips spots={spots} />
         </>
       }
@@ -98,7 +97,3 @@ export function SpotsList({ spots, toSearch }: { spots: Spots; toSearch?: boolea
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: space.md, paddingBottom: space.xxs },
-});

@@ -1,9 +1,7 @@
 import type { VenueSubmission } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
-import { Badge, ListRow, RowGroup, Section } from '../../design';
+import { Badge, ListRow, REVIEW_LOOKS, RowGroup, Section } from '../../design';
 import { useAppNavigation, useTimeText } from '../../runtime';
-
-const TONES = { pending: 'secondary', approved: 'success', rejected: 'danger' } as const;
 
 export function AddedVenues({ submissions }: { submissions: VenueSubmission[] }) {
   const { t } = useTranslation('spots');
@@ -17,7 +15,7 @@ export function AddedVenues({ submissions }: { submissions: VenueSubmission[] })
             key={id}
             title={name}
             subtitle={reason ?? day(createdAt, 'date')}
-            trailing={<Badge tone={TONES[status]} label={t(`mine.status.${status}`)} />}
+            trailing={<Badge {...REVIEW_LOOKS[status]} label={t(`mine.status.${status}`)} />}
             onPress={
               status === 'approved'
                 ? () => navigation.navigate('Venue', { venueId: id })

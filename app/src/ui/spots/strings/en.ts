@@ -113,7 +113,6 @@ export const en = {
     nextDay: 'Closes the next day.',
     review: 'A moderator checks each cafe before it goes on the map.',
     submit: 'Send for review',
-    incomplete: 'Something is missing. Check the marked fields.',
     sent: 'Thank you! We’ll tell you once it’s been reviewed.',
     duplicateTitle: 'Is it one of these?',
     duplicateMessage: 'A cafe with a similar name is already listed close to your pin.',

@@ -115,7 +115,6 @@ export const tr: typeof en = {
     nextDay: 'Ertesi gün kapanıyor.',
     review: 'Her mekân, haritaya çıkmadan önce bir moderatörün onayından geçer.',
     submit: 'Onaya gönder',
-    incomplete: 'Eksik bir şey var. İşaretli alanlara bak.',
     sent: 'Eline sağlık! İncelenince sana haber vereceğiz.',
     duplicateTitle: 'Bunlardan biri mi?',
     duplicateMessage: 'İşaretlediğin yerin yakınında benzer adlı bir mekân zaten var.',
