@@ -1,6 +1,6 @@
 import { accountOperations, rewriteSheet, rosterListingOf } from '@bahane/domain';
 import { foldRosterLogs } from '@bahane/functions/src/matching/roster/foldLogs';
-import { logRosterEdits } from '@bahane/functions/src/matching/roster/logEdits';
+import { logRosterEdits, OVERDUE_LOG_LENGTH } from '@bahane/functions/src/matching/roster/logEdits';
 import { pack, unpack } from '@bahane/functions/src/matching/roster/packed';
 import { commitIfUnchanged } from '@bahane/functions/src/runtime';
 import { expect, it } from 'vitest';
@@ -33,6 +33,17 @@ it('loses no mood in a rush, while folds overlap and decks are dealt', async () 
   expect(await all('rosterLogs')).toEqual([]);
   const { cards } = await swipeThrough(ada, { mood: 'chatty' });
   expect(idsOf(cards).sort()).toEqual(idsOf(crowd).sort());
+});
+
+it('lets an edit fold a log that the job has left to grow', async () => {
+  const [ada, bora] = await adaAndBora();
+  const backlog = Array(OVERDUE_LOG_LENGTH).fill(rosterListingOf(bora));
+  await commitIfUnchanged(stage.db, async (change) =>
+    logRosterEdits(stage.backend, change, bora.cityId, backlog),
+  );
+  await stage.call(bora, accountOperations.setMood, { mood: 'chatty' });
+  expect(await all('rosterLogs')).toEqual([]);
+  expect(idsOf((await swipeThrough(ada, { mood: 'chatty' })).cards)).toEqual([bora.id]);
 });
 
 it('folds edits that touch more sheets than one commit takes', async () => {

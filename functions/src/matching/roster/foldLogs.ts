@@ -17,7 +17,7 @@ export async function foldRosterLogs(backend: Backend): Promise<void> {
   );
 }
 
-async function foldCity(backend: Backend, cityId: string): Promise<void> {
+export async function foldCity(backend: Backend, cityId: string): Promise<void> {
   const { db } = backend;
   const isDone = await commitIfUnchanged(db, async (change) => {
     // The contents are read first: a run that holds stale logs then loses the race for them.

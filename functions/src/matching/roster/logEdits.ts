@@ -1,8 +1,16 @@
 import { lotIn, rosterListingOf, type RosterEdit } from '@bahane/domain';
 import { groupBy, isEqual } from 'es-toolkit';
-import { FieldValue } from 'firebase-admin/firestore';
+import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import { error as logError } from 'firebase-functions/logger';
 import type { Backend, Change, ProfileChange } from '../../runtime';
 import { rosterLogs } from '../collections';
+import { foldCity } from './foldLogs';
+
+/** Four times what a log takes in a minute's rush, and a twentieth of what its document holds. */
+export const OVERDUE_LOG_LENGTH = 250;
+
+const logOf = (db: Firestore, cityId: string, lot: number | string) =>
+  rosterLogs(db).doc(`${cityId}_${lot}`);
 
 /** Appends without reading, so a rush of sign-ups or moods has nothing to fight over. */
 export function logRosterEdits(
@@ -13,8 +21,14 @@ export function logRosterEdits(
 ): void {
   for (const [lot, own] of Object.entries(groupBy(edits, ({ group }) => lotIn(group)))) {
     const entries = FieldValue.arrayUnion(...own.map((edit) => ({ nonce: random.id(), edit })));
-    change.merge(rosterLogs(db).doc(`${cityId}_${lot}`), { cityId, entries });
+    change.merge(logOf(db, cityId, lot), { cityId, entries });
   }
+}
+
+/** If the job is down, the edits themselves fold, so that no log can fill and refuse one. */
+async function foldIfOverdue(backend: Backend, cityId: string, { group }: RosterEdit) {
+  const log = (await logOf(backend.db, cityId, lotIn(group)).get()).data();
+  if (log && log.entries.length >= OVERDUE_LOG_LENGTH) await foldCity(backend, cityId);
 }
 
 export function relist(backend: Backend, change: Change, { before, after }: ProfileChange): void {
@@ -23,8 +37,12 @@ export function relist(backend: Backend, change: Change, { before, after }: Prof
   const isSameCity = before?.cityId === after.cityId;
   if (isSameCity && isEqual(old, listing)) return;
 
-  if (old && !(isSameCity && old.group === listing?.group)) {
-    logRosterEdits(backend, change, before.cityId, [{ id: old.id, group: old.group }]);
+  function log(cityId: string, edit: RosterEdit) {
+    logRosterEdits(backend, change, cityId, [edit]);
+    change.afterCommit(() => foldIfOverdue(backend, cityId, edit).catch(logError));
   }
-  if (listing) logRosterEdits(backend, change, after.cityId, [listing]);
+  if (old && !(isSameCity && old.group === listing?.group)) {
+    log(before.cityId, { id: old.id, group: old.group });
+  }
+  if (listing) log(after.cityId, listing);
 }
