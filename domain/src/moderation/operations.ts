@@ -4,7 +4,7 @@ import { defineOperations, idSchema, perDay, perHour, returns } from '../kernel'
 import { venueFields, type Venue } from '../spots';
 import type { AuditRow } from './audit';
 import { decisionFields, resolutionFields } from './conduct';
-import type { DataExport } from './leaving';
+import { exportCursorSchema, type ExportPage } from './dataExport';
 import {
   moderationCursorSchema,
   QUEUE_KINDS,
@@ -87,9 +87,10 @@ export const moderationOperations = defineOperations({
   // A suspended member keeps these two rights, and so does one who never finished onboarding.
   exportData: {
     access: 'signedIn',
-    input: z.object({}),
-    output: returns<DataExport>(),
-    rate: perDay(10),
+    input: z.object({ after: exportCursorSchema.default([]) }),
+    output: returns<ExportPage>(),
+    // Pages, enough for a million messages.
+    rate: perDay(2000),
   },
   deleteAccount: { access: 'signedIn', input: z.object({}), output: returns(), rate: perHour(20) },
 });

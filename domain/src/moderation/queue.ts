@@ -20,13 +20,15 @@ export interface ReportedMember
 export interface QueuedReport extends Omit<Report, 'reporterId' | 'authorId'> {
   reporter: MemberSummary | null;
   author: ReportedMember | null;
+  /** The author has deleted their account, so a suspension keeps them from opening another. */
+  canBarAddress?: boolean;
 }
 
 export const isUrgentReport = ({ reason }: Pick<Report, 'reason'>) =>
   reason === 'danger' || reason === 'underAge';
 
-export function reportActionsFor({ author }: Pick<QueuedReport, 'author'>): ReportAction[] {
-  if (!author) return ['dismiss', 'remove'];
+export function reportActionsFor({ author, canBarAddress }: QueuedReport): ReportAction[] {
+  if (!author) return canBarAddress ? ['dismiss', 'remove', 'suspend'] : ['dismiss', 'remove'];
   const canSuspend = author.status === 'active' && author.role !== 'admin';
   return REPORT_ACTIONS.filter((action) => action !== 'suspend' || canSuspend);
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod/v3';
-import { problem, typedText } from '../kernel';
+import { DAY, problem, typedText } from '../kernel';
 
 export const REPORT_TARGET_TYPES = [
   'member',
@@ -28,6 +28,9 @@ const REPORT_REASONS = [
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
 export const REPORT_DETAIL_LENGTH = { max: 500 };
+export const REPORT_IS_REPEAT_WITHIN = DAY;
+/** For an open report. With the lag of a TTL policy, it is within the 30 days of an erasure. */
+export const EVIDENCE_OUTLIVES_ACCOUNT_BY = 27 * DAY;
 
 /** Entries of the shared guide. They say nothing of whoever added them, and outlive that account. */
 export function isListing(targetType: ReportTargetType): boolean {

@@ -1,4 +1,12 @@
-import { deleteAll, profiles, type ReportTarget, type Steps } from '../runtime';
+import {
+  deleteAll,
+  exportDoc,
+  exportValue,
+  profiles,
+  readAll,
+  type ReportTarget,
+  type Steps,
+} from '../runtime';
 import { changeProfile } from './changeProfile';
 import { photos } from './collections';
 import { queueAppleRevocation } from './providers/appleRevocation';
@@ -33,12 +41,14 @@ export const steps: Steps = {
     await profiles(db).doc(memberId).delete();
   },
 
-  async exportData({ db, auth }, memberId) {
-    const profile = (await profiles(db).doc(memberId).get()).data();
-    const photo = profile?.photoId ? (await photos(db).doc(profile.photoId).get()).data() : null;
-    const { email } = await auth.getUser(memberId);
-    return { email, profile, photoWebpBase64: photo?.full.toString('base64') ?? null };
-  },
+  exportData: ({ db, auth }, memberId) => ({
+    email: exportValue(async () => (await auth.getUser(memberId)).email),
+    profile: exportDoc(profiles(db).doc(memberId)),
+    photoWebpBase64: exportValue(async () => {
+      const [photo] = await readAll(photos(db).where('ownerId', '==', memberId).limit(1));
+      return photo?.full.toString('base64');
+    }),
+  }),
 
   reportTargets: { member },
 };

@@ -6,6 +6,8 @@ import { entitlements } from '../membership';
 import {
   commitIfUnchanged,
   deleteAll,
+  exportRows,
+  exportValue,
   profiles,
   readAll,
   type Change,
@@ -72,9 +74,9 @@ export const steps: Steps = {
     await deleteAll(visitsBy(db, memberId));
   },
 
-  exportData: async ({ db }, memberId) => ({
-    claims: await readAll(claimsBy(db, memberId)),
-    managedPages: await holdingsOf(db, memberId),
-    pageViews: (await readAll(visitsBy(db, memberId))).map((visitor) => omit(visitor, ['purgeAt'])),
+  exportData: ({ db }, memberId) => ({
+    claims: exportRows(claimsBy(db, memberId)),
+    managedPages: exportValue(() => holdingsOf(db, memberId)),
+    pageViews: exportRows(visitsBy(db, memberId), (visitor) => omit(visitor, ['purgeAt'])),
   }),
 };

@@ -1,5 +1,11 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import { commitIfUnchanged, deleteAll, readAll, type ReportTarget, type Steps } from '../runtime';
+import {
+  commitIfUnchanged,
+  deleteAll,
+  exportRows,
+  type ReportTarget,
+  type Steps,
+} from '../runtime';
 import { brands, coffees, shelfItems, suggestions } from './collections';
 import { rebrandAllCoffees } from './decideBrand';
 import { saveCoffee } from './saveCoffee';
@@ -51,16 +57,13 @@ export const steps: Steps = {
     await deleteAll(suggestionsBy(db, memberId));
   },
 
-  async exportData({ db }, memberId) {
-    const items = await readAll(shelfOf(db, memberId));
-    const shelf = await Promise.all(
-      items.map(async (item) => ({
-        ...item,
-        name: (await coffees(db).doc(item.coffeeId).get()).data()?.name,
-      })),
-    );
-    return { shelf, coffeeSuggestions: await readAll(suggestionsBy(db, memberId)) };
-  },
+  exportData: ({ db }, memberId) => ({
+    shelf: exportRows(shelfOf(db, memberId), async (item) => ({
+      ...item,
+      name: (await coffees(db).doc(item.coffeeId).get()).data()?.name,
+    })),
+    coffeeSuggestions: exportRows(suggestionsBy(db, memberId)),
+  }),
 
   reportTargets: { coffee, brand },
 };

@@ -1,5 +1,5 @@
 import { matches } from '../matching';
-import { deleteAll, pagesOf, readAll, type Steps } from '../runtime';
+import { deleteAll, exportRows, pagesOf, readAll, type Steps } from '../runtime';
 import {
   chatDigests,
   chatPhotos,
@@ -38,13 +38,9 @@ export const steps: Steps = {
     await messageThrottles(db).doc(memberId).delete();
   },
 
-  async exportData({ db }, memberId) {
-    const sent = [];
-    for await (const page of pagesOf(messagesFrom(db, memberId))) {
-      sent.push(...page.map((message) => messageOf(message.data())));
-    }
-    return { messages: sent.sort((a, b) => a.sentAt - b.sentAt) };
-  },
+  exportData: ({ db }, memberId) => ({
+    messages: exportRows(messagesFrom(db, memberId), messageOf),
+  }),
 
   reportTargets: { message: reportedMessage },
 };

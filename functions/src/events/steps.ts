@@ -4,7 +4,7 @@ import {
   changeEach,
   commitIfUnchanged,
   deleteAll,
-  readAll,
+  exportRows,
   type Change,
   type ReportTarget,
   type Steps,
@@ -75,20 +75,15 @@ export const steps: Steps = {
     await coffeeNowAlerts(db).doc(memberId).delete();
   },
 
-  async exportData({ db, clock }, memberId) {
-    const [known, seats, alerts] = await Promise.all([
-      readAll(eventsOfMember(db, memberId)),
-      readAll(attendances(db).where('userId', '==', memberId)),
-      readAll(seatAlerts(db).where('userId', '==', memberId)),
-    ]);
-    return {
-      events: known
-        .filter((event) => holdsSeat(event, memberId))
-        .map((event) => eventSummaryFor(memberId, event, clock.now())),
-      attendances: seats.map((seat) => omit(seat, ['hostId'])),
-      seatAlerts: alerts,
-    };
-  },
+  exportData: ({ db, clock }, memberId) => ({
+    events: exportRows(eventsOfMember(db, memberId), (event) =>
+      holdsSeat(event, memberId) ? eventSummaryFor(memberId, event, clock.now()) : null,
+    ),
+    attendances: exportRows(attendances(db).where('userId', '==', memberId), (seat) =>
+      omit(seat, ['hostId']),
+    ),
+    seatAlerts: exportRows(seatAlerts(db).where('userId', '==', memberId)),
+  }),
 
   reportTargets: { event: reportedEvent },
 };

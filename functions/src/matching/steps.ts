@@ -1,6 +1,14 @@
 import { inviteExpiresAt, inviteStatusAt, type Invite } from '@bahane/domain';
 import { omit } from 'es-toolkit';
-import { changeEach, readAll, type Purgeable, type ReportTarget, type Steps } from '../runtime';
+import {
+  changeEach,
+  exportDoc,
+  exportRows,
+  exportValue,
+  type Purgeable,
+  type ReportTarget,
+  type Steps,
+} from '../runtime';
 import { announceNewcomer } from './announceNewcomer';
 import { invites, matches, newcomerWatches, usage } from './collections';
 import { erase, leaveMatches, withdrawInvites } from './departure';
@@ -51,19 +59,19 @@ export const steps: Steps = {
 
   erase,
 
-  async exportData(backend, memberId) {
+  exportData(backend, memberId) {
     const { db, clock } = backend;
     const asSeen = (each: Invite & Purgeable) => ({
       ...omit(each, ['purgeAt']),
       status: inviteStatusAt(each, clock.now()),
     });
     return {
-      invitesSent: (await readAll(invites(db).where('fromId', '==', memberId))).map(asSeen),
-      invitesReceived: (await readAll(invites(db).where('toId', '==', memberId))).map(asSeen),
-      matches: await readAll(matches(db).where('listedFor', 'array-contains', memberId)),
-      skippedUntil: Object.fromEntries(await readSkips(backend, memberId)),
-      usage: (await usage(db).doc(memberId).get()).data() ?? null,
-      newcomerNotice: (await newcomerWatches(db).doc(memberId).get()).data() ?? null,
+      invitesSent: exportRows(invites(db).where('fromId', '==', memberId), asSeen),
+      invitesReceived: exportRows(invites(db).where('toId', '==', memberId), asSeen),
+      matches: exportRows(matches(db).where('listedFor', 'array-contains', memberId)),
+      skippedUntil: exportValue(async () => Object.fromEntries(await readSkips(backend, memberId))),
+      usage: exportDoc(usage(db).doc(memberId)),
+      newcomerNotice: exportDoc(newcomerWatches(db).doc(memberId)),
     };
   },
 

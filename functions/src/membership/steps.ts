@@ -1,5 +1,5 @@
 import { pick } from 'es-toolkit';
-import { deleteAll, readAll, type Backend, type Steps } from '../runtime';
+import { deleteAll, exportDoc, exportRows, type Backend, type Steps } from '../runtime';
 import { billingAccounts, entitlements, purchases } from './collections';
 
 const purchasesOf = ({ db }: Backend, memberId: string) =>
@@ -21,13 +21,10 @@ export const steps: Steps = {
     await entitlements(backend.db).doc(memberId).delete();
   },
 
-  async exportData(backend, memberId) {
-    const bought = await readAll(purchasesOf(backend, memberId));
-    return {
-      entitlement: (await entitlements(backend.db).doc(memberId).get()).data() ?? null,
-      subscriptions: bought.map((purchase) =>
-        pick(purchase, ['source', 'tier', 'state', 'paidUntil', 'renews']),
-      ),
-    };
-  },
+  exportData: (backend, memberId) => ({
+    entitlement: exportDoc(entitlements(backend.db).doc(memberId)),
+    subscriptions: exportRows(purchasesOf(backend, memberId), (purchase) =>
+      pick(purchase, ['source', 'tier', 'state', 'paidUntil', 'renews']),
+    ),
+  }),
 };

@@ -1,6 +1,6 @@
 import { moderationOperations } from '@bahane/domain';
 import { barAddress, writeProfile } from '../account';
-import { commitIfUnchanged, operation, profiles } from '../runtime';
+import { addressKeyOf, commitIfUnchanged, operation, profiles } from '../runtime';
 
 /** Hides the member and ends their sign-in. `eraseDeletedMembers` removes the rest. */
 export const deleteAccount = operation(
@@ -10,8 +10,8 @@ export const deleteAccount = operation(
     await commitIfUnchanged(db, async (change) => {
       const before = await change.read(profiles(db).doc(id));
       if (!before || before.status === 'deleted') return;
-      if (before.status === 'suspended')
-        await barAddress(backend, (await auth.getUser(id)).email ?? '');
+      const barred = before.status === 'suspended' && (await addressKeyOf(backend, id));
+      if (barred) barAddress(backend, change, barred);
       await writeProfile(backend, change, {
         before,
         after: { ...before, status: 'deleted', deletedAt: clock.now(), photoId: null, cell: null },

@@ -1,13 +1,8 @@
-import {
-  summaryOf,
-  type Profile,
-  type QueuedReport,
-  type Report,
-  type ReportedMember,
-} from '@bahane/domain';
+import { summaryOf, type Profile, type QueuedReport, type ReportedMember } from '@bahane/domain';
 import { compact, memoize } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import { readProfiles } from '../account';
+import type { StoredReport } from '../safety';
 import { conductRecords } from './collections';
 
 async function reportedMemberOf(db: Firestore, profile: Profile): Promise<ReportedMember> {
@@ -23,7 +18,10 @@ async function reportedMemberOf(db: Firestore, profile: Profile): Promise<Report
 }
 
 /** Adds the people involved, as they are now. Names are looked up, so none is stored in a report. */
-export async function describeReports(reports: Report[], db: Firestore): Promise<QueuedReport[]> {
+export async function describeReports(
+  reports: StoredReport[],
+  db: Firestore,
+): Promise<QueuedReport[]> {
   const people = await readProfiles(
     db,
     compact(reports.flatMap(({ reporterId, authorId }) => [reporterId, authorId])),
@@ -35,12 +33,13 @@ export async function describeReports(reports: Report[], db: Firestore): Promise
   const describeAuthor = memoize((profile: Profile) => reportedMemberOf(db, profile));
 
   return Promise.all(
-    reports.map(async ({ reporterId, authorId, ...report }) => {
+    reports.map(async ({ reporterId, authorId, authorAddress, purgeAt: _, ...report }) => {
       const [reporter, author] = [present(reporterId), present(authorId)];
       return {
         ...report,
         reporter: reporter && summaryOf(reporter),
         author: author && (await describeAuthor(author)),
+        canBarAddress: !author && authorAddress !== undefined,
       };
     }),
   );

@@ -25,9 +25,9 @@ export const listQueue = operation(
 export const readReportPhoto = operation(
   moderationOperations.readReportPhoto,
   async ({ db }, _caller, { reportId }) => {
-    const photo = (await reportPhotos(db).doc(reportId).get()).data();
-    if (!photo) throw new Refusal('not-found');
-    return { webpBase64: photo.webp.toString('base64') };
+    const webp = (await reportPhotos(db).doc(reportId).get()).data()?.webp;
+    if (!webp) throw new Refusal('not-found');
+    return { webpBase64: webp.toString('base64') };
   },
 );
 

@@ -1,8 +1,9 @@
-import { moderationOperations, Refusal, RESOLVED_REPORT_LIFETIME } from '@bahane/domain';
+import { isListing, moderationOperations, Refusal, RESOLVED_REPORT_LIFETIME } from '@bahane/domain';
 import { compact } from 'es-toolkit';
+import { barAddress } from '../account';
 import { queueNotice } from '../notifications';
-import { commitIfUnchanged, operation, profiles, purgedAt } from '../runtime';
-import { reportPhotos, reports } from '../safety';
+import { commitIfUnchanged, operation, profiles } from '../runtime';
+import { deleteReport, keepReportUntil, reports } from '../safety';
 import { audit, NO_SUBJECT } from './audit';
 import { reportOutcomeNotice } from './notices';
 import { imposeSanction } from './sanctions';
@@ -15,27 +16,27 @@ export const resolveReport = operation(
       const { db, clock } = backend;
       const report = await change.read(reports(db).doc(reportId));
       if (report?.status !== 'open') throw new Refusal('already-decided');
-      const { targetType: about, authorId, reporterId, copy } = report;
+      const { targetType: about, authorId, authorAddress, reporterId, copy } = report;
       if (authorId === moderator.id) throw new Refusal('own-case');
+      const author = authorId ? await change.read(profiles(db).doc(authorId)) : undefined;
+      // Only its author's erasure puts an end on a report that is still open.
+      const hasLeft = author?.status === 'deleted' || report.purgeAt !== undefined;
 
-      const expiry = purgedAt(clock.now() + RESOLVED_REPORT_LIFETIME);
-      change.update(reports(db).doc(reportId), { status: 'resolved', ...expiry });
-      if (copy.hasPhoto) change.update(reportPhotos(db).doc(reportId), { ...expiry });
+      if (hasLeft && !isListing(about)) deleteReport(change, report);
+      else {
+        change.update(reports(db).doc(reportId), { status: 'resolved' });
+        keepReportUntil(change, report, clock.now() + RESOLVED_REPORT_LIFETIME);
+      }
 
       const alsoRemoved = alsoRemove && (action === 'warn' || action === 'suspend');
       if (action !== 'dismiss') {
         const contentRemoved = action === 'remove' || alsoRemoved;
-        await imposeSanction(backend, change, authorId, {
-          action,
-          about,
-          contentRemoved,
-          reason,
-          at: clock.now(),
-        });
+        const sanction = { action, about, contentRemoved, reason, at: clock.now() };
+        if (author && !hasLeft) await imposeSanction(backend, change, author, sanction);
+        else if (action === 'suspend' && authorAddress) barAddress(backend, change, authorAddress);
+        else if (action !== 'remove') throw new Refusal('no-author');
         if (contentRemoved) orderTakedown(backend, change, report);
       }
-      // Their erasure may already have been through the log.
-      const author = authorId ? await change.read(profiles(db).doc(authorId)) : undefined;
       audit(backend, change, {
         action,
         about,
@@ -44,7 +45,8 @@ export const resolveReport = operation(
         reason,
         subjectId: authorId,
         moderatorId: moderator.id,
-        ...(author?.status === 'deleted' && NO_SUBJECT),
+        // Their erasure may already have been through the log.
+        ...(hasLeft && NO_SUBJECT),
       });
       queueNotice(
         backend,

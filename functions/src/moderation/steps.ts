@@ -1,4 +1,4 @@
-import { pagesOf, type Steps } from '../runtime';
+import { exportDoc, pagesOf, type Steps } from '../runtime';
 import { NO_SUBJECT } from './audit';
 import { auditLog, conductRecords } from './collections';
 
@@ -16,7 +16,7 @@ export const steps: Steps = {
     await conductRecords(db).doc(memberId).delete();
   },
 
-  exportData: async ({ db }, memberId) => ({
-    moderatorDecisions: (await conductRecords(db).doc(memberId).get()).data()?.sanctions ?? [],
+  exportData: ({ db }, memberId) => ({
+    moderatorDecisions: exportDoc(conductRecords(db).doc(memberId), ({ sanctions }) => sanctions),
   }),
 };

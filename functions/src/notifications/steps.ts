@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit';
 import { wantsNotice } from '@bahane/domain';
 import { FieldValue } from 'firebase-admin/firestore';
-import { changeEach, deleteAll, readAll, type Steps } from '../runtime';
+import { changeEach, deleteAll, exportDoc, exportRows, readAll, type Steps } from '../runtime';
 import { writeSubscriber } from './alertSubscribers';
 import {
   alertSubscribers,
@@ -36,11 +36,10 @@ export const steps: Steps = {
     await noticeChoices(db).doc(memberId).delete();
   },
 
-  async exportData({ db }, memberId) {
-    const devices = await readAll(devicesOf(db, memberId));
-    return {
-      notificationChoices: (await noticeChoices(db).doc(memberId).get()).data() ?? {},
-      devices: devices.map((device) => pick(device, ['platform', 'language', 'registeredAt'])),
-    };
-  },
+  exportData: ({ db }, memberId) => ({
+    notificationChoices: exportDoc(noticeChoices(db).doc(memberId)),
+    devices: exportRows(devicesOf(db, memberId), (device) =>
+      pick(device, ['platform', 'language', 'registeredAt']),
+    ),
+  }),
 };

@@ -1,6 +1,7 @@
 import type { Entitlement, Profile } from '@bahane/domain';
 import type { Services } from '../services';
 import type { Change } from './change';
+import type { ExportSection } from './exportSection';
 
 /** What every handler, job and step works with. */
 export interface Backend extends Services {
@@ -48,6 +49,6 @@ export interface Steps {
   /** Removes what the context holds of a deleted member. Safe to repeat and to cut short. */
   erase?: (backend: Backend, memberId: string) => Promise<void>;
   /** The member's own data, by section, with nothing of others that they cannot already see. */
-  exportData?: (backend: Backend, memberId: string) => Promise<Record<string, unknown>>;
+  exportData?: (backend: Backend, memberId: string) => Record<string, ExportSection>;
   reportTargets?: Record<string, ReportTarget>;
 }

@@ -5,7 +5,8 @@ import { steps } from './steps';
 import { unblockMember } from './unblockMember';
 
 export { blockedIdsOf, isBlocked } from './blocks';
-export { reportPhotos, reports } from './collections';
+export { reportPhotos, reports, type StoredReport } from './collections';
+export { deleteReport, keepReportUntil } from './evidence';
 export { reportTargetFor } from './reportTargets';
 
 export const safetyContext: ServerContext = {

@@ -1,9 +1,9 @@
-import { isListing } from '@bahane/domain';
 import { pick, without } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
-import { changeEach, commitIfUnchanged, readAll, type Steps } from '../runtime';
+import { changeEach, commitIfUnchanged, exportDoc, exportRows, type Steps } from '../runtime';
 import { blockedIdsOf, editSeparations, readBlockList } from './blocks';
-import { blockLists, reportPhotos, reports, separations } from './collections';
+import { blockLists, reports, separations } from './collections';
+import { eraseReportsAbout, inheritReports } from './evidence';
 
 const reportsBy = (db: Firestore, memberId: string) =>
   reports(db).where('reporterId', '==', memberId);
@@ -26,14 +26,6 @@ async function eraseBlocks(db: Firestore, memberId: string) {
     .commit();
 }
 
-function eraseReportsAbout(db: Firestore, memberId: string) {
-  return changeEach(reports(db).where('authorId', '==', memberId), (change, report, ref) => {
-    if (isListing(report.targetType)) return change.update(ref, { authorId: null });
-    change.delete(ref);
-    change.delete(reportPhotos(db).doc(report.id));
-  });
-}
-
 /** Someone who leaves because of abuse still has their report decided. */
 function anonymiseReportsBy(db: Firestore, memberId: string) {
   return changeEach(reportsBy(db, memberId), (change, _, ref) => {
@@ -42,20 +34,22 @@ function anonymiseReportsBy(db: Firestore, memberId: string) {
 }
 
 export const steps: Steps = {
-  async erase({ db }, memberId) {
-    await eraseBlocks(db, memberId);
-    await eraseReportsAbout(db, memberId);
-    await anonymiseReportsBy(db, memberId);
+  async profileChanged(backend, change, { before, after }) {
+    if (!before) await inheritReports(backend, change, after.id);
   },
 
-  async exportData({ db }, memberId) {
-    const blocked = (await blockLists(db).doc(memberId).get()).data()?.members ?? [];
-    const filed = await readAll(reportsBy(db, memberId));
-    return {
-      blockedMembers: blocked.map((member) => pick(member, ['displayName', 'blockedAt'])),
-      reports: filed.map((report) =>
-        pick(report, ['targetType', 'reason', 'detail', 'status', 'createdAt']),
-      ),
-    };
+  async erase(backend, memberId) {
+    await eraseBlocks(backend.db, memberId);
+    await eraseReportsAbout(backend, memberId);
+    await anonymiseReportsBy(backend.db, memberId);
   },
+
+  exportData: ({ db }, memberId) => ({
+    blockedMembers: exportDoc(blockLists(db).doc(memberId), ({ members }) =>
+      members.map((member) => pick(member, ['displayName', 'blockedAt'])),
+    ),
+    reports: exportRows(reportsBy(db, memberId), (report) =>
+      pick(report, ['targetType', 'reason', 'detail', 'status', 'createdAt']),
+    ),
+  }),
 };

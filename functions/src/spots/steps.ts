@@ -1,6 +1,13 @@
 import { recommendationIdOf } from '@bahane/domain';
 import type { Firestore } from 'firebase-admin/firestore';
-import { commitIfUnchanged, deleteAll, readAll, type ReportTarget, type Steps } from '../runtime';
+import {
+  commitIfUnchanged,
+  deleteAll,
+  exportRows,
+  readAll,
+  type ReportTarget,
+  type Steps,
+} from '../runtime';
 import { recommendations, venues, venueSubmissions } from './collections';
 import { judgeVenue } from './pendingVenues';
 import { readApprovedVenue } from './readVenues';
@@ -39,7 +46,7 @@ const venue: ReportTarget = {
 };
 
 const recommendationsBy = (db: Firestore, memberId: string) =>
-  readAll(recommendations(db).where('userId', '==', memberId));
+  recommendations(db).where('userId', '==', memberId);
 const submissionsBy = (db: Firestore, memberId: string) =>
   venueSubmissions(db).where('authorId', '==', memberId);
 
@@ -57,16 +64,16 @@ async function eraseRecommendation(db: Firestore, venueId: string, memberId: str
 
 export const steps: Steps = {
   async erase({ db }, memberId) {
-    for (const { venueId } of await recommendationsBy(db, memberId)) {
+    for (const { venueId } of await readAll(recommendationsBy(db, memberId))) {
       await eraseRecommendation(db, venueId, memberId);
     }
     // A Venue says nothing of who added it, so it stays.
     await deleteAll(submissionsBy(db, memberId));
   },
 
-  exportData: async ({ db }, memberId) => ({
-    recommendations: await recommendationsBy(db, memberId),
-    addedVenues: await readAll(submissionsBy(db, memberId)),
+  exportData: ({ db }, memberId) => ({
+    recommendations: exportRows(recommendationsBy(db, memberId)),
+    addedVenues: exportRows(submissionsBy(db, memberId)),
   }),
 
   reportTargets: { tip, venue },

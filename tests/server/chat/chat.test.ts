@@ -133,7 +133,8 @@ describe('a reported message', () => {
 it('a member exports their own messages only', async () => {
   await say(ada, 'Selam');
   await say(bora, 'Merhaba');
-  expect(await steps.exportData(backend, ada.id)).toMatchObject({ messages: [{ text: 'Selam' }] });
+  const { content } = await steps.exportData(backend, ada.id).messages();
+  expect(content).toMatchObject([{ text: 'Selam' }]);
 });
 
 it('a deleted member’s messages lose their sender, and go when the other member leaves too', async () => {

@@ -1,4 +1,10 @@
-import { accountOperations, matchingOperations, partnerIn, safetyOperations } from '@bahane/domain';
+import {
+  accountOperations,
+  matchingOperations,
+  moderationOperations,
+  partnerIn,
+  safetyOperations,
+} from '@bahane/domain';
 import { changeProfile } from '@bahane/functions/src/account';
 import { matchingContext } from '@bahane/functions/src/matching';
 import { unpack } from '@bahane/functions/src/matching/roster/packed';
@@ -107,8 +113,8 @@ it('exports a member’s own data without telling of a decline', async () => {
   const [ada, bora] = await adaAndBora();
   await decline(bora, await pendingInvite(ada, bora));
   await skip(ada, [bora]);
-  const exported = await steps.exportData(stage.backend, ada.id);
-  expect(exported).toMatchObject({
+  const { sections } = await stage.call(ada, moderationOperations.exportData, {});
+  expect(sections).toMatchObject({
     invitesSent: [{ status: 'closed', respondedAt: null }],
     skippedUntil: { [bora.id]: expect.any(Number) },
   });

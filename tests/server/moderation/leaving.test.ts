@@ -3,9 +3,11 @@ import {
   accountOperations,
   catalogueOperations,
   chatOperations,
+  collectExport,
   DAY,
   ERASURE_DELAY,
   eventsOperations,
+  EXPORT_PAGE_SIZE,
   exportFileOf,
   matchingOperations,
   membershipOperations,
@@ -16,11 +18,12 @@ import {
 } from '@bahane/domain';
 import { eraseDeletedMembers } from '@bahane/functions/src/moderation/eraseDeletedMembers';
 import { readApprovedVenue } from '@bahane/functions/src/spots';
-import { noop, uniq } from 'es-toolkit';
+import { noop, range, uniq } from 'es-toolkit';
 import { WriteBatch } from 'firebase-admin/firestore';
 import { expect, test, vi } from 'vitest';
 import { emailOf } from '../../../dev/seed/account';
 import { addMessages } from '../../../dev/seed/chat';
+import { addMatch } from '../../../dev/seed/matching';
 import { addVenue } from '../../../dev/seed/spots';
 import { openPhone } from '../../support/phone';
 import { outcomeOf, useStage } from '../../support/stage';
@@ -32,6 +35,7 @@ const stage = useStage();
 const { call } = stage;
 const { profileOf, queue, report, resolve, submitVenue, suggestCoffee } = communityOn(stage);
 const { deleteAccount, exportData } = moderationOperations;
+const exportOf = (member) => collectExport((after) => call(member, exportData, { after }));
 const tracesOf = ({ id, displayName, photoId, phone }) => [
   id,
   displayName,
@@ -95,6 +99,9 @@ async function addLeaver() {
 }
 
 async function expectErased({ leaver, friend, admin, venueId, festival }) {
+  const aboutLeaver = (await queue(admin, 'report')).filter(({ canBarAddress }) => canBarAddress);
+  expect(aboutLeaver.map(({ targetType }) => targetType).sort()).toEqual(['message', 'tip']);
+  for (const filed of aboutLeaver) await resolve(admin, filed, 'dismiss');
   expect(await placesHolding(stage, tracesOf(leaver))).toEqual([]);
   expect(await readApprovedVenue(stage.db, venueId)).toMatchObject({ recommendCount: 1 });
   expect((await stage.db.doc(`events/${festival.id}`).get()).get('attendeeIds')).toEqual([
@@ -113,7 +120,7 @@ test('a member exports all that is theirs, vanishes at once on deletion, and is 
   const world = await addLeaver();
   const { leaver, friend, blocker, venueId, coffeeId, festival } = world;
 
-  const { text } = exportFileOf(await call(leaver, exportData, {}));
+  const { text } = exportFileOf(await exportOf(leaver));
   const own = [
     emailOf(leaver.id),
     'Kahve?',
@@ -182,17 +189,30 @@ test('a suspended member, and one who never finished onboarding, can export and 
   const suspended = await stage.addMember({ status: 'suspended' });
   const newcomer = await stage.backend.auth.createUser({ uid: 'new', email: emailOf('new') });
   for (const id of [suspended.id, newcomer.uid]) {
-    expect(await call({ id }, exportData, {})).toMatchObject({ email: emailOf(id) });
+    expect(await exportOf({ id })).toMatchObject({ email: emailOf(id) });
     await call({ id }, deleteAccount, {});
   }
   expect((await stage.backend.auth.listUsers()).users).toEqual([]);
 });
 
+test('a history longer than a reply is exported whole and in order', async () => {
+  const [ada, bora] = await Promise.all([stage.addMember(), stage.addMember()]);
+  const lines = range(2 * EXPORT_PAGE_SIZE + 1).map((sentAt) => ({
+    senderId: ada.id,
+    text: `${sentAt}`,
+    sentAt,
+  }));
+  await addMessages(stage, await addMatch(stage, ada, bora), lines);
+  expect((await call(ada, exportData, {})).sections.messages).toHaveLength(EXPORT_PAGE_SIZE);
+  expect(await exportOf(ada)).toMatchObject({ messages: lines, matches: [{ status: 'active' }] });
+
+  const after = [{ heading: 'matches', path: `profiles/${bora.id}` }];
+  expect(await outcomeOf(call(ada, exportData, { after }))).toBe('invalid-input');
+});
+
 test('no two contexts export under the same heading', async () => {
   const { id } = await stage.addMember();
-  const shares = await Promise.all(
-    stage.backend.steps.map(async (steps) => steps.exportData?.(stage.backend, id)),
-  );
+  const shares = stage.backend.steps.map((steps) => steps.exportData?.(stage.backend, id));
   const headings = shares.flatMap((share) => Object.keys(share ?? {}));
   expect(headings).toEqual(uniq(headings));
 });

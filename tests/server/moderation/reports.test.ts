@@ -1,6 +1,10 @@
 import {
   accountOperations,
   chatOperations,
+  DAY,
+  ERASURE_DEADLINE_DAYS,
+  ERASURE_DELAY,
+  HOUR,
   matchingOperations,
   moderationOperations,
   safetyOperations,
@@ -8,10 +12,12 @@ import {
   unseenSanction,
   type ConductRecord,
 } from '@bahane/domain';
+import { accountFor } from '@bahane/functions/src/account/accountFor';
 import { reportTargetFor } from '@bahane/functions/src/safety';
 import { range } from 'es-toolkit';
 import sharp from 'sharp';
 import { expect, test, vi } from 'vitest';
+import { emailOf } from '../../../dev/seed/account';
 import { addMatch } from '../../../dev/seed/matching';
 import { addPhone } from '../../../dev/seed/notifications';
 import { addVenue } from '../../../dev/seed/spots';
@@ -49,6 +55,57 @@ test('a report sent twice is one, and keeps the text that its author then change
   expect(await queue(admin, 'report')).toMatchObject([
     { copy: { text: 'Ucuz takipçi bende' }, author: { displayName: 'Berk', sanctionCount: 0 } },
   ]);
+});
+
+test('a repeat across midnight is the same report, and one a day later is another', async () => {
+  const { admin, reporter, filed } = await reportedTip();
+  for (const expected of [1, 2, 2]) {
+    stage.clock.advance(13 * HOUR);
+    await report(reporter, 'tip', filed.targetId);
+    expect(await queue(admin, 'report')).toHaveLength(expected);
+  }
+});
+
+async function reportedLeaver() {
+  const [admin, author] = await Promise.all([addAdmin(), stage.addMember({ displayName: 'Berk' })]);
+  await setPhoto(author);
+  await report(admin, 'member', author.id);
+  await stage.call(author, moderationOperations.deleteAccount, {});
+  stage.clock.advance(ERASURE_DELAY);
+  await stage.runJobs();
+  const [filed] = await queue(admin, 'report');
+  const consents = { hadBirthday: true, acceptsTerms: true, hasReadPrivacyNotice: true };
+  const comeBack = async () =>
+    stage.call(
+      { id: await accountFor(stage.backend, emailOf(author.id)) },
+      accountOperations.createProfile,
+      { ...author, ...consents, home: author, position: null },
+    );
+  const stored = () =>
+    stage.db.getAll(...['reports', 'reportPhotos'].map((at) => stage.db.doc(`${at}/${filed.id}`)));
+  return { admin, filed, comeBack, stored };
+}
+
+test('an open report outlives its author’s account, and a suspension still bars them', async () => {
+  const { admin, filed, comeBack, stored } = await reportedLeaver();
+  expect(filed).toMatchObject({ author: null, canBarAddress: true, copy: { text: 'Berk' } });
+  expect(filed).not.toHaveProperty('authorAddress');
+  for (const kept of await stored()) {
+    const daysLeft = (kept.get('purgeAt').toMillis() - stage.now()) / DAY;
+    expect(daysLeft).toBeLessThan(ERASURE_DEADLINE_DAYS - 1);
+  }
+  await resolve(admin, filed, 'suspend');
+  expect(await outcomeOf(comeBack())).toBe('suspended');
+  expect((await stored()).filter(({ exists }) => exists)).toEqual([]);
+  expect(await auditLog(admin)).toMatchObject([{ action: 'suspend', label: '' }]);
+});
+
+test('a member who leaves and comes back before the decision still answers for it', async () => {
+  const { admin, filed, comeBack, stored } = await reportedLeaver();
+  const returned = await comeBack();
+  expect((await stored()).map((kept) => kept.get('purgeAt'))).toEqual([undefined, undefined]);
+  await resolve(admin, filed, 'suspend');
+  expect(await act(returned)).toBe('suspended');
 });
 
 test('a report keeps the photo that its owner then removes', async () => {

@@ -113,8 +113,8 @@ it('exports a member’s recommendations, and erases them once however often the
   const [leaver, stayer] = await addCrowd(2);
   await Promise.all([recommend(leaver, 'Goodbye'), recommend(stayer)]);
   const { erase, exportData } = spotsContext.steps;
-  expect(await exportData(stage.backend, leaver.id)).toMatchObject({
-    recommendations: [{ venueId, tip: 'Goodbye' }],
+  expect(await exportData(stage.backend, leaver.id).recommendations()).toMatchObject({
+    content: [{ venueId, tip: 'Goodbye' }],
   });
   await Promise.all([erase(stage.backend, leaver.id), erase(stage.backend, leaver.id)]);
   expect([await count(), await tipsFor(stayer)]).toEqual([1, []]);

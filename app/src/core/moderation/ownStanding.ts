@@ -1,4 +1,5 @@
 import {
+  collectExport,
   exportFileOf,
   moderationOperations as operations,
   type ConductRecord,
@@ -15,7 +16,8 @@ export const ownStandingApi = api.injectEndpoints({
     acknowledgeSanction: build.mutation(calling(operations.acknowledgeSanction)),
     shareOwnData: build.mutation(
       running(async (_: undefined, { server, device }) => {
-        await device.shareFile(exportFileOf(await server.call(operations.exportData, {})));
+        const data = await collectExport((after) => server.call(operations.exportData, { after }));
+        await device.shareFile(exportFileOf(data));
       }),
     ),
     deleteAccount: build.mutation(

@@ -63,7 +63,8 @@ export const en: LegalTexts = ({ name, email }) => ({
         'How long we keep it',
         'For as long as you have an account. When you delete it, your profile is hidden at once and erased within 30 days.',
         'What stays afterwards: the text of your messages, shown to the other member under “Deleted member”; the venues, coffees and brands that you added; reports that you filed; and the record of moderators’ decisions. None of them carries your name or account. Keyed hashes that limit sign-in attempts stay for at most 2 days. If the account was suspended, a keyed hash of its address stays for 2 years, so that it cannot sign up again.',
-        'A report keeps a copy of what was reported until 180 days after its decision. Moderators’ decisions are kept for 2 years.',
+        'A report keeps a copy of what was reported, and a keyed hash of its author’s address, until 180 days after its decision. Moderators’ decisions are kept for 2 years.',
+        'If a report about you is still open when you delete your account, it stays until it is decided, and no longer than those 30 days. A decision to suspend then bars your address for 2 years. If you sign up again before the decision, the report passes to your new account.',
       ],
       [
         'Your rights',

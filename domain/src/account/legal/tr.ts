@@ -63,7 +63,8 @@ export const tr: LegalTexts = ({ name, email }) => ({
         'Saklama süresi',
         'Hesabın açık olduğu sürece. Hesabını sildiğinde profilin hemen gizlenir ve 30 gün içinde silinir.',
         'Geriye kalanlar: karşı tarafa “Silinmiş üye” adıyla görünen mesaj metinlerin, eklediğin mekânlar, kahveler ve markalar, yaptığın şikâyetler ve moderatör kararlarının kaydı. Bunların hiçbirinde adın ya da hesabın yer almaz. Giriş denemelerini sınırlayan anahtarlı özetler en fazla 2 gün saklanır. Hesap askıdayken silindiyse yeniden üye olunamaması için adresin anahtarlı özeti 2 yıl saklanır.',
-        'Şikâyet edilen içeriğin kopyası karardan sonra 180 gün, moderatör kararları 2 yıl saklanır.',
+        'Şikâyet edilen içeriğin kopyası ile yazarının adresinin anahtarlı özeti karardan sonra 180 gün, moderatör kararları 2 yıl saklanır.',
+        'Hesabını sildiğinde hakkında açık bir şikâyet varsa bu şikâyet karara bağlanana kadar, en fazla 30 gün saklanır. Askıya alma kararı çıkarsa aynı adresle 2 yıl üye olamazsın. Karardan önce yeniden üye olursan şikâyet yeni hesabına geçer.',
       ],
       [
         'Hakların',

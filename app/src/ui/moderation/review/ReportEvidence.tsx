@@ -34,6 +34,7 @@ export function ReportEvidence({ report }: { report: QueuedReport }) {
       <Section title={t('report.content')} hint={t('report.asReported')}>
         <Card gap="sm">
           {author && <Author author={author} />}
+          {report.canBarAddress && <ListRow icon="user" title={t('deletedMember')} />}
           {copy.text || !copy.hasPhoto ? <Quote text={copy.text || t('report.noText')} /> : null}
           {copy.hasPhoto && <ReportPhoto reportId={report.id} />}
         </Card>

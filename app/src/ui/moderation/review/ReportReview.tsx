@@ -23,6 +23,11 @@ export function ReportReview({ report }: { report: QueuedReport }) {
   const chosen = reportActionsFor(report).find((one) => one === action.value);
   const removed = report.targetType === 'member' ? 'profile' : 'content';
 
+  function effectOf(one: ReportAction) {
+    if (one === 'remove') return t(`report.removes.${removed}`);
+    return t(`report.effect.${one === 'suspend' && report.canBarAddress ? 'bar' : one}`);
+  }
+
   return (
     <Screen
       title={t('review.title.report')}
@@ -52,10 +57,7 @@ export function ReportReview({ report }: { report: QueuedReport }) {
         <SingleChoice
           hideLabel
           label={t('report.decision')}
-          hint={
-            chosen &&
-            t(chosen === 'remove' ? `report.removes.${removed}` : `report.effect.${chosen}`)
-          }
+          hint={chosen && effectOf(chosen)}
           options={reportActionsFor(report).map((value) => ({
             value,
             label: t(`report.action.${value}`),

@@ -69,6 +69,7 @@ export const en = {
       dismiss: 'Nothing changes. The reporter hears that we looked.',
       warn: 'The member sees your warning in the app.',
       suspend: 'The member is locked out at once, until a moderator lifts it.',
+      bar: 'They have deleted their account. Their address can’t sign up again for 2 years.',
     },
     removes: {
       content: 'It is taken down for everyone.',

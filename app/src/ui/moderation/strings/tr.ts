@@ -70,6 +70,7 @@ export const tr: typeof en = {
       dismiss: 'Hiçbir şey değişmez. Şikâyet edene incelediğimizi bildiririz.',
       warn: 'Uyarın, uygulamayı açtığında üyeye gösterilir.',
       suspend: 'Hesap hemen kilitlenir ve bir moderatör açana kadar kapalı kalır.',
+      bar: 'Üye hesabını silmiş. Aynı adresle 2 yıl boyunca yeniden üye olamaz.',
     },
     removes: {
       content: 'İçerik herkes için kaldırılır.',
