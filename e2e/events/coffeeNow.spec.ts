@@ -24,7 +24,7 @@ test('Coffee now: two taps open a table, a neighbour joins from the push, and th
   await expect(optIn).toBeHidden();
   const { banner } = await receivePushes(stage, neighbour, can);
 
-  await expect(host.getByText(/Nearest cafe: Kuytu Demleme/)).toBeVisible();
+  await expect(host.getByText(/^Kuytu Demleme · /)).toBeVisible();
   await host.getByRole('button', { name: 'Coffee now' }).click();
   await expect(host.getByLabel('Title')).toHaveValue('Let’s taste something new');
   await shot(host, 'coffee-now');

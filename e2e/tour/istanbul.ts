@@ -1,8 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import {
+  catalogueOperations,
   chatOperations,
   FREE_INVITES_PER_DAY,
   FREE_PROFILES_PER_DAY,
+  hintOfGtin,
   matchingOperations,
   moderationOperations,
   safetyOperations,
@@ -14,7 +16,7 @@ import { GUJI_ID } from '../../dev/seed/catalogue';
 import { addEvent, inventEvent, saveEvents } from '../../dev/seed/events';
 import { addMatch } from '../../dev/seed/matching';
 import { PERSONAS } from '../../dev/seed/personas';
-import { PLAIN_COFFEE } from '../../dev/seed/sampleCoffees';
+import { PLAIN_COFFEE, withCheckDigit } from '../../dev/seed/sampleCoffees';
 import { addVenue } from '../../dev/seed/spots';
 import type { Stage } from '../../dev/seed/stage';
 
@@ -38,7 +40,11 @@ async function addVisitors(stage: Stage) {
   });
 
   const { id: targetId } = await stage.addMember({ id: 'warned', hidden: true });
-  await stage.call(free, safetyOperations.report, { targetType: 'member', targetId, reason: 'spam' });
+  await stage.call(free, safetyOperations.report, {
+    targetType: 'member',
+    targetId,
+    reason: 'spam',
+  });
   await stage.call(admin, moderationOperations.resolveReport, {
     reportId: await newestIn(stage, 'report'),
     action: 'warn',
@@ -73,6 +79,14 @@ async function addMatchWithNote(stage: Stage) {
 export async function addIstanbul(stage: Stage) {
   await seed(stage);
   await addVisitors(stage);
+  await stage.call(premium, catalogueOperations.suggestCoffee, {
+    gtin: withCheckDigit('0868999001777'),
+    name: 'Kochere Yıkanmış',
+    brandName: 'Lodos Roastery',
+    originIds: ['ethiopia'],
+    process: 'washed',
+    notes: ['Yasemin', 'Limon'],
+  });
   // As an import leaves a cafe, and next door to the one of that name that waits for review.
   const bareVenue = await addVenue(stage, {
     name: 'Yokuş Kahve Atölyesi',
@@ -107,11 +121,13 @@ export async function addIstanbul(stage: Stage) {
     earlyEvent: await idOf('events', ({ type }) => type === 'cupping'),
     table: await idOf('events', ({ isCoffeeNow, mood }) => isCoffeeNow && mood === 'chatty'),
     fullEvent: full.id,
-    bareEvent: (await addEvent(stage, business, { title: 'Ekip kahvaltısı', visibility: 'inviteOnly' })).id,
+    bareEvent: (
+      await addEvent(stage, business, { title: 'Ekip kahvaltısı', visibility: 'inviteOnly' })
+    ).id,
     queuedReport: await newestIn(stage, 'report'),
     queuedVenue: await newestIn(stage, 'venue'),
-    queuedCoffee: await idOf('coffees', ({ status, notes }) => status === 'pending' && notes[0]),
-    queuedBook: await newestIn(stage, 'coffee'),
+    queuedCoffee: await idOf('coffees', ({ status, process }) => status === 'pending' && process),
+    queuedBook: await idOf('coffees', ({ gtins }) => hintOfGtin(gtins[0]) === 'book'),
     queuedBrand: await newestIn(stage, 'brand'),
     queuedClaim: await newestIn(stage, 'claim'),
   };

@@ -10,7 +10,7 @@ function forgetAllButTheProfile() {
   const live = 'bahane.cache.live';
   const saved = JSON.parse(sessionStorage.getItem(live) ?? 'null');
   for (const key of Object.keys(sessionStorage))
-    if (key.startsWith('bahane.cache.')) sessionStorage.removeItem(key);
+    if (/^bahane\.cache\.(?!lastMember)/.test(key)) sessionStorage.removeItem(key);
   if (!saved?.state['ownProfile()']?.data) return;
   const kept = Object.entries(saved.state).filter(([key]) => /^own(Profile|Entitlement)/.test(key));
   sessionStorage.setItem(live, JSON.stringify({ ...saved, state: Object.fromEntries(kept) }));
@@ -25,7 +25,9 @@ function changePatience([usual, changed]: number[]) {
 }
 
 async function startOutage(page: Page, outage: Outage) {
-  await page.waitForFunction(() => sessionStorage.getItem('bahane.cache.live')?.includes('ownEntitlement'));
+  await page.waitForFunction(() =>
+    sessionStorage.getItem('bahane.cache.live')?.includes('ownEntitlement'),
+  );
   await page.context().route(({ port }) => Number(port) !== devStack().console, noop);
   await page.addInitScript(changePatience, [CALL_TIMEOUT, outage === 'loading' ? 2 ** 30 : 0]);
   await setSwitches(page, { offline: outage === 'unreachable' });

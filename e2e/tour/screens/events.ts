@@ -60,7 +60,7 @@ export const events: Plan = ({ events: words, spots }, world) => {
       long: ['@long'],
       empty: ['@kars'],
       invalid: ['@kars', typing(form.title, ''), now.submit],
-      unsaved: [seeing(place.change), losingCalls, now.submit],
+      unsaved: [seeing('Lodos Kavurma Evi'), losingCalls, now.submit],
     },
     MyEvents: { way: ['@long', '/my-events'], empty: ['@kars'], ...NO_FORM },
   };

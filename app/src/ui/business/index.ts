@@ -1,1 +1,2 @@
+export { HoldingPicture } from './HoldingPicture';
 export { useOpenHolding } from './useOpenHolding';

@@ -1,5 +1,8 @@
+export { BrandHero, CoffeeHero } from './artwork/heroes';
+export { CoffeeThumb, THUMBNAIL_SIZE } from './artwork/Thumbnail';
 export { BarcodeHintNotice } from './BarcodeHintNotice';
 export { BrandFormFields, useBrandForm } from './brand/brandForm';
+export { FlavourChips } from './coffee/FlavourChips';
 export { CoffeeRow } from './rows';
 export { CoffeeFormFields } from './suggest/CoffeeFormFields';
 export { BLANK_COFFEE, useCoffeeForm } from './suggest/useCoffeeForm';

@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, ListRow } from '../design';
 import { dotted, useAppNavigation } from '../runtime';
-import { Bag } from './artwork/Bag';
-import { sceneryOf, Thumbnail, THUMBNAIL_SIZE } from './artwork/Thumbnail';
+import { CoffeeThumb, Thumbnail, THUMBNAIL_SIZE } from './artwork/Thumbnail';
 import { useOriginText } from './useOriginText';
 
 interface CoffeeRowProps {
@@ -23,11 +22,7 @@ export function CoffeeRow({ coffee, subtitle, trailing, onPress }: CoffeeRowProp
     <ListRow
       title={coffee.name}
       subtitle={subtitle ?? dotted(coffee.brand?.name, text.countries(coffee))}
-      leading={
-        <Thumbnail {...sceneryOf(coffee)}>
-          <Bag coffee={coffee} height={52} />
-        </Thumbnail>
-      }
+      leading={<CoffeeThumb coffee={coffee} />}
       trailing={trailing}
       onPress={onPress ?? (() => navigation.push('Coffee', { coffeeId: coffee.id }))}
     />

@@ -36,7 +36,7 @@ export function Comparison({ chosen }: { chosen: Tier }) {
     role: 'cell' | 'columnheader' = 'cell',
   ) => (
     <Row key={label} role="row" align="stretch">
-      <Text role="rowheader" flex style={styles.label}>
+      <Text role="rowheader" flex maxFontSizeMultiplier={1.6} style={styles.label}>
         {label}
       </Text>
       {TIERS.map((tier) => (

@@ -1,21 +1,18 @@
 import { FREE_INVITES_PER_DAY, FREE_PROFILES_PER_DAY, PAID_TIERS } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
-import { Brewer, Button, Notice, Row, Screen, Stack, Text } from '../design';
+import { Brewer, Button, Notice, Row, Screen, Stack, Text, useIsNarrow } from '../design';
 import { useAppNavigation, useIsOnline, type ScreenProps } from '../runtime';
 import { Comparison } from './Comparison';
 import { PlanCard } from './PlanCard';
 import { usePaywall } from './usePaywall';
 
 const LIMITS = { invites: FREE_INVITES_PER_DAY, profiles: FREE_PROFILES_PER_DAY };
-/** On a narrower phone the headline needs the whole line. */
-const ROOM_FOR_BREWER = 360;
 
 export function PaywallScreen({ route: { params } }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation(['membership', 'account']);
   const navigation = useAppNavigation();
   const paywall = usePaywall(params?.reason);
-  const hasRoom = useWindowDimensions().width >= ROOM_FOR_BREWER;
+  const hasRoom = !useIsNarrow();
 
   return (
     <Screen modal title={t('title')} footer={<Checkout {...paywall} />}>
@@ -25,7 +22,7 @@ export function PaywallScreen({ route: { params } }: ScreenProps<'Paywall'>) {
         </Text>
         {hasRoom && <Brewer method={paywall.chosen === 'business' ? 'espresso' : 'pourOver'} />}
       </Row>
-      <Row role="radiogroup" aria-label={t('title')} gap="xs" align="stretch">
+      <Stack role="radiogroup" aria-label={t('title')} gap="xs">
         {PAID_TIERS.map((tier) => (
           <PlanCard
             key={tier}
@@ -36,7 +33,7 @@ export function PaywallScreen({ route: { params } }: ScreenProps<'Paywall'>) {
             onPress={() => paywall.choose(tier)}
           />
         ))}
-      </Row>
+      </Stack>
       <Comparison chosen={paywall.chosen} />
       <Stack gap="xs">
         <Text tone="secondary">{t('renewalTerms')}</Text>

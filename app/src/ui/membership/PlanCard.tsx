@@ -1,7 +1,7 @@
 import type { PaidTier } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { colors, Icon, radius, Row, space, Surface, Tappable, Text } from '../design';
+import { colors, Icon, radius, Row, space, Stack, Surface, Tappable, Text } from '../design';
 
 interface PlanCardProps {
   tier: PaidTier;
@@ -21,20 +21,19 @@ export function PlanCard({ tier, price, isHeld, isChosen, onPress }: PlanCardPro
       style={[styles.card, isChosen && styles.chosen]}
     >
       <Surface name={isChosen ? 'cream' : 'dark'}>
-        <Row gap="xs">
-          <Text variant="heading" flex>
-            {t(`tier.${tier}`)}
+        <Icon
+          name={isChosen ? 'check-circle' : 'circle'}
+          tone={isChosen ? 'accent' : 'secondary'}
+        />
+        <Stack flex>
+          <Row wrap justify="space-between" style={styles.headline}>
+            <Text variant="heading">{t(`tier.${tier}`)}</Text>
+            {price ? <Text variant="label">{t('monthly', { price })}</Text> : null}
+          </Row>
+          <Text tone={isHeld ? 'success' : 'secondary'}>
+            {isHeld ? t('current') : t(`pitch.${tier}`)}
           </Text>
-          <Icon
-            name={isChosen ? 'check-circle' : 'circle'}
-            size={18}
-            tone={isChosen ? 'accent' : 'secondary'}
-          />
-        </Row>
-        {price ? <Text variant="label">{t('monthly', { price })}</Text> : null}
-        <Text tone={isHeld ? 'success' : 'secondary'}>
-          {isHeld ? t('current') : t(`pitch.${tier}`)}
-        </Text>
+        </Stack>
       </Surface>
     </Tappable>
   );
@@ -42,11 +41,14 @@ export function PlanCard({ tier, price, isHeld, isChosen, onPress }: PlanCardPro
 
 const styles = StyleSheet.create({
   card: {
-    flex: 1,
-    gap: space.xxs,
-    padding: space.sm,
-    borderRadius: radius.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.lg,
     backgroundColor: colors.control,
   },
+  headline: { columnGap: space.xs },
   chosen: { backgroundColor: colors.cream },
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ownProfile } from '../../core/account';
 import { signOut } from '../../core/signOut';
-import { Button, Logo, Pending, Screen, Stack } from '../design';
+import { Button, Logo, Pending, Screen, Skeleton, Stack } from '../design';
 import { useAppDispatch, useLive } from '../runtime';
 
 /** Until the server has said whether the account has a Profile. Silence never means "no". */
@@ -11,7 +11,9 @@ export function OpeningScreen() {
   const { isError, refetch } = useLive(ownProfile);
   const logo = (
     <Stack flex align="center" justify="center">
-      <Logo size={56} />
+      <Skeleton>
+        <Logo size={56} />
+      </Skeleton>
     </Stack>
   );
   return (

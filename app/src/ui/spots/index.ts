@@ -1,5 +1,6 @@
 export { useVenueForm } from './add/useVenueForm';
 export { VenueFormFields } from './add/VenueFormFields';
+export { Storefront } from './artwork/Storefront';
 export { VenueThumb } from './artwork/VenueThumb';
 export { HoursTable } from './HoursTable';
 export { PlacePicker } from './picker/PlacePicker';

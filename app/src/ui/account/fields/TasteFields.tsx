@@ -70,7 +70,12 @@ function MethodTile({
       style={[styles.tile, isChosen && styles.chosen]}
     >
       <Brewer method={method} size={68} />
-      <Text variant="label" align="center" tone={isChosen ? 'inverse' : 'primary'}>
+      <Text
+        variant="label"
+        align="center"
+        maxFontSizeMultiplier={1.4}
+        tone={isChosen ? 'inverse' : 'primary'}
+      >
         {t(`method.${method}`)}
       </Text>
       {isChosen && (

@@ -1,7 +1,19 @@
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, colors, Notice, radius, Row, Screen, Text, useSheet } from '../../design';
+import {
+  Button,
+  colors,
+  Notice,
+  radius,
+  Row,
+  Scene,
+  Screen,
+  Stack,
+  Text,
+  useIsShort,
+  useSheet,
+} from '../../design';
 import { AboutFields } from '../fields/AboutFields';
 import { HomeField } from '../fields/HomeField';
 import { TasteFields } from '../fields/TasteFields';
@@ -15,6 +27,7 @@ export function OnboardingScreen() {
   const { t } = useTranslation('account');
   const { form, index, name, isLast, isSaving, problem, back, next } = useOnboarding();
   const signOutSheet = useSheet();
+  const isShort = useIsShort();
   const footer = (
     <>
       {isLast && problem ? <Notice tone="danger" message={problem} /> : null}
@@ -37,6 +50,11 @@ export function OnboardingScreen() {
         <Question title={t(`${name}.title`)} lead={t(`${name}.lead`)} />
         {name === 'about' && <AboutFields birthYear={<BirthYearField />} />}
         {name === 'taste' && <TasteFields />}
+        {name === 'home' && !isShort && (
+          <Stack align="center">
+            <Scene name="location" />
+          </Stack>
+        )}
         {name === 'home' && <HomeField />}
         {isLast && <Consents />}
       </Screen>

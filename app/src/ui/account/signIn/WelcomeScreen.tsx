@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { Button, Chip, Icon, Logo, Row, Screen, Stack, Text, WelcomeHero } from '../../design';
+import { Button, Chip, Logo, Points, Screen, Stack, Text, WelcomeHero } from '../../design';
 import { useAppNavigation, useLanguage } from '../../runtime';
 import { LANGUAGE_NAMES } from '../languageNames';
 import { ProviderButtons } from './ProviderButtons';
@@ -8,12 +8,6 @@ import { ProviderButtons } from './ProviderButtons';
 /** The picture takes the height that the words and the buttons leave. */
 const CONTENT_HEIGHT = 540;
 const SMALLEST_HERO = 150;
-
-const PROMISES = [
-  ['match', 'cup'],
-  ['meet', 'zap'],
-  ['scan', 'scan'],
-] as const;
 
 export function WelcomeScreen() {
   const { t, i18n } = useTranslation('account');
@@ -51,16 +45,13 @@ export function WelcomeScreen() {
           {t('welcome.lead')}
         </Text>
       </Stack>
-      <Stack gap="sm">
-        {PROMISES.map(([promise, icon]) => (
-          <Row key={promise} gap="sm">
-            <Icon name={icon} tone="accent" />
-            <Text variant="reading" flex>
-              {t(`welcome.${promise}`)}
-            </Text>
-          </Row>
-        ))}
-      </Stack>
+      <Points
+        points={[
+          ['cup', t('welcome.match')],
+          ['zap', t('welcome.meet')],
+          ['scan', t('welcome.scan')],
+        ]}
+      />
     </Screen>
   );
 }

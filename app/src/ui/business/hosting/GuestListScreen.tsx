@@ -13,12 +13,11 @@ import {
   Screen,
   SearchField,
   size,
-  Stack,
-  Text,
 } from '../../design';
 import { ArrivalBadge, useEventText } from '../../events';
 import { useAppNavigation, usePorts, type ScreenProps } from '../../runtime';
 import { useUnblocked } from '../../safety';
+import { GuestSummary } from './GuestSummary';
 
 function GuestRow({ guest }: { guest: Guest }) {
   const { t } = useTranslation('business');
@@ -66,12 +65,11 @@ export function GuestListScreen({ route }: ScreenProps<'GuestList'>) {
         header={
           data && (
             <>
-              <Stack>
-                <Text variant="heading">{data.title}</Text>
-                <Text tone="secondary">
-                  {t('guests.count', { count: data.guests.length + data.unnamed })}
-                </Text>
-              </Stack>
+              <GuestSummary
+                eventId={eventId}
+                title={data.title}
+                count={data.guests.length + data.unnamed}
+              />
               {names.length > 0 && (
                 <SearchField label={t('guests.search')} value={text} onChangeText={setText} />
               )}

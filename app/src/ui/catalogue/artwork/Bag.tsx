@@ -33,6 +33,8 @@ interface BagProps {
   height: number;
 }
 
+export const plainBagOf = (name: string) => ({ name, brand: null, origins: [], notes: [] });
+
 /** A coffee's own bag: paper by its country, a label in its notes' colours, its origin's skyline. */
 export function Bag({ coffee, height }: BagProps) {
   const language = useLanguage();

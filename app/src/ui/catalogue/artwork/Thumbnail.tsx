@@ -2,6 +2,7 @@ import type { Coffee, OriginSummary } from '@bahane/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, Icon, radius, space, type IconName } from '../../design';
+import { Bag } from './Bag';
 import { Landscape } from './Landscape';
 
 export const THUMBNAIL_SIZE = 64;
@@ -26,6 +27,14 @@ export function Thumbnail({ id, terrain, children }: Scenery & { children?: Reac
       <Landscape id={id} terrain={terrain} />
       {children}
     </View>
+  );
+}
+
+export function CoffeeThumb({ coffee }: { coffee: Coffee }) {
+  return (
+    <Thumbnail {...sceneryOf(coffee)}>
+      <Bag coffee={coffee} height={52} />
+    </Thumbnail>
   );
 }
 

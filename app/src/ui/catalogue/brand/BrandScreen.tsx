@@ -3,18 +3,10 @@ import { catalogueApi } from '../../../core/catalogue';
 import { Badge, IconButton, Screen, Stack, Text, useSheet } from '../../design';
 import { useSlots, type ScreenProps } from '../../runtime';
 import { SafetyMenu } from '../../safety';
-import { Bag } from '../artwork/Bag';
-import { Hero } from '../artwork/Hero';
+import { BrandHero } from '../artwork/heroes';
 import { CoffeesSection } from '../CoffeesSection';
 import { Missing } from '../Missing';
 import { CafesSection } from './CafesSection';
-
-/** The first coffee stands in the middle. */
-const LINE_UP = [
-  { at: 1, height: 132 },
-  { at: 0, height: 172 },
-  { at: 2, height: 132 },
-];
 
 export function BrandScreen({ route }: ScreenProps<'Brand'>) {
   const { brandId } = route.params;
@@ -26,17 +18,10 @@ export function BrandScreen({ route }: ScreenProps<'Brand'>) {
   const brand = query.data?.[0];
   if (!brand) return <Missing query={query} />;
 
-  const bags = LINE_UP.map(({ at, height }) => {
-    const coffee = coffees.data?.pages[0]?.[at];
-    return coffee && <Bag key={at} coffee={coffee} height={height} />;
-  });
   return (
     <Screen
-      hero={
-        <Hero id={brandId} terrain="forest">
-          {bags}
-        </Hero>
-      }
+      title={brand.name}
+      hero={<BrandHero brand={brand} coffees={coffees.data?.pages[0]} />}
       actions={<IconButton icon="more-horizontal" label={t('more')} onPress={menu.show} />}
       onRefresh={() => Promise.all([query.refetch(), coffees.refetch()])}
     >
@@ -46,8 +31,8 @@ export function BrandScreen({ route }: ScreenProps<'Brand'>) {
         </Text>
         <Badge icon="bean" tone="accent" label={t(`brand.type.${brand.type}`)} />
       </Stack>
-      <CafesSection brandId={brandId} />
       <CoffeesSection title={t('brand.coffees')} list={{ brandId }} />
+      <CafesSection brandId={brandId} />
       <PageOwnership kind="brand" id={brandId} ownerId={brand.ownerId} />
       <SafetyMenu {...menu} title={brand.name} target={{ type: 'brand', id: brandId }} />
     </Screen>

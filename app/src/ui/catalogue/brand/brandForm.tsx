@@ -1,8 +1,10 @@
 import { BRAND_TYPES, brandFields, type BrandFields } from '@bahane/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useController, useForm, type Control } from 'react-hook-form';
+import { useController, useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField, SingleChoice } from '../../design';
+import { plainBagOf } from '../artwork/Bag';
+import { BagPreview } from '../BagPreview';
 
 const resolver = zodResolver(brandFields);
 
@@ -18,9 +20,11 @@ interface BrandFormFieldsProps {
 export function BrandFormFields({ control, nameHint }: BrandFormFieldsProps) {
   const { t } = useTranslation('catalogue');
   const { value, onChange } = useController({ control, name: 'type' }).field;
+  const name = useWatch({ control, name: 'name' });
   const options = BRAND_TYPES.map((type) => ({ value: type, label: t(`brand.type.${type}`) }));
   return (
     <>
+      <BagPreview coffee={plainBagOf(name)} title={name} message={t(`brand.type.${value}`)} />
       <FormTextField
         control={control}
         name="name"

@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, IconButton, Screen, Stack, Text, useOffline, useSheet } from '../../design';
 import { dotted, type ScreenProps } from '../../runtime';
 import { SafetyMenu } from '../../safety';
-import { Bag } from '../artwork/Bag';
-import { Hero } from '../artwork/Hero';
-import { sceneryOf } from '../artwork/Thumbnail';
+import { CoffeeHero } from '../artwork/heroes';
 import { CafesSection } from '../brand/CafesSection';
 import { Missing } from '../Missing';
 import { ScanButton } from '../ScanButton';
@@ -32,11 +30,8 @@ export function CoffeeScreen({ route }: ScreenProps<'Coffee'>) {
   const byline = dotted(coffee.brand?.name, text.countries(coffee), altitude);
   return (
     <Screen
-      hero={
-        <Hero {...sceneryOf(coffee)}>
-          <Bag coffee={coffee} height={194} />
-        </Hero>
-      }
+      title={coffee.name}
+      hero={<CoffeeHero coffee={coffee} />}
       actions={
         <>
           <ScanButton />

@@ -29,6 +29,7 @@ export function OriginScreen({ route }: ScreenProps<'Origin'>) {
   const country = all.find(({ id }) => id === origin.countryId && id !== originId);
   return (
     <Screen
+      title={text.name(origin)}
       hero={<Hero id={originId} terrain={origin.terrain} />}
       actions={<ScanButton />}
       onRefresh={query.refetch}

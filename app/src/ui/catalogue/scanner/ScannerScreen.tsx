@@ -1,12 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, Screen } from '../../design';
+import { Screen } from '../../design';
+import { CameraRequest } from './CameraRequest';
 import { LiveScanner } from './LiveScanner';
 import { ManualEntry } from './ManualEntry';
 import { useCameraAccess } from './useCameraAccess';
 
 export function ScannerScreen() {
-  const { t } = useTranslation('catalogue');
   const { access, ask, reportBroken } = useCameraAccess();
   const [isTyping, setTyping] = useState(false);
   const type = () => setTyping(true);
@@ -21,18 +20,9 @@ export function ScannerScreen() {
     );
   }
   if (access === 'granted') return <LiveScanner onType={type} onFailure={reportBroken} />;
-  return (
-    <Screen>
-      {access === 'undetermined' && (
-        <EmptyState
-          scene="camera"
-          title={t('camera.title')}
-          message={t('camera.why')}
-          action={{ label: t('camera.ask'), icon: 'camera', onPress: ask }}
-        >
-          <Button variant="text" label={t('scanner.type')} onPress={type} />
-        </EmptyState>
-      )}
-    </Screen>
+  return access === 'undetermined' ? (
+    <CameraRequest onAsk={ask} onType={type} />
+  ) : (
+    <Screen>{null}</Screen>
   );
 }

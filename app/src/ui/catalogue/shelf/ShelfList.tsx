@@ -7,6 +7,7 @@ import { dotted, useTimeText } from '../../runtime';
 import { CoffeeRow } from '../rows';
 import { useScanAction } from '../ScanButton';
 import { CodeRow } from './CodeRow';
+import { LatestBags } from './LatestBags';
 import { useShelf, type ShelfLine } from './useShelf';
 
 const nameOf = (line: ShelfLine) =>
@@ -18,6 +19,7 @@ export function ShelfList({ view }: { view: ShelfView }) {
   const scan = useScanAction();
   const { lines, remove, paging } = useShelf(view);
   const [chosen, setChosen] = useState<ShelfLine>();
+  const coffees = lines?.flatMap((line) => ('coffee' in line ? line.coffee : [])) ?? [];
 
   function renderLine(line: ShelfLine) {
     const menu = (
@@ -50,6 +52,7 @@ export function ShelfList({ view }: { view: ShelfView }) {
         keyOf={({ key }) => key}
         renderItem={renderLine}
         gap="xxs"
+        header={coffees.length > 0 && <LatestBags coffees={coffees} />}
         empty={
           <EmptyState
             scene="shelf"

@@ -11,6 +11,11 @@ export const enScanning = {
   },
   camera: {
     title: 'What’s in that bag?',
+    gives: {
+      fit: 'See whether it suits your taste',
+      people: 'Meet people nearby who love it',
+      story: 'Read where it comes from',
+    },
     why: 'The camera only reads the barcode. No picture is kept or sent.',
     ask: 'Turn on the camera',
     denied: 'Camera access is off. You can turn it on in Settings.',
@@ -48,6 +53,8 @@ export const enScanning = {
     shop: 'This looks like a shop’s own code. Elsewhere it may mean another product.',
   },
   form: {
+    preview: 'As members will see it',
+    previewHint: 'The tasting notes colour the bag, and the origin draws its hills.',
     name: 'Coffee’s name',
     roaster: 'Roaster or brand',
     origins: 'Origin',

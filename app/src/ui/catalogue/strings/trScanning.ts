@@ -13,6 +13,11 @@ export const trScanning: typeof enScanning = {
   },
   camera: {
     title: 'O pakette ne var?',
+    gives: {
+      fit: 'Damağına uyuyor mu, gör',
+      people: 'Şehrinde onu sevenlerle tanış',
+      story: 'Geldiği yerin hikâyesini oku',
+    },
     why: 'Kamera yalnızca barkodu okur. Hiçbir görüntü saklanmaz, gönderilmez.',
     ask: 'Kamerayı aç',
     denied: 'Kamera izni kapalı. İstersen Ayarlar’dan açabilirsin.',
@@ -50,6 +55,8 @@ export const trScanning: typeof enScanning = {
     shop: 'Bu, bir mağazanın kendi koduna benziyor. Başka yerde başka bir ürüne ait olabilir.',
   },
   form: {
+    preview: 'Üyeler böyle görecek',
+    previewHint: 'Paket, rengini tadım notlarından, dağlarını kökeninden alır.',
     name: 'Kahvenin adı',
     roaster: 'Kavurucu ya da marka',
     origins: 'Köken',

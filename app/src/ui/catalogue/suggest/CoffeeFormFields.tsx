@@ -1,12 +1,35 @@
-import { COFFEE_LIMITS, COFFEE_PROCESSES, splitFlavours, type BrandSummary } from '@bahane/domain';
+import {
+  COFFEE_LIMITS,
+  COFFEE_PROCESSES,
+  printGtin,
+  splitFlavours,
+  type BrandSummary,
+} from '@bahane/domain';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { catalogueApi } from '../../../core/catalogue';
 import { FormTextField, SingleChoice, Stack, TextField } from '../../design';
+import { BagPreview } from '../BagPreview';
+import { BarcodeHintNotice } from '../BarcodeHintNotice';
 import { FlavourChips } from '../coffee/FlavourChips';
 import { OriginsField } from './OriginsField';
 import { RoasterField } from './RoasterField';
 import type { CoffeeFieldProps } from './useCoffeeForm';
+
+function Preview({ control, gtin }: CoffeeFieldProps & { gtin?: string }) {
+  const { t } = useTranslation('catalogue');
+  const [name, originIds, notes] = useWatch({ control, name: ['name', 'originIds', 'notes'] });
+  const origins =
+    catalogueApi.useOriginsQuery().data?.filter(({ id }) => originIds.includes(id)) ?? [];
+  return (
+    <BagPreview
+      coffee={{ name, brand: null, origins, notes }}
+      title={gtin ? printGtin(gtin) : t('form.preview')}
+      message={t(gtin ? 'suggest.intro' : 'form.previewHint')}
+    />
+  );
+}
 
 function ProcessField({ control }: CoffeeFieldProps) {
   const { t } = useTranslation('catalogue');
@@ -56,15 +79,24 @@ function FlavoursField({ control }: CoffeeFieldProps) {
 }
 
 interface CoffeeFormFieldsProps extends CoffeeFieldProps {
+  /** The code that a member is suggesting. */
+  gtin?: string;
   likelyBrand?: BrandSummary | null;
   /** For a brand's own coffees. */
   withoutRoaster?: boolean;
 }
 
-export function CoffeeFormFields({ control, likelyBrand, withoutRoaster }: CoffeeFormFieldsProps) {
+export function CoffeeFormFields({
+  control,
+  gtin,
+  likelyBrand,
+  withoutRoaster,
+}: CoffeeFormFieldsProps) {
   const { t } = useTranslation('catalogue');
   return (
     <Stack gap="md">
+      <Preview control={control} gtin={gtin} />
+      {gtin ? <BarcodeHintNotice gtin={gtin} /> : null}
       <FormTextField
         control={control}
         name="name"

@@ -3,9 +3,7 @@ import { catalogueApi } from '../../../core/catalogue';
 import { Button, DiscardGuard, EmptyState, FormFooter, Screen } from '../../design';
 import { PushPrompt } from '../../notifications';
 import { useAppNavigation, useProblemText, type ScreenProps } from '../../runtime';
-import { BarcodeHintNotice } from '../BarcodeHintNotice';
 import { useScanAction } from '../ScanButton';
-import { BagPreview } from './BagPreview';
 import { CoffeeFormFields } from './CoffeeFormFields';
 import { useSuggestion } from './useSuggestion';
 
@@ -55,9 +53,7 @@ export function SuggestCoffeeScreen({ route }: ScreenProps<'SuggestCoffee'>) {
         />
       }
     >
-      <BagPreview control={control} gtin={gtin} />
-      <BarcodeHintNotice gtin={gtin} />
-      <CoffeeFormFields control={control} likelyBrand={likelyBrand} />
+      <CoffeeFormFields control={control} gtin={gtin} likelyBrand={likelyBrand} />
       <DiscardGuard when={isDirty} />
     </Screen>
   );

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Scene, type SceneName } from '../artwork/Scene';
 import { Button, type Action } from '../controls/Button';
 import { Stack } from '../foundation/Stack';
 import { Text } from '../foundation/Text';
+import { useIsShort } from '../layout/clearance';
 import { space } from '../tokens';
-
-/** Below this height the scene gives way, so that the next steps stay in view. */
-const SHORT_PHONE = 700;
 
 interface EmptyStateProps {
   scene: SceneName;
@@ -17,13 +15,16 @@ interface EmptyStateProps {
   action?: Action;
   /** Further steps, as tonal or text buttons. */
   children?: ReactNode;
+  /** It stands under something else, and has less room. */
+  compact?: boolean;
 }
 
-export function EmptyState({ scene, title, message, action, children }: EmptyStateProps) {
-  const isShort = useWindowDimensions().height < SHORT_PHONE;
+export function EmptyState({ scene, title, message, action, children, compact }: EmptyStateProps) {
+  // The scene gives way, so that the next steps stay in view.
+  const isShort = useIsShort();
   return (
     <Stack gap="md" align="center" justify="center" style={styles.state}>
-      <Scene name={scene} width={isShort ? 132 : 200} />
+      {!(compact && isShort) && <Scene name={scene} width={compact || isShort ? 132 : 200} />}
       <Stack gap="xs" style={styles.column}>
         <Text variant="heading" role="heading" aria-level={2} align="center">
           {title}

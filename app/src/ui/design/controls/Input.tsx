@@ -2,6 +2,7 @@ import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-she
 import { useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useSurface } from '../foundation/Surface';
+import { MOST_GROWTH } from '../foundation/Text';
 import { colors, radius, size, space, typography } from '../tokens';
 
 export interface InputProps extends TextInputProps {
@@ -19,6 +20,7 @@ export function Input({ invalid, style, onFocus, onBlur, ...input }: InputProps)
   return (
     <Box
       keyboardAppearance="dark"
+      maxFontSizeMultiplier={MOST_GROWTH.reading}
       placeholderTextColor={tones.secondary}
       selectionColor={colors.accent}
       {...input}

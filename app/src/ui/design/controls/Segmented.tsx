@@ -10,26 +10,35 @@ import { radius, size, space } from '../tokens';
 interface SegmentedProps<Value> {
   options: readonly { value: Value; label: string; badge?: number }[];
   value: Value;
+  /** Makes it the choice of a form's field by this name. */
+  label?: string;
   onChange: (value: NoInfer<Value>) => unknown;
 }
 
 /** Switches between the views of one screen. */
-export function Segmented<Value extends string>({
+export function Segmented<Value extends string | number>({
   options,
   value,
+  label,
   onChange,
 }: SegmentedProps<Value>) {
   const { control, tones } = useSurface();
   const haptics = useHaptics();
   return (
-    <Row role="tablist" align="stretch" style={[styles.track, { backgroundColor: control }]}>
+    <Row
+      role={label ? 'radiogroup' : 'tablist'}
+      aria-label={label}
+      align="stretch"
+      style={[styles.track, { backgroundColor: control }]}
+    >
       {options.map((option) => {
         const selected = option.value === value;
         return (
           <Tappable
             key={option.value}
-            role="tab"
-            aria-selected={selected}
+            {...(label
+              ? { role: 'radio', 'aria-checked': selected }
+              : { role: 'tab', 'aria-selected': selected })}
             onPress={() => {
               haptics.play('select');
               onChange(option.value);
@@ -40,6 +49,7 @@ export function Segmented<Value extends string>({
               variant="label"
               tone={selected ? 'inverse' : 'secondary'}
               align="center"
+              maxFontSizeMultiplier={1.4}
               style={styles.label}
             >
               {option.label}

@@ -2,6 +2,18 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { typography, type Tone } from '../tokens';
 import { useSurface } from './Surface';
 
+/** How far each style follows the phone's text size. As in the phone's own, large type grows less. */
+export const MOST_GROWTH = {
+  display: 1.2,
+  title: 1.4,
+  heading: 1.6,
+  subheading: 1.8,
+  reading: 1.8,
+  body: 2,
+  label: 2,
+  caption: 2,
+};
+
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
   tone?: Tone;
@@ -24,6 +36,7 @@ export function Text({
   const { tones } = useSurface();
   return (
     <NativeText
+      maxFontSizeMultiplier={MOST_GROWTH[variant]}
       {...text}
       style={[
         typography[variant],

@@ -9,6 +9,7 @@ import { useOffline } from '../foundation/environment';
 import { Stack } from '../foundation/Stack';
 import { space, type Space } from '../tokens';
 import { useBottomClearance } from './clearance';
+import { TabBarShade } from './TabBarShade';
 import { useRefreshControl } from './useRefreshControl';
 
 interface PagedListProps<Item> {
@@ -54,45 +55,48 @@ export function PagedList<Item>({
   const stale = failed && items !== undefined && !offline;
 
   return (
-    <FlashList
-      data={items ?? []}
-      keyExtractor={keyOf}
-      getItemType={kindOf}
-      renderItem={({ item, index }) => (
-        <View style={{ paddingBottom: space[gap] }}>{renderItem(item, index)}</View>
-      )}
-      ListHeaderComponent={
-        <Stack gap="sm" style={header || stale ? styles.header : undefined}>
-          {header}
-          {stale && (
-            <Notice
-              tone="warning"
-              message={t('failure.stale')}
-              action={{ label: t('retry'), onPress: onRefresh }}
-            />
-          )}
-        </Stack>
-      }
-      ListEmptyComponent={
-        <>{items ? empty : <Pending failed={failed} onRetry={onRefresh} skeleton={skeleton} />}</>
-      }
-      ListFooterComponent={
-        <>
-          {loadingMore && <Spinner />}
-          {footer}
-        </>
-      }
-      onEndReached={() => {
-        if (!offline && !loadingMore) onEndReached?.();
-      }}
-      onEndReachedThreshold={0.6}
-      // A new first row must come into view, not be kept above the fold.
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={false}
-      contentContainerStyle={{ ...styles.content, paddingBottom }}
-    />
+    <>
+      <FlashList
+        data={items ?? []}
+        keyExtractor={keyOf}
+        getItemType={kindOf}
+        renderItem={({ item, index }) => (
+          <View style={{ paddingBottom: space[gap] }}>{renderItem(item, index)}</View>
+        )}
+        ListHeaderComponent={
+          <Stack gap="sm" style={header || stale ? styles.header : undefined}>
+            {header}
+            {stale && (
+              <Notice
+                tone="warning"
+                message={t('failure.stale')}
+                action={{ label: t('retry'), onPress: onRefresh }}
+              />
+            )}
+          </Stack>
+        }
+        ListEmptyComponent={
+          <>{items ? empty : <Pending failed={failed} onRetry={onRefresh} skeleton={skeleton} />}</>
+        }
+        ListFooterComponent={
+          <>
+            {loadingMore && <Spinner />}
+            {footer}
+          </>
+        }
+        onEndReached={() => {
+          if (!offline && !loadingMore) onEndReached?.();
+        }}
+        onEndReachedThreshold={0.6}
+        // A new first row must come into view, not be kept above the fold.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={{ ...styles.content, paddingBottom }}
+      />
+      <TabBarShade />
+    </>
   );
 }
 

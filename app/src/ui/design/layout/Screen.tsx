@@ -1,22 +1,16 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import Animated, {
-  interpolate,
-  useAnimatedScrollHandler,
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { useOffline } from '../foundation/environment';
 import { Stack } from '../foundation/Stack';
 import { colors, space } from '../tokens';
 import { useBottomClearance, useTopEdge } from './clearance';
 import { Header, type HeaderProps } from './Header';
+import { HeroHeader } from './HeroHeader';
 import { OfflineBanner } from './OfflineBanner';
 import { RevealContext, useRevealing } from './reveal';
+import { TabBarShade } from './TabBarShade';
 import { useRefreshControl } from './useRefreshControl';
-
-/** The stretch of scrolling over which the header above a hero turns solid. */
-const HERO_FADE = [60, 160];
 
 interface ScreenProps extends HeaderProps {
   children: ReactNode;
@@ -47,9 +41,7 @@ export function Screen({
   const scrolled = useSharedValue(0);
   const { scrollView, reveal } = useRevealing(scrolled);
   const onScroll = useAnimatedScrollHandler((event) => scrolled.set(event.contentOffset.y));
-  const solid = useAnimatedStyle(() => ({
-    opacity: interpolate(scrolled.get(), HERO_FADE, [0, 1], 'clamp'),
-  }));
+  const heroHeight = useSharedValue(Infinity);
 
   return (
     <KeyboardAvoidingView
@@ -58,12 +50,16 @@ export function Screen({
     >
       <OfflineBanner />
       <Stack flex>
-        <View style={[Boolean(hero) && styles.floating, underStatusBar && { paddingTop: top }]}>
-          {hero ? (
-            <Animated.View style={[StyleSheet.absoluteFill, styles.headerFill, solid]} />
-          ) : null}
+        {hero ? (
+          <HeroHeader
+            {...header}
+            scrolled={scrolled}
+            heroHeight={heroHeight}
+            paddingTop={underStatusBar ? top : 0}
+          />
+        ) : (
           <Header {...header} />
-        </View>
+        )}
         {toolbar}
         {scroll ? (
           <Animated.ScrollView
@@ -75,7 +71,9 @@ export function Screen({
             showsVerticalScrollIndicator={false}
             contentContainerStyle={styles.grow}
           >
-            {hero}
+            <View onLayout={({ nativeEvent }) => heroHeight.set(nativeEvent.layout.height)}>
+              {hero}
+            </View>
             <View style={[styles.content, { paddingBottom: footer ? space.md : clearance }]}>
               <RevealContext value={reveal}>{children}</RevealContext>
             </View>
@@ -83,6 +81,7 @@ export function Screen({
         ) : (
           <Stack flex>{children}</Stack>
         )}
+        {scroll && <TabBarShade />}
         {footer ? (
           <View style={[styles.footer, { paddingBottom: clearance }]}>{footer}</View>
         ) : null}
@@ -93,15 +92,6 @@ export function Screen({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.backdrop },
-  floating: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    zIndex: 1,
-    pointerEvents: 'box-none',
-  },
-  headerFill: { backgroundColor: colors.backdrop, pointerEvents: 'none' },
   grow: { flexGrow: 1 },
   content: { flexGrow: 1, gap: space.lg, paddingHorizontal: space.md, paddingTop: space.xs },
   footer: { gap: space.xs, paddingHorizontal: space.md, paddingTop: space.sm },

@@ -1,6 +1,6 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use, useSyncExternalStore } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '../tokens';
 
@@ -14,6 +14,12 @@ function watchKeyboard(onChange: () => void) {
 
 export const useKeyboardOpen = () =>
   useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
+
+const NARROW_PHONE = 360;
+const SHORT_PHONE = 700;
+
+export const useIsNarrow = () => useWindowDimensions().width < NARROW_PHONE;
+export const useIsShort = () => useWindowDimensions().height < SHORT_PHONE;
 
 export const useInsideTabs = () => use(TabBarLayoutContext) !== undefined;
 

@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg from 'react-native-svg';
 import { art, Ink, type IconName } from '../../design';
 import { covers } from './covers';
+import { OpenTable } from './OpenTable';
 
 export const TYPE_ICONS: Record<EventType, IconName> = {
   meetup: 'cup',
@@ -20,14 +21,16 @@ const GROUNDS: Record<Mood, string> = {
 };
 
 interface EventCoverProps {
-  event: Pick<EventSummary, 'type' | 'mood'>;
+  event: Pick<EventSummary, 'type' | 'mood'> &
+    Partial<Pick<EventSummary, 'isCoffeeNow' | 'capacity' | 'seatsTaken'>>;
   style: StyleProp<ViewStyle>;
 }
 
 /** The type's drawing on the mood's colour, cropped to fill whatever size it is given. */
 export function EventCover({ event, style }: EventCoverProps) {
+  const { type, mood, isCoffeeNow, capacity = 1, seatsTaken = 1 } = event;
   return (
-    <View aria-hidden style={[styles.frame, { backgroundColor: GROUNDS[event.mood] }, style]}>
+    <View aria-hidden style={[styles.frame, { backgroundColor: GROUNDS[mood] }, style]}>
       <Svg
         width="100%"
         height="100%"
@@ -35,7 +38,9 @@ export function EventCover({ event, style }: EventCoverProps) {
         preserveAspectRatio="xMidYMax slice"
         style={StyleSheet.absoluteFill}
       >
-        <Ink>{covers[event.type]}</Ink>
+        <Ink>
+          {isCoffeeNow ? <OpenTable capacity={capacity} seatsTaken={seatsTaken} /> : covers[type]}
+        </Ink>
       </Svg>
     </View>
   );

@@ -33,6 +33,7 @@ function EventPage({ detail }: { detail: EventDetail }) {
   return (
     <>
       <Screen
+        title={event.title}
         hero={<EventCover event={event} style={{ height: COVER_HEIGHT + top }} />}
         actions={
           (isOn || !isHost) && (

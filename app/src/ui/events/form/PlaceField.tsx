@@ -1,10 +1,22 @@
 import { openStateOf, type BrewMethod, type EventPlaceChoice, type Venue } from '@bahane/domain';
 import { intersection } from 'es-toolkit/array/intersection';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Card, Field, ListRow, Notice, space, Stack, Text, useSheet } from '../../design';
+import {
+  Button,
+  Card,
+  Field,
+  IconButton,
+  ListRow,
+  Notice,
+  space,
+  Stack,
+  Text,
+  useSheet,
+} from '../../design';
 import { MiniMap, useDistanceText } from '../../places';
-import { PlacePicker, useNearbyVenues, useVenue, VenueRow } from '../../spots';
+import { PlacePicker, useNearbyVenues, useVenue, VenueRow, VenueThumb } from '../../spots';
 
 const CAFES_SUGGESTED = 3;
 
@@ -14,6 +26,8 @@ interface PlaceFieldProps {
   startsAt: number;
   /** Until a place is chosen, cafes that serve one of these are offered under that title. */
   suggest?: { methods: BrewMethod[]; title: string };
+  /** Holds the place of a cafe that is being looked for. */
+  pending?: ReactNode;
   hideLabel?: boolean;
   hint?: string;
   error?: string;
@@ -54,21 +68,32 @@ function ClosedWarning({ venueId, at }: { venueId: string; at: number }) {
   ) : null;
 }
 
-export function PlaceField({ value, onChange, startsAt, suggest, ...field }: PlaceFieldProps) {
+export function PlaceField({
+  value,
+  onChange,
+  startsAt,
+  suggest,
+  pending,
+  ...field
+}: PlaceFieldProps) {
   const { t } = useTranslation('events');
   const distance = useDistanceText();
   const picker = useSheet();
   return (
     <Stack gap="xs">
       <Field label={t('place.label')} {...field}>
+        {!value && pending}
         {value ? (
           <Card padded={false}>
-            <MiniMap position={value.position} />
+            {!value.venueId && <MiniMap position={value.position} />}
             <Stack style={styles.caption}>
               <ListRow
+                leading={value.venueId && <VenueThumb name={value.name} size={56} />}
                 title={value.name}
                 subtitle={distance.to(value.position)}
-                value={t('place.change')}
+                trailing={
+                  <IconButton icon="edit-2" label={t('place.change')} onPress={picker.show} />
+                }
                 onPress={picker.show}
               />
             </Stack>
@@ -85,6 +110,6 @@ export function PlaceField({ value, onChange, startsAt, suggest, ...field }: Pla
 }
 
 const styles = StyleSheet.create({
-  caption: { paddingHorizontal: space.md },
+  caption: { paddingLeft: space.sm, paddingRight: space.xs, paddingVertical: space.xxs },
   suggested: { paddingVertical: space.xs },
 });

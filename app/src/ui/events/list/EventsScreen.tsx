@@ -1,8 +1,10 @@
+import { partition } from 'es-toolkit/array/partition';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Screen, useSheet } from '../../design';
 import { useAppNavigation } from '../../runtime';
 import { Agenda } from '../Agenda';
+import { AlertOffer } from '../now/AlertOffer';
 import { CoffeeNowCard } from '../now/CoffeeNowCard';
 import { LiveTables } from '../now/LiveTables';
 import { EventsMap } from './EventsMap';
@@ -18,6 +20,9 @@ export function EventsScreen() {
   const { activeCount } = useEventFilter();
   const filters = useSheet();
   const [showsMap, setShowsMap] = useState(false);
+  const [own, others] = partition(events.tables ?? [], ({ event }) => event.role === 'host');
+  // With nothing planned, saying so comes first.
+  const offerPlace = others.length === 0 && (events.list.items?.length ? 'header' : 'footer');
 
   return (
     <Screen
@@ -52,14 +57,12 @@ export function EventsScreen() {
         <Agenda
           {...events.list}
           empty={<NoEvents />}
+          footer={offerPlace === 'footer' && <AlertOffer />}
           header={
             <>
-              <CoffeeNowCard
-                hosted={events.tables?.find(({ event }) => event.role === 'host')?.event}
-              />
-              <LiveTables
-                tables={events.tables?.filter(({ event }) => event.role !== 'host') ?? []}
-              />
+              <CoffeeNowCard hosted={own[0]?.event} />
+              <LiveTables tables={others} />
+              {offerPlace === 'header' && <AlertOffer />}
             </>
           }
         />

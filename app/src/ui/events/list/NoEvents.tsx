@@ -12,6 +12,7 @@ export function NoEvents() {
   const { max } = EVENT_RADIUS_KM;
   return (
     <EmptyState
+      compact
       scene={isNarrowed ? 'search' : 'events'}
       title={t(isNarrowed ? 'list.filteredTitle' : 'list.emptyTitle')}
       message={

@@ -55,11 +55,7 @@ export function CoffeeNowCard({ hosted }: { hosted?: EventSummary }) {
     <Card glow gap="sm">
       <Pitch
         title={t('now.pitch')}
-        line={
-          cafe
-            ? t('now.nearestCafe', { name: cafe.name, distance: distance.to(cafe.position) })
-            : t('now.noCafe')
-        }
+        line={cafe ? dotted(cafe.name, distance.to(cafe.position)) : t('now.noCafe')}
       />
       <Button
         icon="zap"

@@ -1,17 +1,15 @@
-import {
-  COFFEE_NOW_SEATS,
-  COFFEE_NOW_START_MINUTES,
-  EVENT_TITLE_LENGTH,
-  type Venue,
-} from '@bahane/domain';
+import { COFFEE_NOW_START_MINUTES, EVENT_TITLE_LENGTH, type Venue } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
 import { eventsApi } from '../../../core/events';
 import {
   DiscardGuard,
+  Field,
   FormFooter,
   Screen,
+  SectionPending,
+  Segmented,
   SingleChoice,
-  Stepper,
+  Stack,
   TextField,
   useTasteOptions,
 } from '../../design';
@@ -19,15 +17,27 @@ import { useProblemText, type ScreenProps } from '../../runtime';
 import { useVenue } from '../../spots';
 import { PlaceField } from '../form/PlaceField';
 import { useEventText } from '../useEventText';
+import { TableField } from './TableField';
 import { useCoffeeNow } from './useCoffeeNow';
 
-/** `cafe` is undefined while it is being looked for, and null when there is none. */
-function CoffeeNowForm({ cafe }: { cafe: Venue | null | undefined }) {
+interface CafeSearch {
+  /** Undefined until it is known, and null when there is none. */
+  data?: Venue | null;
+  isError: boolean;
+  refetch: () => unknown;
+}
+
+function CoffeeNowForm({ search }: { search: CafeSearch }) {
+  const cafe = search.data;
   const { t } = useTranslation('events');
   const { moods } = useTasteOptions();
   const text = useEventText();
   const problemText = useProblemText();
   const { values, time, errors, choose, problem, goToOpenTable, ...form } = useCoffeeNow(cafe);
+  const starts = COFFEE_NOW_START_MINUTES.choices.map((minutes) => ({
+    value: minutes,
+    label: minutes === 0 ? t('now.startNow') : t('now.startIn', { minutes }),
+  }));
   const lacksCafe = cafe === null && !values.place;
 
   return (
@@ -46,37 +56,39 @@ function CoffeeNowForm({ cafe }: { cafe: Venue | null | undefined }) {
         />
       }
     >
-      <PlaceField
-        hideLabel
-        value={values.place}
-        startsAt={time.startsAt}
-        hint={t(lacksCafe ? 'now.noCafeNear' : 'now.privacy')}
-        error={errors?.place && (values.place ? errors.place[0] : t('place.missing'))}
-        onChange={(place) => choose({ place })}
-      />
+      <Stack gap="sm">
+        <TableField
+          mood={values.mood}
+          capacity={values.capacity}
+          onChange={(capacity) => choose({ capacity })}
+        />
+        <PlaceField
+          hideLabel
+          pending={cafe === undefined && <SectionPending query={search} rows={1} />}
+          value={values.place}
+          startsAt={time.startsAt}
+          hint={t(lacksCafe ? 'now.noCafeNear' : 'now.privacy')}
+          error={errors?.place && (values.place ? errors.place[0] : t('place.missing'))}
+          onChange={(place) => choose({ place })}
+        />
+      </Stack>
+      <Field
+        label={t('now.start')}
+        aside={`${text.clock(time.startsAt)}–${text.clock(time.endsAt)}`}
+      >
+        <Segmented
+          label={t('now.start')}
+          options={starts}
+          value={values.startsInMinutes}
+          onChange={(startsInMinutes) => choose({ startsInMinutes })}
+        />
+      </Field>
       <TextField
         label={t('form.title')}
         limit={EVENT_TITLE_LENGTH.max}
         value={values.title}
         error={errors?.title?.[0]}
         onChangeText={(title) => choose({ title })}
-      />
-      <SingleChoice
-        label={t('now.start')}
-        aside={`${text.clock(time.startsAt)}–${text.clock(time.endsAt)}`}
-        options={COFFEE_NOW_START_MINUTES.choices.map((minutes) => ({
-          value: minutes,
-          label: minutes === 0 ? t('now.startNow') : t('now.startIn', { minutes }),
-        }))}
-        value={values.startsInMinutes}
-        onChange={(startsInMinutes) => choose({ startsInMinutes })}
-      />
-      <Stepper
-        label={t('form.seats')}
-        value={values.capacity}
-        min={COFFEE_NOW_SEATS.min}
-        max={COFFEE_NOW_SEATS.max}
-        onChange={(capacity) => choose({ capacity })}
       />
       <SingleChoice
         label={t('filter.mood')}
@@ -90,13 +102,12 @@ function CoffeeNowForm({ cafe }: { cafe: Venue | null | undefined }) {
 }
 
 function AtVenue({ venueId }: { venueId: string }) {
-  return <CoffeeNowForm cafe={useVenue(venueId).venue} />;
+  const { venue, failed, onRetry } = useVenue(venueId);
+  return <CoffeeNowForm search={{ data: venue, isError: failed, refetch: onRetry }} />;
 }
 
 function AtNearestCafe() {
-  return (
-    <CoffeeNowForm cafe={eventsApi.useCoffeeNowCafeQuery(COFFEE_NOW_START_MINUTES.usual).data} />
-  );
+  return <CoffeeNowForm search={eventsApi.useCoffeeNowCafeQuery(COFFEE_NOW_START_MINUTES.usual)} />;
 }
 
 export function CoffeeNowScreen({ route }: ScreenProps<'CoffeeNow'>) {

@@ -20,7 +20,6 @@ import { useDistanceText } from '../../places';
 import { dotted, useAppNavigation } from '../../runtime';
 import { EventCover } from '../artwork/EventCover';
 import { EventBadges } from '../EventBadges';
-import { AlertOffer } from './AlertOffer';
 import { Countdown } from './Countdown';
 
 /** More would push the planned events out of sight. */
@@ -48,12 +47,12 @@ function LiveTable({ event, host }: HostedEvent) {
   );
 }
 
-/** Other members' open tables or, with none, the offer to hear of the next one. */
+/** Other members' open tables. */
 export function LiveTables({ tables }: { tables: HostedEvent[] }) {
   const { t } = useTranslation('events');
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? tables : tables.slice(0, SHOWN_AT_FIRST);
-  if (tables.length === 0) return <AlertOffer />;
+  if (tables.length === 0) return null;
 
   return (
     <>

@@ -51,7 +51,6 @@ export const en = {
   now: {
     name: 'Coffee now',
     pitch: 'Here’s your excuse',
-    nearestCafe: 'Nearest cafe: {{name}}, {{distance}}',
     noCafe: 'Pick a place, and let people who share your taste come to you.',
     hosting: 'Your table is open',
     openTable: 'Go to your table',
@@ -76,7 +75,7 @@ export const en = {
   place: {
     label: 'Place',
     choose: 'Choose a cafe or drop a pin',
-    change: 'Change',
+    change: 'Change the place',
     missing: 'Choose where to meet.',
     closed: 'By its opening hours, this cafe is closed then.',
     sharedMethods: 'These serve a method you both brew',

@@ -53,7 +53,6 @@ export const tr: typeof en = {
   now: {
     name: 'Şimdi kahve',
     pitch: 'Bahanen hazır',
-    nearestCafe: 'En yakın kafe: {{name}}, {{distance}}',
     noCafe: 'Bir yer seç, damak tadı sana uyanlar gelsin.',
     hosting: 'Masan açık',
     openTable: 'Masana git',
@@ -78,7 +77,7 @@ export const tr: typeof en = {
   place: {
     label: 'Yer',
     choose: 'Buluşma yerini seç',
-    change: 'Değiştir',
+    change: 'Yeri değiştir',
     missing: 'Nerede buluşacağınızı seç.',
     closed: 'Çalışma saatlerine göre bu mekân o saatte kapalı.',
     sharedMethods: 'Sevdiğiniz yöntemle demleyenler',

@@ -59,7 +59,7 @@ export const DeckCard = memo(function DeckCard({ card, invitedYou, covered }: De
         <Portrait
           card={card}
           ground={colors.panel}
-          minHeight={180}
+          minHeight={148}
           score={<ExplainedScore card={card} covered={covered} />}
         />
         <Stack gap="sm" style={styles.details}>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useOwnProfile } from '../../account';
-import { Icon, IconButton, Row, Screen, space, Text } from '../../design';
+import { Icon, IconButton, Row, Screen, space, Text, useIsNarrow } from '../../design';
 import { useAppNavigation } from '../../runtime';
 import { InvitesButton } from '../invites/InvitesButton';
 import { Deck } from './Deck';
@@ -12,6 +12,7 @@ import { useAllowance } from './useAllowance';
 function TitleAndCounters() {
   const { t } = useTranslation('matching');
   const allowance = useAllowance();
+  const isNarrow = useIsNarrow();
   return (
     <>
       <Text role="heading" variant="title" maxFontSizeMultiplier={1.2}>
@@ -19,9 +20,10 @@ function TitleAndCounters() {
       </Text>
       {allowance && (
         <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.5}>
-          {t('discover.invitesLeft', { count: allowance.invitesLeft })}
-          {' · '}
-          {t('discover.profilesLeft', { count: allowance.profilesLeft })}
+          {t(isNarrow ? 'discover.allowance' : 'discover.allowanceLeft', {
+            invites: t('discover.invites', { count: allowance.invitesLeft }),
+            profiles: t('discover.profiles', { count: allowance.profilesLeft }),
+          })}
         </Text>
       )}
     </>

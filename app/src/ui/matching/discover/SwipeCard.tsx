@@ -1,9 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Swiper from 'react-native-deck-swiper';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { colors, radius } from '../../design';
 import { DeckCard, type DeckCardProps } from './DeckCard';
 import { Stamp } from './Stamp';
 import { useFling, type Fling } from './useFling';
+
+/** The next card's edge shows under the top one. */
+const BENEATH = { drop: 7, scale: 0.92 };
 
 /**
  * One card in a swiper of its own. A swiper of many keeps an index into a list that changes under
@@ -12,15 +16,21 @@ import { useFling, type Fling } from './useFling';
 export function SwipeCard({ card, invitedYou, covered, ...fling }: DeckCardProps & Fling) {
   const { pull, gestures } = useFling(fling);
   const inert = covered || fling.leaving !== undefined;
+  const rising = useAnimatedStyle(() => ({
+    transform: [
+      { translateY: withTiming(covered ? BENEATH.drop : 0) },
+      { scale: withTiming(covered ? BENEATH.scale : 1) },
+    ],
+  }));
   // The swiper redraws only when its `cards` change, so everything that it draws from goes in there.
   const drawnFrom = { card, invitedYou, covered, inert };
 
   return (
-    <View
+    <Animated.View
       role="article"
       aria-label={card.displayName}
       aria-hidden={inert}
-      style={[StyleSheet.absoluteFill, inert && styles.inert]}
+      style={[StyleSheet.absoluteFill, styles.layer, inert && styles.inert, rising]}
     >
       {/* `infinite` puts the card back if an undo or a failed invite catches it in the air. */}
       <Swiper
@@ -38,7 +48,7 @@ export function SwipeCard({ card, invitedYou, covered, ...fling }: DeckCardProps
         backgroundColor="transparent"
         cardStyle={styles.card}
       />
-    </View>
+    </Animated.View>
   );
 }
 
@@ -50,7 +60,8 @@ const styles = StyleSheet.create({
     width: '100%',
     height: '100%',
     borderRadius: radius.lg,
-    boxShadow: `0 0 8px ${colors.backdrop}`,
+    boxShadow: `0 1px 3px ${colors.backdrop}`,
   },
+  layer: { transformOrigin: 'bottom' },
   inert: { pointerEvents: 'none' },
 });

@@ -1,11 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
-import { Button, IconButton, Row } from '../../design';
+import { Button, IconButton, Row, useIsNarrow } from '../../design';
 import { useIsOnline } from '../../runtime';
-
-/** On a narrower phone the cup would push the label onto a second line. */
-const ROOM_FOR_CUP = 360;
 
 interface InviteButtonsProps {
   onInvite: () => unknown;
@@ -17,7 +13,8 @@ interface InviteButtonsProps {
 export function InviteButtons({ onInvite, onAddNote, busy, leading }: InviteButtonsProps) {
   const { t } = useTranslation('matching');
   const disabled = !useIsOnline();
-  const icon = useWindowDimensions().width >= ROOM_FOR_CUP ? 'cup' : undefined;
+  // On a narrow phone the cup would push the label onto a second line.
+  const icon = useIsNarrow() ? undefined : 'cup';
   return (
     <Row gap="xs">
       {leading}

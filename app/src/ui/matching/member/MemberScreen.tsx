@@ -33,6 +33,7 @@ function FullCard({ card, relation }: { card: MemberCard; relation: Relation }) 
 
   return (
     <Screen
+      title={name}
       hero={
         <Portrait card={card} ground={colors.backdrop} minHeight={height * 0.48} score={ring} />
       }

@@ -2,16 +2,17 @@ import { ERASURE_DEADLINE_DAYS } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
+  Card,
   ConfirmSheet,
   ListRow,
   Notice,
+  Points,
   RowGroup,
   Screen,
   Section,
   useSheet,
 } from '../../design';
 import { useAppNavigation, useIsOnline } from '../../runtime';
-import { Points } from './Points';
 import { useLeaving } from './useLeaving';
 
 export function DeleteAccountScreen() {
@@ -40,14 +41,16 @@ export function DeleteAccountScreen() {
         action={manageSubscription && { label: t('deletion.manage'), onPress: manageSubscription }}
       />
       <Section title={t('deletion.consequences')}>
-        <Points
-          points={[
-            ['eye-off', t('deletion.atOnce')],
-            ['calendar', t('deletion.events')],
-            ['trash-2', t('deletion.erased', { days: ERASURE_DEADLINE_DAYS })],
-            ['message-circle', t('deletion.kept')],
-          ]}
-        />
+        <Card>
+          <Points
+            points={[
+              ['eye-off', t('deletion.atOnce')],
+              ['calendar', t('deletion.events')],
+              ['trash-2', t('deletion.erased', { days: ERASURE_DEADLINE_DAYS })],
+              ['message-circle', t('deletion.kept')],
+            ]}
+          />
+        </Card>
       </Section>
       <Section title={t('deletion.before')}>
         <RowGroup>

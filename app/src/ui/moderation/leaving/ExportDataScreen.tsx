@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ownStandingApi } from '../../../core/moderation';
-import { FormFooter, Notice, Screen } from '../../design';
+import { Card, FormFooter, Notice, Points, Screen } from '../../design';
 import { useProblemText } from '../../runtime';
 import { Lead } from '../Lead';
-import { Points } from './Points';
 
 export function ExportDataScreen() {
   const { t } = useTranslation(['moderation', 'account']);
@@ -23,14 +22,16 @@ export function ExportDataScreen() {
       }
     >
       <Lead scene="shelf" title={t('export.title')} message={t('export.message')} />
-      <Points
-        points={[
-          ['user', t('export.profile')],
-          ['message-circle', t('export.people')],
-          ['cup', t('export.coffee')],
-          ['shield', t('export.safety')],
-        ]}
-      />
+      <Card>
+        <Points
+          points={[
+            ['user', t('export.profile')],
+            ['message-circle', t('export.people')],
+            ['cup', t('export.coffee')],
+            ['shield', t('export.safety')],
+          ]}
+        />
+      </Card>
       <Notice icon="lock" message={t('export.caution')} />
     </Screen>
   );

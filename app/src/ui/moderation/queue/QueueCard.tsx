@@ -1,5 +1,8 @@
 import { cityById, hintOfGtin, printGtin, type QueueEntry } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
+import { MemberAvatar } from '../../account';
+import { HoldingPicture } from '../../business';
+import { CoffeeThumb, THUMBNAIL_SIZE } from '../../catalogue';
 import { Badge, Card, Icon, Row, Stack, Text } from '../../design';
 import { dotted } from '../../runtime';
 import { Quote } from '../Quote';
@@ -16,17 +19,22 @@ function Named({ name, facts }: { name: string; facts: (string | undefined)[] })
 }
 
 function Summary({ kind, item }: QueueEntry) {
-  const { t } = useTranslation('moderation');
+  const { t } = useTranslation(['moderation', 'catalogue']);
   switch (kind) {
     case 'report':
       return (
         <>
           <ReportBadges report={item} />
-          <Quote
-            lines={2}
-            by={item.targetType === 'member' ? undefined : item.author?.displayName}
-            text={item.copy.text || t(item.copy.hasPhoto ? 'report.photo' : 'report.noText')}
-          />
+          <Row gap="sm">
+            {item.author && <MemberAvatar member={item.author} />}
+            <Stack flex>
+              <Quote
+                lines={2}
+                by={item.targetType === 'member' ? undefined : item.author?.displayName}
+                text={item.copy.text || t(item.copy.hasPhoto ? 'report.photo' : 'report.noText')}
+              />
+            </Stack>
+          </Row>
         </>
       );
     case 'venue':
@@ -41,7 +49,7 @@ function Summary({ kind, item }: QueueEntry) {
         </>
       );
     case 'brand':
-      return <Named name={item.name} facts={[t(`brand.type.${item.type}`)]} />;
+      return <Named name={item.name} facts={[t(`catalogue:brand.type.${item.type}`)]} />;
     case 'claim':
       return (
         <Named
@@ -52,11 +60,24 @@ function Summary({ kind, item }: QueueEntry) {
   }
 }
 
+function Picture({ kind, item }: QueueEntry) {
+  if (kind === 'report') return null;
+  if (kind === 'coffee') return <CoffeeThumb coffee={item} />;
+  return (
+    <HoldingPicture
+      kind={kind === 'claim' ? item.target.kind : kind}
+      name={item.name}
+      size={THUMBNAIL_SIZE}
+    />
+  );
+}
+
 export function QueueCard({ entry, onPress }: { entry: QueueEntry; onPress: () => void }) {
   return (
     <Card onPress={onPress}>
-      <Row gap="xs">
-        <Stack flex gap="sm">
+      <Row gap="sm">
+        <Picture {...entry} />
+        <Stack flex gap="xs">
           <Summary {...entry} />
           <Waiting since={entry.item.createdAt} />
         </Stack>

@@ -2,14 +2,19 @@ import { auditActionOf, type ReviewVerdict, type SubmissionKind } from '@bahane/
 import { useState, type ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, DiscardGuard, IconButton, Row, Screen, useSheet } from '../../design';
+import { Button, DiscardGuard, IconButton, Row, Screen, Stack, Text, useSheet } from '../../design';
 import { useAppNavigation, useIsOnline } from '../../runtime';
+import { Waiting } from '../queue/Waiting';
 import type { Preset } from '../ReasonField';
 import { ReasonSheet } from '../ReasonSheet';
 import { useDecision } from '../useDecision';
 
 interface SubmissionReviewProps<Values extends FieldValues, Fields> {
   kind: SubmissionKind;
+  item: { name: string; createdAt: number };
+  subtitle?: string;
+  /** The picture that its page will open with. */
+  hero: ReactNode;
   review: (verdict: ReviewVerdict<Fields>) => Promise<{ error?: unknown }>;
   presets: readonly Preset[];
   /** The correction form, filled with the submission, and its fields. A claim has none. */
@@ -22,6 +27,9 @@ interface SubmissionReviewProps<Values extends FieldValues, Fields> {
 /** Approve, correct then approve, or reject: the same for everything that members add. */
 export function SubmissionReview<Values extends FieldValues, Fields>({
   kind,
+  item,
+  subtitle,
+  hero,
   review,
   presets,
   form,
@@ -36,6 +44,7 @@ export function SubmissionReview<Values extends FieldValues, Fields>({
   const [isCorrecting, setCorrecting] = useState(false);
   const [isSending, setSending] = useState(false);
   const isDirty = form?.formState.isDirty ?? false;
+  if (isDirty && !isCorrecting) setCorrecting(true);
 
   async function send(verdict: ReviewVerdict<Fields>) {
     setSending(true);
@@ -49,6 +58,7 @@ export function SubmissionReview<Values extends FieldValues, Fields>({
   return (
     <Screen
       title={t(`review.title.${kind}`)}
+      hero={!isCorrecting && hero}
       actions={
         form &&
         !isCorrecting && (
@@ -78,6 +88,22 @@ export function SubmissionReview<Values extends FieldValues, Fields>({
         </Row>
       }
     >
+      {!isCorrecting && (
+        <Stack gap="xxs">
+          <Text variant="label" tone="accent">
+            {t(`review.title.${kind}`)}
+          </Text>
+          <Text variant="title" role="heading">
+            {item.name}
+          </Text>
+          {subtitle ? (
+            <Text variant="reading" tone="secondary">
+              {subtitle}
+            </Text>
+          ) : null}
+          <Waiting since={item.createdAt} />
+        </Stack>
+      )}
       {isCorrecting ? fields : children}
       <DiscardGuard when={isDirty && !isSending} />
       <ReasonSheet

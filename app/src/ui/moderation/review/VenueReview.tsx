@@ -6,8 +6,7 @@ import { moderationApi } from '../../../core/moderation';
 import { Button, MethodChip, Notice, Row, Section, Stack, Text } from '../../design';
 import { MiniMap, useDirections } from '../../places';
 import { useAppNavigation } from '../../runtime';
-import { HoursTable, useVenueForm, VenueFormFields } from '../../spots';
-import { SubmissionHeading } from './SubmissionHeading';
+import { HoursTable, Storefront, useVenueForm, VenueFormFields } from '../../spots';
 import { SubmissionReview } from './SubmissionReview';
 
 export function VenueReview({ venue }: { venue: Venue }) {
@@ -23,15 +22,14 @@ export function VenueReview({ venue }: { venue: Venue }) {
   return (
     <SubmissionReview
       kind="venue"
+      item={venue}
+      subtitle={compact([venue.address, venue.district, cityById(venue.cityId).name]).join(', ')}
+      hero={<Storefront name={venue.name} />}
       review={(verdict) => review({ id: venue.id, verdict })}
       presets={['duplicate', 'unverified', 'closed']}
       form={form}
       fields={<VenueFormFields control={form.control} />}
     >
-      <SubmissionHeading
-        item={venue}
-        subtitle={compact([venue.address, venue.district, cityById(venue.cityId).name]).join(', ')}
-      />
       {duplicates.map(({ id: venueId, name }) => (
         <Notice
           key={venueId}

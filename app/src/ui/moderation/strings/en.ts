@@ -90,16 +90,14 @@ export const en = {
     barcode: 'Barcode',
     origin: 'Origin',
     process: 'Process',
-    notes: 'Tasting notes',
     notGiven: 'Not given',
   },
   brand: {
-    name: 'Name',
-    kind: 'Kind',
-    type: { roaster: 'Roaster', brand: 'Brand' },
     mergeHint: 'Enter a listed brand’s name to merge the two.',
-    explanation:
-      'A member named it when suggesting a coffee. Approving that coffee approves it too.',
+    namesake: 'Already listed under a similar name.',
+    merge: 'Merge',
+    coffees: 'Suggested with it',
+    explanation: 'Approving one of its coffees approves the brand too.',
   },
   claim: {
     evidence: 'Their evidence',

@@ -37,6 +37,7 @@ function VenuePage({ venue }: { venue: Venue }) {
 
   return (
     <Screen
+      title={venue.name}
       hero={<Storefront name={venue.name} />}
       actions={<IconButton icon="more-horizontal" label={t('venue.menu')} onPress={menu.show} />}
       footer={<VenueActions venue={venue} />}
