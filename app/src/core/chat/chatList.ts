@@ -1,6 +1,7 @@
 import { partnerIn, unreadIn, type LastMessage, type MemberSummary } from '@bahane/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import { orderBy } from 'es-toolkit/array/orderBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { ownMatches } from '../matching';
 import { selectMemberId, type State } from '../runtime';
 import { selectBlockedIds } from '../safety';
@@ -52,6 +53,8 @@ export const selectChats = createSelector(
     );
     return orderBy(shown, ['activeAt'], ['desc']);
   },
+  // Most changes to the outbox and the read marks change no row.
+  { memoizeOptions: { resultEqualityCheck: isEqual } },
 );
 
 export const selectUnreadChatCount = createSelector(

@@ -5,7 +5,7 @@ import {
   type Message,
   type MessageContent,
 } from '@bahane/domain';
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { selectMemberId, type State } from '../runtime';
 import { selectHistory } from './history';
@@ -40,6 +40,19 @@ const continues = (message: Message, next: Message) =>
   next.sentAt - message.sentAt < RUN_PAUSE &&
   dayOf(next) === dayOf(message);
 
+/** The same object for as long as it says the same, so that a new message redraws two rows. */
+const messageRow = weakMapMemoize(
+  (message: Message, memberId: string, next?: Message, outgoing?: OutboxEntry): MessageRow => ({
+    kind: 'message',
+    key: message.id,
+    message,
+    outgoing,
+    isOwn: message.senderId === memberId,
+    endsRun: !next || !continues(message, next),
+    isNewest: !next,
+  }),
+);
+
 /** A chat from top to bottom. Loading older messages only adds rows above: no row moves or changes. */
 export function timelineOf(
   { messages, hasOlder }: ChatHistory,
@@ -61,19 +74,10 @@ export function timelineOf(
   const rows: TimelineRow[] = hasOlder ? [] : [{ kind: 'beginning', key: ':beginning' }];
   entries.forEach(({ message, outgoing }, index) => {
     const previous = entries[index - 1]?.message;
-    const next = entries[index + 1]?.message;
     const day = dayOf(message);
     if (previous ? dayOf(previous) !== day : !hasOlder)
       rows.push({ kind: 'day', key: `:${day}`, at: day });
-    rows.push({
-      kind: 'message',
-      key: message.id,
-      message,
-      outgoing,
-      isOwn: message.senderId === memberId,
-      endsRun: !next || !continues(message, next),
-      isNewest: !next,
-    });
+    rows.push(messageRow(message, memberId, entries[index + 1]?.message, outgoing));
   });
   return rows;
 }

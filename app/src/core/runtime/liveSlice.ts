@@ -1,6 +1,6 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
-import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import type { Problem } from './problem';
+import { reuseUnchanged } from './reuseUnchanged';
 
 export interface LiveEntry<Data = unknown> {
   /** Undefined until the server has answered, in this run of the app or an earlier one. */
@@ -16,8 +16,7 @@ export const liveSlice = createSlice({
   initialState: (): LiveState => ({}),
   reducers: {
     received(state, { payload }: PayloadAction<{ key: string; data: unknown; at: number }>) {
-      // Unchanged rows keep their identity, so lists redraw only what changed.
-      const data = copyWithStructuralSharing(original(state)[payload.key]?.data, payload.data);
+      const data = reuseUnchanged(original(state)[payload.key]?.data, payload.data);
       state[payload.key] = { data, receivedAt: payload.at };
     },
     problemChanged(state, { payload }: PayloadAction<{ key: string; problem?: Problem }>) {

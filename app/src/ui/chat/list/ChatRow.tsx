@@ -1,9 +1,11 @@
 import { compact } from 'es-toolkit/array/compact';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { selectDraft, type ChatSummary } from '../../../core/chat';
 import { CountBadge, Row, space, Stack, Tappable, Text, type Tone } from '../../design';
-import { useAppSelector, useTimeText } from '../../runtime';
+import { useAppNavigation, useAppSelector, useTimeText } from '../../runtime';
 import { PartnerAvatar } from '../PartnerAvatar';
 
 function usePreview({ matchId, last, unreadCount, hasUnsent }: ChatSummary): {
@@ -19,14 +21,9 @@ function usePreview({ matchId, last, unreadCount, hasUnsent }: ChatSummary): {
   return { text: last?.isOwn ? t('preview.own', { text: said }) : said, tone: 'secondary' };
 }
 
-export function ChatRow({
-  chat,
-  onOpen,
-}: {
-  chat: ChatSummary;
-  onOpen: (matchId: string) => void;
-}) {
+export const ChatRow = memo(function ChatRow({ chat }: { chat: ChatSummary }) {
   const { t } = useTranslation('chat');
+  const navigation = useAppNavigation();
   const { matchId, partner, unreadCount: count, activeAt } = chat;
   const preview = usePreview(chat);
   const name = partner?.displayName ?? t('deletedMember');
@@ -37,7 +34,7 @@ export function ChatRow({
       aria-label={compact([name, count > 0 && t('unread', { count }), preview.text, time]).join(
         ', ',
       )}
-      onPress={() => onOpen(matchId)}
+      onPress={() => navigation.navigate('Chat', { matchId })}
       style={styles.row}
     >
       <PartnerAvatar partner={partner} size={52} />
@@ -64,7 +61,7 @@ export function ChatRow({
       </Stack>
     </Tappable>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.xs },

@@ -24,7 +24,7 @@ export function ChatsScreen() {
       <PagedList
         items={conversations}
         keyOf={({ matchId }) => matchId}
-        renderItem={(chat) => <ChatRow chat={chat} onOpen={open} />}
+        renderItem={(chat) => <ChatRow chat={chat} />}
         gap="xxs"
         failed={failed}
         onRefresh={refresh}

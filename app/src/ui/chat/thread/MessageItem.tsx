@@ -1,5 +1,4 @@
 import type { MemberSummary } from '@bahane/domain';
-import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MessageRow } from '../../../core/chat';
@@ -16,7 +15,6 @@ interface MessageItemProps {
   onChoose: (row: MessageRow) => void;
 }
 
-// Each new message makes the rows anew, though only the last two differ.
 export const MessageItem = memo(function MessageItem({
   row,
   matchId,
@@ -52,4 +50,4 @@ export const MessageItem = memo(function MessageItem({
       <MessageStatus row={row} matchId={matchId} partnerId={partner?.id} />
     </Stack>
   );
-}, isEqual);
+});

@@ -21,7 +21,7 @@ export function Thread({ match, partner }: { match: Match; partner: MemberSummar
   const { isAtEnd, goToEnd, listProps } = useFollowEnd(list);
   const [menu, setMenu] = useState<{ row: MessageRow; open: boolean }>();
   const openMenu = useCallback((row: MessageRow) => setMenu({ row, open: true }), []);
-  const { rows, unreadCount, isError, refetch, older } = useThread(match.id, isAtEnd);
+  const { rows, unreadCount, isError, refetch, older } = useThread(match.id, partner?.id, isAtEnd);
 
   const newest = rows?.at(-1);
   const justWritten = newest?.kind === 'message' ? newest.outgoing?.id : undefined;

@@ -2,7 +2,9 @@ import { chatPath } from '@bahane/domain';
 import { useEffect } from 'react';
 import {
   chatApi,
+  digestPath,
   followChat,
+  liveDigest,
   markRead,
   newestMessages,
   selectChats,
@@ -14,7 +16,7 @@ import { useSilencedPushes } from '../../notifications';
 import { useAppDispatch, useAppSelector, useIsInView, useLive } from '../../runtime';
 
 /** A chat's rows. What arrives counts as read only while the member is looking at the chat's end. */
-export function useThread(matchId: string, isAtEnd: boolean) {
+export function useThread(matchId: string, partnerId: string | undefined, isAtEnd: boolean) {
   const dispatch = useAppDispatch();
   const memberId = useAppSelector(selectMemberId);
   const isInView = useIsInView();
@@ -24,6 +26,10 @@ export function useThread(matchId: string, isAtEnd: boolean) {
   const lastArrivalAt = history?.messages.find(({ senderId }) => senderId !== memberId)?.sentAt;
 
   useEffect(() => dispatch(followChat(matchId)), [dispatch, matchId]);
+  // "Seen" moves to each new message. Its listener stays, since opening one is billed.
+  useEffect(() => {
+    if (partnerId) return dispatch(liveDigest.watch(digestPath(partnerId, matchId)));
+  }, [dispatch, matchId, partnerId]);
   useSilencedPushes(chatPath(matchId), isInView);
   useEffect(() => {
     if (isInView && isAtEnd && lastArrivalAt) dispatch(markRead(matchId, lastArrivalAt));
