@@ -31,7 +31,7 @@ test('Coffee now: two taps open a table, a neighbour joins from the push, and th
   await host.getByRole('button', { name: 'Open the table' }).click();
   await expect(host.getByText('1 of 4 seats taken')).toBeVisible();
 
-  await banner(/Selin yakınında kahveye çıkıyor/).click();
+  await banner(/Selin yakınlarda kahveye çıkıyor/).click();
   await neighbour.getByRole('button', { name: 'Katıl', exact: true }).click();
   await neighbour.getByRole('radio', { name: 'Yoldayım' }).click();
   await shot(neighbour, 'coffee-now-joined');

@@ -44,7 +44,7 @@ test('a purchase that the server never heard of is caught up, by restore elsewhe
   const tier = () => readTier(stage.backend, member.id);
   const first = await phone(member, { path: '/membership' });
   await button(first, 'Satın alımı geri yükle').click();
-  await expect(first.getByText('etkin bir abonelik yok')).toBeVisible();
+  await expect(first.getByText('aktif bir abonelik yok')).toBeVisible();
 
   await first.route('**/api', (route) =>
     route.request().postData()?.includes('redeemPurchase') ? route.abort() : route.continue(),

@@ -69,7 +69,7 @@ const NEWS = {
   coffeeNow: {
     kind: 'coffeeNow',
     tr: ({ title, time, place, name }) => [
-      `${name} yakınında kahveye çıkıyor`,
+      `${name} yakınlarda kahveye çıkıyor`,
       `${title} · ${time} · ${place}`,
     ],
     en: ({ title, time, place, name }) => [

@@ -22,7 +22,10 @@ export function inviteNotice({ from, score, message }: Invite): Notice {
 
 export function matchNotice(matchId: string, { id, displayName }: MemberSummary): Notice {
   const texts = {
-    tr: { title: `${displayName} davetini kabul etti`, body: 'Bir merhaba de, kahveyi planlayın.' },
+    tr: {
+      title: `${displayName} davetini kabul etti`,
+      body: 'Bir merhaba de, kahve için sözleşin.',
+    },
     en: { title: `${displayName} accepted your invite`, body: 'Say hello and plan that coffee.' },
   };
   return {
@@ -37,7 +40,7 @@ export function newcomerNotice(cityId: string): Notice {
   const { name } = cityById(cityId);
   const texts = {
     tr: {
-      title: `${name} yeni bir kahvesever kazandı`,
+      title: 'Şehrinde yeni bir kahvesever var',
       body: 'Bak bakalım, damak tadınız uyuyor mu?',
     },
     en: { title: `A new coffee lover in ${name}`, body: 'See how well your tastes match.' },

@@ -156,7 +156,7 @@ test('only nearby members who opted in, score 50 or more and are not blocked get
 
   expect(atFifty.pushes()).toMatchObject([
     {
-      title: 'Selin yakınında kahveye çıkıyor',
+      title: 'Selin yakınlarda kahveye çıkıyor',
       body: 'Coffee and a chat · 12.15 · Kadıköy',
       path: `/events/${table.id}`,
     },

@@ -13,7 +13,7 @@ export const tr: LegalTexts = ({ name, email }) => ({
         '18 yaşını doldurmuş olman, doğru bilgi vermen ve yalnızca kendin için tek bir hesap kullanman gerekir. Hesabını dilediğin zaman Ayarlar’dan silebilirsin.',
       ],
       [
-        'Burada nasıl davranırız',
+        'Topluluk kuralları',
         'Tacize, nefret söylemine, tehdide, cinsel içeriğe, spam’e, başkasının kimliğine bürünmeye ve hukuka aykırı hiçbir şeye hoşgörü göstermeyiz. Başkalarının bilgilerini ya da fotoğraflarını izinsiz paylaşma.',
         'Her üyeyi engelleyebilir, her içeriği menüsünden şikâyet edebilirsin. Moderatörler gerekçesini belirterek içeriği kaldırabilir, yazarını uyarabilir ya da hesabı askıya alabilir.',
       ],
@@ -44,8 +44,8 @@ export const tr: LegalTexts = ({ name, email }) => ({
       ],
       [
         'Topladığımız veriler',
-        'Uygulamada senden: e-posta adresin, adın, doğum yılın, fotoğrafın, barista olup olmadığın, damak tadın, modun, ilin ve ilçen; davetlerin, mesajların, etkinliklerin, okuttuğun ve sevdiğin kahveler, önerilerin, şikâyetlerin ve engellediklerin. Bir işletmenin yönettiği sayfayı açtığında o günü, damak tadın ve modunla birlikte, son açışından 60 gün sonrasına kadar saklarız.',
-        'İzin verirsen telefonundan: konumun ve bildirim anahtarı. Konumun saklanmadan önce yaklaşık 1 km’ye yuvarlanır; tam konumun yalnızca mesafe ölçmek için kullanılır, saklanmaz. Mağazadan: aboneliğinin durumu; kart bilgilerin bize ulaşmaz. Çökme raporlarında telefonun modeli ve hatanın yeri bulunur.',
+        'Uygulamada senden aldıklarımız: e-posta adresin, adın, doğum yılın, fotoğrafın, barista olup olmadığın, damak tadın, modun, ilin ve ilçen; davetlerin, mesajların, etkinliklerin, okuttuğun ve sevdiğin kahveler, önerilerin, şikâyetlerin ve engellediklerin. Bir işletmenin yönettiği sayfayı açtığında o günü, damak tadın ve modunla birlikte, son açışından 60 gün sonrasına kadar saklarız.',
+        'İzin verirsen telefonundan aldıklarımız: konumun ve bildirim anahtarı. Konumun saklanmadan önce yaklaşık 1 km’ye yuvarlanır; tam konumun yalnızca mesafe ölçmek için kullanılır, saklanmaz. Mağazadan yalnızca aboneliğinin durumunu alırız; kart bilgilerin bize ulaşmaz. Çökme raporlarında telefonun modeli ve hatanın yeri bulunur.',
       ],
       [
         'Amaç ve hukuki sebep',
@@ -57,11 +57,11 @@ export const tr: LegalTexts = ({ name, email }) => ({
       ],
       [
         'Verilerin aktarıldığı taraflar',
-        'Google (Firebase) verileri Frankfurt’ta saklar ve girişleri yürütür. Apple ve Google bildirimleri iletir ve ödemeleri alır; Mapbox haritaları çizer; Sentry çökme raporlarını alır; e-posta sağlayıcımız kodlarını gönderir. Bu sağlayıcılar yurt dışındadır. Veri satmayız, reklam ağı kullanmayız. Yetkili makamlara yalnızca kanun gerektirdiğinde veri veririz.',
+        'Google (Firebase) verileri Frankfurt’ta saklar ve giriş işlemlerini yürütür. Apple ve Google bildirimleri iletir ve ödemeleri alır; Mapbox haritaları çizer; Sentry çökme raporlarını alır; e-posta sağlayıcımız kodlarını gönderir. Bu sağlayıcılar yurt dışındadır. Veri satmayız, reklam ağı kullanmayız. Yetkili makamlara yalnızca kanun gerektirdiğinde veri veririz.',
       ],
       [
         'Saklama süresi',
-        'Hesabın açık olduğu sürece. Hesabını sildiğinde profilin hemen gizlenir ve 30 gün içinde silinir.',
+        'Verilerini hesabın açık olduğu sürece saklarız. Hesabını sildiğinde profilin hemen gizlenir ve 30 gün içinde silinir.',
         'Geriye kalanlar: karşı tarafa “Silinmiş üye” adıyla görünen mesaj metinlerin, eklediğin mekânlar, kahveler ve markalar, yaptığın şikâyetler ve moderatör kararlarının kaydı. Bunların hiçbirinde adın ya da hesabın yer almaz. Giriş denemelerini sınırlayan anahtarlı özetler en fazla 2 gün saklanır. Hesap askıdayken silindiyse yeniden üye olunamaması için adresin anahtarlı özeti 2 yıl saklanır.',
         'Şikâyet edilen içeriğin kopyası ile yazarının adresinin anahtarlı özeti karardan sonra 180 gün, moderatör kararları 2 yıl saklanır.',
         'Hesabını sildiğinde hakkında açık bir şikâyet varsa bu şikâyet karara bağlanana kadar, en fazla 30 gün saklanır. Askıya alma kararı çıkarsa aynı adresle 2 yıl üye olamazsın. Karardan önce yeniden üye olursan şikâyet yeni hesabına geçer.',
@@ -81,7 +81,7 @@ export const tr: LegalTexts = ({ name, email }) => ({
         `Giriş yaptığın e-posta adresinden ${email} adresine yazarak Bahane hesabının silinmesini iste.`,
       ],
       [
-        'Sonra ne olur',
+        'Sonra ne olur?',
         'Profilin hemen gizlenir ve oturumun kapanır. Etkinliklerin iptal edilir, ayırdığın yerler boşalır. Geri kalanı 30 gün içinde silinir; adın olmadan saklanan birkaç şey Aydınlatma metninde yazar.',
         'Aboneliğini App Store ya da Google Play’den ayrıca iptal etmen gerekir.',
       ],
@@ -96,10 +96,10 @@ export const tr: LegalTexts = ({ name, email }) => ({
       ],
       [
         'Yasak olanlar',
-        'Bir çocuğu cinselleştiren, istismar eden ya da tehlikeye atan her türlü içerik ve davranış. Böyle bir içeriği öğrendiğimiz anda kaldırır, hesabı askıya alır ve yetkili makamlara bildiririz.',
+        'Bir çocuğu cinselleştiren, istismar eden ya da tehlikeye atan her türlü içerik ve davranış yasaktır. Böyle bir içeriği öğrendiğimiz anda kaldırır, hesabı askıya alır ve yetkili makamlara bildiririz.',
       ],
       [
-        'Nasıl bildirirsin',
+        'Nasıl bildirebilirsin?',
         `Herhangi bir kişinin, mesajın ya da etkinliğin menüsünden şikâyette bulunabilir, çocuk güvenliği için ${email} adresine yazabilirsin. Bir çocuk şu an tehlikedeyse 112’yi ara. ALO 183’ü arayabilir ya da ihbarweb.org.tr üzerinden de ihbarda bulunabilirsin.`,
       ],
     ],

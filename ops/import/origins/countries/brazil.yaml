@@ -12,7 +12,7 @@ story:
   tr: |
     Brezilya, 19. yüzyıldan beri dünyanın en büyük kahve üreticisi. Tepeleri alçak ve yumuşak
     olduğu için pek çok çiftlikte hasat makineyle yapılıyor; kurak geçen hasat mevsimi de
-    kirazı bütün hâlde kurutmaya elveriyor.
+    kirazı bütün hâlde kurutmaya elverişli.
 
     Bu tadı büyük olasılıkla zaten tanıyorsun: **Türk kahvesinin** çekirdeği kuşaklardır
     çoğunlukla Brezilya’dan geliyor. Espresso harmanlarının temelinde de sık sık o var.
@@ -42,7 +42,7 @@ regions:
         ## Fincanda
 
         **Fındık, karamel ve çikolata** tadında, düşük asitlidir. Espressoda ve cold brew’da
-        şaşırtmaz.
+        yanıltmaz.
       en: |
         Coffee spread over this high savanna in western Minas Gerais only in the 1970s. The land
         is flat, the farms are large and the seasons are distinct: a wet summer, then a dry

@@ -10,7 +10,7 @@ processes: [washed, natural]
 story:
   tr: |
     Denize kıyısı olmayan bu küçük ülkede büyük plantasyon pek görülmez. Kahveyi, birkaç yüz
-    ağacı olan aileler yetiştirir ve kahve, ülkenin başlıca döviz kaynaklarından biridir.
+    ağacı olan aileler yetiştirir. Bu ürün, ülkenin başlıca döviz kaynaklarından biridir.
 
     Adresler tepelerle tarif edilir. Pakette yıkama istasyonunun yanında bir **colline**, yani
     tepe adı görürsen kahvenin hangi yamaçtan geldiğini biliyorsun demektir.

@@ -41,7 +41,7 @@ regions:
 
         ## Fincanda
 
-        Sulu ve tatlıdır: **kırmızı üzüm, tropik meyveler ve karamel**. Filtrede de espressoda da
+        Diri ve tatlıdır: **kırmızı üzüm, tropik meyveler ve karamel**. Filtrede de espressoda da
         yüzünü güldürür.
       en: |
         Huila lies between two arms of the Andes, where the Magdalena River rises, and it leads

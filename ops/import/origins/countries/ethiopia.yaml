@@ -47,7 +47,7 @@ regions:
         ## Fincanda
 
         Yıkanmışları **yasemin, bergamot ve limon** kokar, gövdesi çay kadar hafiftir.
-        Natürellerinde olgun meyve öne çıkar. En iyi pour over ile, sütsüz anlaşılır.
+        Natürellerinde olgun meyve öne çıkar. Tadı en iyi pour over ile, sütsüz çıkar.
       en: |
         A small town in the Gedeo zone of southern Ethiopia has lent its name to one of the
         best-known coffees in the world. Farmers grow it among shade trees and banana-like

@@ -95,7 +95,7 @@ regions:
 
         ## Fincanda
 
-        Kokulu ve dolgundur: **limon, çikolata** ve hafif çiçek notaları.
+        Aromatik ve dolgundur: **limon, çikolata** ve hafif çiçek notaları.
       en: |
         Lake Atitlán fills a vast volcanic basin. Coffee grows on the volcanoes that slope down to
         it, in the gardens of smallholders, most of them Maya. The *Xocomil*, a wind that stirs

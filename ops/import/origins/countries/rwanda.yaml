@@ -69,7 +69,7 @@ regions:
 
         ## Fincanda
 
-        Sulu ve kokuludur: **kırmızı meyveler, mandalina ve çiçek balı**. Natürelleri reçel
+        Canlı ve aromatiktir: **kırmızı meyveler, mandalina ve çiçek balı**. Natürelleri reçel
         kıvamında bir tatlılığa ulaşır.
       en: |
         Lake Kivu lies on one side and Nyungwe, one of Africa’s oldest rainforests, on the other.

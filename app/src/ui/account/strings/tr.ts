@@ -44,7 +44,7 @@ export const tr: typeof en = {
     add: 'Fotoğraf ekle',
     change: 'Fotoğrafı değiştir',
     remove: 'Fotoğrafı kaldır',
-    hint: 'Şart değil. Eklemezsen damak tadını biz çizeriz.',
+    hint: 'Şart değil. Eklemezsen kartına sevdiğin kahveyi çizeriz.',
   },
   taste: {
     title: 'Kahveni nasıl alırsın?',
@@ -72,7 +72,7 @@ export const tr: typeof en = {
   },
   mood: {
     title: 'Bugünkü modun',
-    hint: '{{hours}} saat geçerli. Aynı moddakilerle uyumunu yükseltir.',
+    hint: '{{hours}} saat geçerli. Aynı moddakilerle uyumunu artırır.',
   },
   profile: {
     barista: 'Barista',
@@ -90,10 +90,10 @@ export const tr: typeof en = {
     title: 'Ayarlar',
     language: 'Dil',
     privacy: 'Gizlilik ve bildirimler',
-    paused: 'Profilime mola ver',
+    paused: 'Profilimi molaya al',
     pausedHint: 'Yeni kişilere görünmezsin. Sohbetlerin sürer.',
     hidden: 'Gizli mod',
-    hiddenHint: 'Beni yalnızca davet ettiklerim görsün.',
+    hiddenHint: 'Seni yalnızca davet ettiklerin görür.',
     blocked: 'Engellediklerim',
     notifications: 'Bildirimler',
     about: 'Bahane hakkında',
@@ -108,7 +108,7 @@ export const tr: typeof en = {
     'child-safety': 'Çocuk güvenliği',
     credits: 'Kaynaklar',
   },
-  credits: { places: 'Yerler ve kafeler', coffees: 'Kahveler ve kökenler', icons: 'Simgeler' },
+  credits: { places: 'Şehirler ve mekânlar', coffees: 'Kahveler ve kökenler', icons: 'Simgeler' },
   signOut: {
     action: 'Çıkış yap',
     title: 'Çıkış yapılsın mı?',
@@ -137,6 +137,6 @@ export const tr: typeof en = {
     'unlikely-year': '$t(problems:unlikely-year)',
     'provider-refused': 'Giriş tamamlanamadı. Tekrar dene.',
     'email-unproven': 'Bu hesabın adresini doğrulayamadık. E-postayla devam et.',
-    'not-a-photo': 'Bu fotoğrafı okuyamadık. Başka bir tane dene.',
+    'not-a-photo': 'Bu fotoğrafı okuyamadık. Başka bir fotoğraf seç.',
   },
 };

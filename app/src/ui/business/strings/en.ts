@@ -42,9 +42,9 @@ export const en = {
     title: { venue: 'Claim this cafe', brand: 'Claim this brand' },
     gains: {
       venue:
-        'Once a moderator approves, you can edit its page, follow its figures and get the Featured badge.',
+        'Once a moderator approves, you can edit its page, see its analytics and get the Featured badge.',
       brand:
-        'Once a moderator approves, you can list its coffees and barcodes and follow its figures.',
+        'Once a moderator approves, you can list its coffees and barcodes and see its analytics.',
     },
     evidence: 'How can we tell it’s yours?',
     evidenceHint:
@@ -79,7 +79,7 @@ export const en = {
       recommends_other: '{{count}} recommendations',
     },
     about: {
-      views: 'A member counts once a day, and you don’t count.',
+      views: 'Each member is counted once a day. Your own visits aren’t.',
       recommends: 'Members who recommended your cafe.',
     },
     joinsOf: {
@@ -105,7 +105,7 @@ export const en = {
       'Once {{least}} members have opened this page, you will see how they brew and what they like.',
     noGroup: 'No group has reached {{least}} members yet.',
     privacy:
-      'Counted once a day. Groups of fewer than {{least}} are left out, so nobody can be singled out.',
+      'Updated once a day. Groups of fewer than {{least}} are left out, so nobody can be singled out.',
   },
   venue: {
     title: 'Edit cafe',

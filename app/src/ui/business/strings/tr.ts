@@ -6,10 +6,10 @@ export const tr: typeof en = {
   remove: 'Kaldır: {{name}}',
   save: { send: 'Kaydet', sent: 'Kaydedildi' },
   locked: {
-    title: 'Burası İşletme üyeliğiyle açılır',
+    title: 'Burası İşletme üyelerine özel',
     message:
       'Üyeliğin bittiyse merak etme: mekânların, markaların ve kahvelerin bıraktığın gibi duruyor.',
-    action: 'İşletme üyeliğine bak',
+    action: 'İşletme üyeliğini incele',
   },
   unavailable: {
     title: 'Bu sayfa açılamıyor',
@@ -22,7 +22,7 @@ export const tr: typeof en = {
   },
   panel: {
     emptyTitle: 'Tabelanı as',
-    emptyMessage: 'Kafeni ya da markanı sahiplen; sayfasını düzenle, kimlerin ilgilendiğini gör.',
+    emptyMessage: 'Mekânını ya da markanı sahiplen; sayfasını düzenle, kimlerin ilgilendiğini gör.',
     pages: 'Sayfaların',
     claims: 'Başvuruların',
     edit: 'Düzenle',
@@ -32,7 +32,7 @@ export const tr: typeof en = {
   },
   find: {
     title: 'İşletmeni bul',
-    search: { venue: 'Kafenin adı', brand: 'Markanın adı' },
+    search: { venue: 'Mekânın adı', brand: 'Markanın adı' },
     noVenue: 'Böyle bir mekân henüz yok',
     noVenueMessage: 'Önce ekle. Listeye girince sahiplenebilirsin.',
     addVenue: 'Mekânını ekle',
@@ -45,8 +45,9 @@ export const tr: typeof en = {
     title: { venue: 'Mekânı sahiplen', brand: 'Markayı sahiplen' },
     gains: {
       venue:
-        'Moderatör onaylayınca sayfayı düzenler, istatistikleri izler ve “Öne çıkan” rozetini alırsın.',
-      brand: 'Moderatör onaylayınca kahvelerini ve barkodlarını ekler, istatistikleri izlersin.',
+        'Başvurun onaylanınca sayfayı düzenleyebilir, istatistiklerini görebilirsin. “Öne çıkan” rozeti de senin olur.',
+      brand:
+        'Başvurun onaylanınca kahvelerini barkodlarıyla ekleyebilir, istatistiklerini görebilirsin.',
     },
     evidence: 'Senin olduğunu nasıl anlarız?',
     evidenceHint:
@@ -85,8 +86,8 @@ export const tr: typeof en = {
       recommends: 'Mekânını öneren üyeler.',
     },
     joinsOf: {
-      venue: 'Mekânında yapılan bütün etkinliklere katılımlar.',
-      brand: 'Düzenlediğin etkinliklere katılımlar.',
+      venue: 'Mekânındaki etkinliklere katılanlar.',
+      brand: 'Düzenlediğin etkinliklere katılanlar.',
     },
     before: 'Önceki {{days}} gün: {{total}}.',
     up: '%{{value}} arttı',
@@ -98,16 +99,16 @@ export const tr: typeof en = {
     dayAfter: 'Sonraki gün',
   },
   insights: {
-    title: 'Kimler ilgileniyor',
+    title: 'Kimler ilgileniyor?',
     visitors: 'Son {{days}} günde {{visitors}} üye bu sayfayı açtı.',
-    methods: 'Nasıl demliyorlar',
-    notes: 'Hangi tatları seviyorlar',
-    moods: 'Bakarken hangi moddaydılar',
+    methods: 'Nasıl demliyorlar?',
+    notes: 'Hangi tatları seviyorlar?',
+    moods: 'Hangi moddayken bakıyorlar?',
     tooFew:
       'Sayfanı {{least}} üye açtığında nasıl demlediklerini ve neyi sevdiklerini burada göreceksin.',
     noGroup: 'Henüz {{least}} kişiye ulaşan bir grup yok.',
     privacy:
-      'Günde bir kez sayılır. Kimse tanınmasın diye {{least}} kişiden küçük grupları göstermiyoruz.',
+      'Günde bir kez güncellenir. Kimsenin kimliği anlaşılmasın diye {{least}} kişiden küçük grupları göstermiyoruz.',
   },
   venue: {
     title: 'Mekânı düzenle',
@@ -145,7 +146,7 @@ export const tr: typeof en = {
     open: 'Konuklar',
     count_one: '1 konuk',
     count_other: '{{count}} konuk',
-    joined: 'Katıldı: {{when}}',
+    joined: 'Kayıt: {{when}}',
     unnamed_one: '1 konuğun adı görünmüyor.',
     unnamed_other: '{{count}} konuğun adı görünmüyor.',
     search: 'Konuk ara',
@@ -157,7 +158,7 @@ export const tr: typeof en = {
   },
   problems: {},
   refusals: {
-    'needs-business': 'Bunun için etkin bir İşletme üyeliği gerekiyor.',
+    'needs-business': 'Bunun için aktif bir İşletme üyeliği gerekiyor.',
     'already-yours': 'Bu sayfayı zaten sen yönetiyorsun.',
     'too-many-claims': 'Bir hesapta en fazla {{most}} başvuru olabilir. Önce birini geri çek.',
     'brand-renamed': 'Yalnızca yazımını düzeltebilirsin. Başka bir ad, başka bir marka demek.',

@@ -64,7 +64,7 @@ export const en = {
   },
   brand: {
     name: 'Name',
-    kind: 'Kind',
+    kind: 'Type',
     type: { roaster: 'Roaster', brand: 'Brand' },
     coffees: 'Their coffees',
     cafes: 'Cafes that serve this roaster',

@@ -77,7 +77,7 @@ export const enScanning = {
     scanAnother: 'Scan another bag',
     seeOwn: 'See my suggestions',
     pushReason: 'We can tell you when it has been reviewed.',
-    status: { pending: 'In review', approved: 'Approved', rejected: 'Not accepted' },
+    status: { pending: 'In review', approved: 'Approved', rejected: 'Not approved' },
     reason: 'Reason: {{reason}}',
     openCoffee: 'Open the coffee',
     again: 'Suggest it again',

@@ -7,7 +7,7 @@ export const tr: typeof en = {
   coffee: {
     like: 'Bunu sevdim',
     liked: 'Sevdiklerin arasında',
-    likeSeen: 'Rafına eklendi. Şehrinde bu kahveyi açanlar sevdiğini görecek.',
+    likeSeen: 'Rafına eklendi. Şehrinde bu kahveye bakanlar senin de sevdiğini görecek.',
     likeUnseen: 'Rafına eklendi.',
     origins: 'Nereden geliyor?',
     about: 'Paketin üstünde',
@@ -21,10 +21,10 @@ export const tr: typeof en = {
     percent: 'Damağına %{{value}} uygun',
     verdict: {
       good: 'Damağına uygun',
-      partial: 'Bir yanı tanıdık',
+      partial: 'Damağına yakın',
       new: 'Senin için yeni bir tat',
     },
-    because: 'Sen {{notes}} kahveleri seviyorsun.',
+    because: 'Tam sevdiğin gibi {{notes}}.',
     unlike: 'Alıştığından farklı, {{notes}} bir kahve.',
     and: '{{most}} ve {{last}}',
     note: {
@@ -47,14 +47,14 @@ export const tr: typeof en = {
     likesIt: 'Bunu seviyor',
     fits: 'Damağına uygun',
     nobody: '{{city}} bu kahveyi henüz keşfetmedi. İlk seven sen ol, okutanlar seni bulsun.',
-    onlyYou: 'Şehrinde bunu ilk seven sensin. Başka sevenler oldukça burada göreceksin.',
+    onlyYou: 'Şehrinde bunu ilk seven sensin. Başka sevenler çıkınca burada göreceksin.',
   },
   process: {
     washed: 'Yıkanmış',
     natural: 'Natürel',
     honey: 'Honey',
     anaerobic: 'Anaerobik',
-    wetHulled: 'Yaş soyulmuş',
+    wetHulled: 'Wet hulled',
   },
   processMeaning: {
     washed: 'Meyvesi ayrıldıktan sonra kurutulur: temiz ve canlı.',
@@ -87,7 +87,7 @@ export const tr: typeof en = {
   origin: {
     metres: '{{value}} m',
     altitude: 'Rakım',
-    about: '{{value}} dolayında',
+    about: '{{value}} civarında',
     harvest: 'Ana hasat',
     harvestNow: 'Şimdi hasat zamanı',
     months: 'Ocak Şubat Mart Nisan Mayıs Haziran Temmuz Ağustos Eylül Ekim Kasım Aralık',
@@ -100,8 +100,8 @@ export const tr: typeof en = {
     label: 'Kahve, kavurucu, köken',
     kind: { origin: 'Kökenler', brand: 'Kavurucular ve markalar', coffee: 'Kahveler' },
     nothing: 'Bu adla bir şey bulamadık',
-    nothingHint: 'Daha az sözcükle dene. Paket elindeyse barkodunu okut.',
-    narrow: 'Başka sonuçlar da olabilir. Bir sözcük daha ekleyip aramayı daralt.',
+    nothingHint: 'Daha az kelimeyle dene. Paket elindeyse barkodunu okut.',
+    narrow: 'Başka sonuçlar da olabilir. Bir kelime daha ekleyip aramayı daralt.',
   },
   section: {
     more: 'Daha fazla',

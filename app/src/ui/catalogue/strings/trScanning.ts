@@ -86,7 +86,7 @@ export const trScanning: typeof enScanning = {
   },
   shelf: {
     title: 'Rafım',
-    view: { all: 'Tümü', liked: 'Sevdiğim', suggestions: 'Önerdiğim' },
+    view: { all: 'Tümü', liked: 'Sevdiklerim', suggestions: 'Önerdiklerim' },
     liked: 'Sevdin',
     scanned: 'Okuttun',
     code: {

@@ -24,11 +24,11 @@ export const tr: typeof en = {
     title: 'Yükleyemedik',
     message: 'Bağlantını kontrol edip tekrar dene.',
     section: 'Bu bölüm yüklenemedi.',
-    stale: 'Son hâlini getiremedik.',
+    stale: 'Listeyi yenileyemedik.',
   },
   crash: {
     title: 'Kahveyi döktük',
-    message: 'Bizden kaynaklı bir sorun çıktı. Hesabın ve sohbetlerin yerinde duruyor.',
+    message: 'Bizden kaynaklanan bir sorun çıktı. Hesabın ve sohbetlerin yerinde duruyor.',
   },
   discard: {
     title: 'Kaydetmeden çıkıyor musun?',

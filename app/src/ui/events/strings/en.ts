@@ -78,8 +78,8 @@ export const en = {
     change: 'Change the place',
     missing: 'Choose where to meet.',
     closed: 'By its opening hours, this cafe is closed then.',
-    sharedMethods: 'These serve a method you both brew',
-    ownMethods: 'These serve a method you brew',
+    sharedMethods: 'Cafes that brew what you both like',
+    ownMethods: 'Cafes that brew it your way',
   },
   detail: {
     menu: 'Event options',
@@ -169,7 +169,7 @@ export const en = {
     upcoming: 'Upcoming',
     past: 'Past',
     emptyTitle: { upcoming: 'No plans yet', past: 'No past events' },
-    emptyMessage: 'Events that you host, join or are invited to gather here.',
+    emptyMessage: 'This is where you’ll find the events you host, join or are invited to.',
   },
   problems: {
     'ends-before-start': 'The end must come after the start.',

@@ -1,8 +1,8 @@
 export const en = {
   discover: {
     title: 'Discover',
-    scan: 'Scan a coffee',
-    today: 'Mood?',
+    scan: 'Scan a bag',
+    today: 'Today:',
     todaysMood: 'Your mood today',
     invites_one: '{{count}}\u00a0invite',
     invites_other: '{{count}}\u00a0invites',

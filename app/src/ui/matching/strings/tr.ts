@@ -4,7 +4,7 @@ export const tr: typeof en = {
   discover: {
     title: 'Keşfet',
     scan: 'Paket okut',
-    today: 'Modun?',
+    today: 'Bugün:',
     todaysMood: 'Bugünkü modun',
     invites_one: '{{count}}\u00a0davet',
     invites_other: '{{count}}\u00a0davet',
@@ -30,12 +30,12 @@ export const tr: typeof en = {
     between: '{{fromKm}}–{{toKm}} km',
     farthest: '{{fromKm}} km’den uzak',
     fromCentre: 'Şehir merkezine {{distance}}',
-    methods_one: '{{count}} demleme yöntemi',
-    methods_other: '{{count}} demleme yöntemi',
-    notes_one: '{{count}} tat notası',
-    notes_other: '{{count}} tat notası',
-    shareBoth: 'Ortak noktanız: {{methods}}, {{notes}}.',
-    shareOne: 'Ortak noktanız: {{what}}.',
+    methods_one: '{{count}} demleme yönteminiz',
+    methods_other: '{{count}} demleme yönteminiz',
+    notes_one: '{{count}} tat notanız',
+    notes_other: '{{count}} tat notanız',
+    shareBoth: '{{methods}} ve {{notes}} ortak.',
+    shareOne: '{{what}} ortak.',
     shareNothing: 'Zevkleriniz ayrı, konuşacak şeyiniz çok.',
   },
   score: {
@@ -56,7 +56,7 @@ export const tr: typeof en = {
     short: 'Davet et',
     named: 'Davet et: {{name}}',
     done: 'Davet edildi',
-    sent: '{{name}} için davetin yola çıktı.',
+    sent: '{{name}} kahveye davet edildi.',
     sentBefore:
       '{{name}} davetini ilk denemende almış. Notta sonradan yaptığın değişiklik gitmedi.',
     waiting: 'Davetini gönderdin. {{name}} kabul ederse sohbetiniz açılır.',
@@ -75,7 +75,7 @@ export const tr: typeof en = {
     minScore: 'En düşük uyum',
     atLeast: '%{{value}}+',
     methods: 'Bunlardan en az biriyle demlesin',
-    distance: 'En fazla mesafe',
+    distance: 'En uzak mesafe',
     within: '{{toKm}} km',
     distanceHint: 'Konumunu paylaşmayanlar gösterilmez.',
     apply: 'Kişileri göster',
@@ -89,7 +89,7 @@ export const tr: typeof en = {
     },
     filters: {
       title: 'Bu filtrelere uyan kimse yok',
-      message: 'Filtreleri gevşet, {{city}} genelinde daha çok kişiyle tanış.',
+      message: 'Filtreleri azalt, {{city}} genelinde daha çok kişiyle tanış.',
     },
     nobody: {
       title: '{{city}} şimdilik sessiz',
@@ -132,7 +132,7 @@ export const tr: typeof en = {
         message: 'Kahvesini senin gibi içen birini bul.',
       },
     },
-    discover: 'Kişileri keşfet',
+    discover: 'Kahve arkadaşı bul',
   },
   member: {
     unavailable: 'Bu profil şu an görüntülenemiyor',
@@ -145,7 +145,7 @@ export const tr: typeof en = {
     ended: 'Bu eşleşme sona erdi',
   },
   refusals: {
-    'premium-filters': 'Bu filtreler Premium ile açılıyor.',
+    'premium-filters': 'Bu filtreler Premium üyelere özel.',
     'member-unavailable': 'Bu kişi şu an müsait değil. Davet hakkın eksilmedi.',
     'profile-limit': 'Bugünkü profil hakkın doldu.',
     'invite-limit': 'Bugünkü davet hakkın doldu.',

@@ -21,7 +21,7 @@ export const en = {
     earlyAccess: 'Early event access',
     photos: 'Photo messages',
     noAds: 'No ads',
-    panel: 'Venue and brand panel',
+    panel: 'Cafe and brand panel',
     eventTypes: 'Host any event type',
     analytics: 'Analytics and insights',
     featured: 'Featured badge',

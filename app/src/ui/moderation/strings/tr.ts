@@ -68,7 +68,7 @@ export const tr: typeof en = {
     },
     effect: {
       dismiss: 'Hiçbir şey değişmez. Şikâyet edene incelediğimizi bildiririz.',
-      warn: 'Uyarın, uygulamayı açtığında üyeye gösterilir.',
+      warn: 'Üye, uygulamayı açınca uyarını görür.',
       suspend: 'Hesap hemen kilitlenir ve bir moderatör açana kadar kapalı kalır.',
       bar: 'Üye hesabını silmiş. Aynı adresle 2 yıl boyunca yeniden üye olamaz.',
     },

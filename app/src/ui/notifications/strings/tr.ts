@@ -20,7 +20,7 @@ export const tr: typeof en = {
     invite: { label: 'Kahve davetleri', hint: 'Biri seni kahveye çağırdığında' },
     match: { label: 'Eşleşmeler', hint: 'Davetin kabul edildiğinde' },
     message: { label: 'Mesajlar', hint: 'Eşleştiğin biri yazdığında' },
-    newcomer: { label: 'Yeni gelenler', hint: 'Haber istediysen, şehrinden biri katıldığında' },
+    newcomer: { label: 'Yeni gelenler', hint: 'Şehrinden biri katıldığında (haber istediysen)' },
     coffeeNow: {
       label: 'Şimdi kahve',
       hint: 'Yakınında, damak tadı sana uyan biri kahveye çıktığında. Gece rahatsız etmeyiz.',

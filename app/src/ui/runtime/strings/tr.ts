@@ -13,12 +13,12 @@ export const tr: typeof en = {
   },
   failure: {
     offline: 'Çevrimdışısın. Bağlanıp tekrar dene.',
-    slow: 'Bu biraz fazla sürdü. Tekrar dene.',
+    slow: 'Beklediğimizden uzun sürdü. Tekrar dene.',
     unavailable: 'Bahane’ye ulaşamadık. Bağlantını kontrol edip tekrar dene.',
   },
   field: {
     required: 'Burayı boş bırakma.',
-    invalid: 'Bu değeri kontrol et.',
+    invalid: 'Yazdığını kontrol et.',
     tooShort: 'En az {{limit}} karakter yaz.',
     tooLong: 'En fazla {{limit}} karakter yazabilirsin.',
     tooFew: 'En az {{limit}} tane seç.',

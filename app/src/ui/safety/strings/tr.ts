@@ -19,7 +19,7 @@ export const tr: typeof en = {
   },
   blocked: {
     title: 'Engellediklerim',
-    intro: 'Bu üyelerle birbirinizi görmüyorsunuz. Engellediğinden haberleri yok.',
+    intro: 'Bu üyelerle birbirinizi görmüyorsunuz. Onları engellediğini bilmiyorlar.',
     emptyTitle: 'Kimseyi engellemedin',
     emptyMessage: 'Biri seni rahatsız ederse kartındaki ya da sohbetteki menüden Engelle’yi seç.',
   },

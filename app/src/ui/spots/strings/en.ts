@@ -89,7 +89,7 @@ export const en = {
     pinCentre: 'Pin the middle of the map',
     usePin: 'Use this spot',
     backToSearch: 'Back to search',
-    suggested: 'Serving a method you share',
+    suggested: 'Suggested cafes',
     nearby: 'Nearby',
     found: 'Cafes',
     none: 'No cafe found. You can drop a pin instead.',
