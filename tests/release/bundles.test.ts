@@ -29,10 +29,10 @@ it.each(['ios', 'android'])(
   },
 );
 
-// With two, Auth and Firestore register with one and are looked for in the other.
-it('holds one copy of Firebase’s core', () => {
+// With two Firebase cores, Auth and Firestore register with one and are looked for in the other.
+it.each(['@firebase/app', 'react-hook-form'])('holds one copy of %s', (name) => {
   const { sources } = readJson(folder, `${filesOf('ios').bundle}.map`);
-  expect(sources.filter((source) => source.includes('/@firebase/app/'))).toHaveLength(1);
+  expect(sources.filter((source) => source.includes(`/node_modules/${name}/`))).toHaveLength(1);
 });
 
 it.runIf(HAS_HERMES_COMPILER)(`keeps iOS bytecode and assets within ${IOS_BUDGET_MB} MB`, () => {

@@ -1,7 +1,7 @@
 import { decisionFields } from '@bahane/domain';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { Button, Sheet, type Closable } from '../design';
+import { resolverOf } from '../runtime';
 import { ReasonField, type Preset } from './ReasonField';
 
 interface ReasonSheetProps extends Closable {
@@ -22,7 +22,7 @@ export function ReasonSheet({
   ...sheet
 }: ReasonSheetProps) {
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(decisionFields),
+    resolver: resolverOf(decisionFields),
     defaultValues: { reason: '' },
   });
   const reason = useController({ control, name: 'reason' });

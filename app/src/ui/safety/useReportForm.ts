@@ -1,10 +1,10 @@
 import { reportFields, type ReportSubject } from '@bahane/domain';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { safetyApi } from '../../core/safety';
 import { showToast } from '../design';
+import { resolverOf } from '../runtime';
 import { useBlock, type NamedMember } from './useBlock';
 
 export interface ReportFormOptions {
@@ -20,7 +20,7 @@ export function useReportForm({ subject, author, onClose, onBlocked }: ReportFor
   const { block } = useBlock();
   const [blocksToo, setBlocksToo] = useState(false);
   const { control, handleSubmit, reset, formState } = useForm({
-    resolver: zodResolver(reportFields),
+    resolver: resolverOf(reportFields),
     defaultValues: { detail: '' },
   });
   const reason = useController({ control, name: 'reason' });

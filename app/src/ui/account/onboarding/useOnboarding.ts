@@ -1,5 +1,4 @@
 import { snapToGrid } from '@bahane/domain';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useFocusEffect } from '@react-navigation/native';
 import { cloneDeep } from 'es-toolkit/object/cloneDeep';
 import { useCallback, useEffect } from 'react';
@@ -8,7 +7,14 @@ import { BackHandler, Platform } from 'react-native';
 import { accountApi, answersChanged, selectOnboarding, stepChanged } from '../../../core/account';
 import { selectDevicePosition } from '../../../core/places';
 import { useHaptics } from '../../design';
-import { useAppDispatch, useAppSelector, useLanguage, useNow, useProblemText } from '../../runtime';
+import {
+  resolverOf,
+  useAppDispatch,
+  useAppSelector,
+  useLanguage,
+  useNow,
+  useProblemText,
+} from '../../runtime';
 import { onboardingSchema } from './onboardingSchema';
 
 export const STEPS = [
@@ -26,7 +32,7 @@ export function useOnboarding() {
   const { step: index, answers } = useAppSelector(selectOnboarding);
   const [createProfile, { isLoading, error }] = accountApi.useCreateProfileMutation();
   const form = useForm({
-    resolver: zodResolver(onboardingSchema(useNow())),
+    resolver: resolverOf(onboardingSchema(useNow())),
     defaultValues: answers,
   });
   const step = STEPS[index] ?? STEPS[0];

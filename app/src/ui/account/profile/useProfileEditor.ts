@@ -1,14 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { pick } from 'es-toolkit/object/pick';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { accountApi, checkIn } from '../../../core/account';
 import { showToast } from '../../design';
-import { useAppDispatch, useAppNavigation, useProblemText } from '../../runtime';
+import { resolverOf, useAppDispatch, useAppNavigation, useProblemText } from '../../runtime';
 import { profileFormSchema } from '../fields/profileForm';
 import { useOwnProfile } from '../useOwnProfile';
 
-const resolver = zodResolver(profileFormSchema);
+const resolver = resolverOf(profileFormSchema);
 
 export function useProfileEditor() {
   const { t } = useTranslation('account');

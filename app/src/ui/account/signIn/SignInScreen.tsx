@@ -1,14 +1,13 @@
 import { CODE_LENGTH, emailSchema } from '@bahane/domain';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 import { Button, FormTextField, Notice, Screen } from '../../design';
-import { useAppNavigation } from '../../runtime';
+import { resolverOf, useAppNavigation } from '../../runtime';
 import { Question } from '../Question';
 import { useCodeRequest } from './useCodeRequest';
 
-const resolver = zodResolver(z.object({ email: emailSchema }));
+const resolver = resolverOf(z.object({ email: emailSchema }));
 
 export function SignInScreen() {
   const { t } = useTranslation('account');

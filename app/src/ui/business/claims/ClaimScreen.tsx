@@ -5,13 +5,12 @@ import {
   type Holding,
   type Venue,
 } from '@bahane/domain';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { businessApi, ownClaims } from '../../../core/business';
 import { catalogueApi } from '../../../core/catalogue';
 import { Card, FormTextField, Notice, Row, Text } from '../../design';
-import { useAppNavigation, useLive, type ScreenProps } from '../../runtime';
+import { resolverOf, useAppNavigation, useLive, type ScreenProps } from '../../runtime';
 import { useVenue } from '../../spots';
 import { FormScreen } from '../FormScreen';
 import { HoldingPicture } from '../HoldingPicture';
@@ -27,7 +26,7 @@ function ClaimForm({ target, page, earlier }: Subject & { earlier?: Claim }) {
   const navigation = useAppNavigation();
   const [claim] = businessApi.useClaimHoldingMutation();
   const form = useForm({
-    resolver: zodResolver(claimFields),
+    resolver: resolverOf(claimFields),
     defaultValues: { evidence: earlier?.evidence ?? '' },
   });
   return (

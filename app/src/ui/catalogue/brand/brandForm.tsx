@@ -1,12 +1,12 @@
 import { BRAND_TYPES, brandFields, type BrandFields } from '@bahane/domain';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField, SingleChoice } from '../../design';
+import { resolverOf } from '../../runtime';
 import { plainBagOf } from '../artwork/Bag';
 import { BagPreview } from '../BagPreview';
 
-const resolver = zodResolver(brandFields);
+const resolver = resolverOf(brandFields);
 
 export const useBrandForm = ({ name, type }: BrandFields) =>
   useForm<BrandFields>({ resolver, defaultValues: { name, type } });

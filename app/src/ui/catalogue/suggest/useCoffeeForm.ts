@@ -1,6 +1,6 @@
 import { coffeeFields, type CoffeeFields } from '@bahane/domain';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type Control } from 'react-hook-form';
+import { resolverOf } from '../../runtime';
 
 export const BLANK_COFFEE = { name: '', brandName: '', originIds: [], process: null, notes: [] };
 
@@ -12,5 +12,5 @@ export function useCoffeeForm(
   defaultValues: CoffeeFields,
   rules: typeof coffeeFields = coffeeFields,
 ) {
-  return useForm<CoffeeFields>({ defaultValues, resolver: zodResolver(rules) });
+  return useForm<CoffeeFields>({ defaultValues, resolver: resolverOf(rules) });
 }

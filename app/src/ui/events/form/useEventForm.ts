@@ -4,7 +4,6 @@ import {
   type EventSummary,
   type RefusalCode,
 } from '@bahane/domain';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { cloneDeep } from 'es-toolkit/object/cloneDeep';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -12,7 +11,13 @@ import type { z } from 'zod/v3';
 import { eventDraftChanged, eventsApi, type EventDraft } from '../../../core/events';
 import { problemOf } from '../../../core/runtime';
 import { useHaptics } from '../../design';
-import { useAppDispatch, useAppNavigation, usePorts, useProblemText } from '../../runtime';
+import {
+  resolverOf,
+  useAppDispatch,
+  useAppNavigation,
+  usePorts,
+  useProblemText,
+} from '../../runtime';
 
 const schema = eventFields.extend({ matchIds: invitedMatchesSchema });
 
@@ -47,7 +52,7 @@ export function useEventForm({ initial, editing, keepsDraft }: EventFormOptions)
   const [edit] = eventsApi.useEditEventMutation();
   const [invite] = eventsApi.useInviteToEventMutation();
   const form = useForm<z.input<typeof schema>, unknown, z.output<typeof schema>>({
-    resolver: zodResolver(schema),
+    resolver: resolverOf(schema),
     defaultValues: initial,
   });
   const { subscribe } = form;

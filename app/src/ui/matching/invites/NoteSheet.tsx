@@ -1,13 +1,12 @@
 import { INVITE_MESSAGE_MAX_LENGTH, inviteMessageSchema, type MemberSummary } from '@bahane/domain';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 import { Button, FormTextField, Sheet, type Closable } from '../../design';
-import { useIsOnline } from '../../runtime';
+import { resolverOf, useIsOnline } from '../../runtime';
 import { useInvite } from './useInvite';
 
-const resolver = zodResolver(z.object({ message: inviteMessageSchema }));
+const resolver = resolverOf(z.object({ message: inviteMessageSchema }));
 
 /** Key it by the member and keep it mounted: the note then survives a closing or a failure. */
 export function NoteSheet({ member, ...sheet }: Closable & { member: MemberSummary }) {

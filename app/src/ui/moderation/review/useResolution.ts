@@ -1,8 +1,7 @@
 import { resolutionFields, type QueuedReport } from '@bahane/domain';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { moderationApi } from '../../../core/moderation';
-import { useAppNavigation } from '../../runtime';
+import { resolverOf, useAppNavigation } from '../../runtime';
 import { useDecision } from '../useDecision';
 
 export function useResolution({ id: reportId, targetType }: QueuedReport) {
@@ -10,7 +9,7 @@ export function useResolution({ id: reportId, targetType }: QueuedReport) {
   const decide = useDecision(() => navigation.popTo('AdminQueue'));
   const [resolve] = moderationApi.useResolveReportMutation();
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(resolutionFields),
+    resolver: resolverOf(resolutionFields),
     // A member is mostly reported for how they behave, not for their name or photo.
     defaultValues: { reason: '', alsoRemove: targetType !== 'member' },
   });

@@ -1,9 +1,9 @@
 import { venueFields, type Venue, type VenueFields } from '@bahane/domain';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { pick } from 'es-toolkit/object/pick';
 import { useForm } from 'react-hook-form';
+import { resolverOf } from '../../runtime';
 
-const resolver = zodResolver(venueFields);
+const resolver = resolverOf(venueFields);
 const BLANK = { name: '', address: '', methods: [], hours: null };
 
 export function useVenueForm(venue?: Venue) {

@@ -1,17 +1,16 @@
 import { TIP_LENGTH, tipFields } from '@bahane/domain';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { spotsApi } from '../../../core/spots';
 import { Button, FormTextField, Sheet, type Closable } from '../../design';
-import { useAttempt } from '../../runtime';
+import { resolverOf, useAttempt } from '../../runtime';
 
 /** The form outlives the sheet, so a tip that is swiped away half-written is still there. */
 export function TipSheet({ venueId, tip, ...sheet }: Closable & { venueId: string; tip: string }) {
   const { t } = useTranslation('spots');
   const attempt = useAttempt();
   const [recommend, { isLoading }] = spotsApi.useRecommendVenueMutation();
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(tipFields), values: { tip } });
+  const { control, handleSubmit } = useForm({ resolver: resolverOf(tipFields), values: { tip } });
   const save = handleSubmit(async (fields) => {
     if (await attempt(recommend({ venueId, ...fields }))) sheet.onClose();
   });
