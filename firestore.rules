@@ -142,12 +142,19 @@ service cloud.firestore {
     }
 
     match /inboxes/{memberId}/chats/{channelId} {
+      // A mark that crosses a new message must not clear the flag that the message has set.
+      function isAllRead(digest) {
+        let arrivals = digest.get('arrivals', []);
+        return arrivals.size() == 0 || arrivals[arrivals.size() - 1].sentAt <= digest.readUpTo;
+      }
+
       allow read: if isOwner(memberId);
       // The other member of the chat reads the mark, to show "Seen".
       allow get: if hasChat(channelId);
       allow create, update: if isOwner(memberId)
-        && request.resource.data.diff(resource == null ? {} : resource.data).affectedKeys().hasOnly(['readUpTo'])
+        && request.resource.data.diff(resource == null ? {} : resource.data).affectedKeys().hasOnly(['readUpTo', 'hasUnread'])
         && request.resource.data.readUpTo is number
+        && request.resource.data.get('hasUnread', true) in [true, !isAllRead(request.resource.data)]
         && hasChat(channelId);
     }
 

@@ -85,3 +85,14 @@ it('a member moves their read mark, and nothing else in their digest', async () 
   expect(await merge({ readUpTo: 'all' })).toBe(false);
   expect(await merge({ readUpTo: 6, last: { excerpt: 'Forged' } })).toBe(false);
 });
+
+it('a read mark clears the unread flag only if it reaches the last arrival', async () => {
+  const path = `inboxes/${OWNER}/chats/${CHANNEL}`;
+  const merge = (fields) => isAllowed(setDoc(doc(rules.as.owner, path), fields, { merge: true }));
+  const arrivals = [{ sentAt: 5 }, { sentAt: 6 }];
+  await rules.given({ ...activeChat, [path]: { arrivals, hasUnread: true } });
+  expect(await merge({ readUpTo: 5, hasUnread: false })).toBe(false);
+  expect(await merge({ readUpTo: 5, hasUnread: true })).toBe(true);
+  expect(await merge({ readUpTo: 6, hasUnread: 'no' })).toBe(false);
+  expect(await merge({ readUpTo: 6, hasUnread: false })).toBe(true);
+});

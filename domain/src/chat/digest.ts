@@ -16,8 +16,10 @@ export interface LastMessage extends Arrival, Pick<Message, 'kind'> {
 
 /** `inboxes/{uid}/chats/{matchId}`: one member's row for one chat. */
 export interface ChatDigest {
-  /** The read mark, and the only field that the member writes. */
+  /** The read mark. The member writes it, and `hasUnread` with it. */
   readUpTo?: number;
+  /** Lets a query find the unread chats, however old. */
+  hasUnread?: boolean;
   last?: LastMessage;
   /** Listed, not counted, so that a message that is recorded twice or late still counts once. */
   arrivals?: Arrival[];
@@ -41,15 +43,14 @@ export function digestWith(digest: ChatDigest, message: Message, ownerId: string
     isOwn ? [] : [{ id, sentAt }],
     (arrival) => arrival.id,
   );
+  const unread = sortBy(unreadIn({ ...digest, arrivals }), ['sentAt', 'id']);
   return {
     ...digest,
     last:
       digest.last && isBefore(message, digest.last)
         ? digest.last
         : { id, sentAt, kind, excerpt, isOwn },
-    arrivals: takeRight(
-      sortBy(unreadIn({ ...digest, arrivals }), ['sentAt', 'id']),
-      MAX_UNREAD_KEPT,
-    ),
+    arrivals: takeRight(unread, MAX_UNREAD_KEPT),
+    hasUnread: unread.length > 0,
   };
 }

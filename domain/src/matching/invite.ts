@@ -5,7 +5,8 @@ export const INVITE_LIFETIME = 7 * DAY;
 export const DECLINE_COOLDOWN = 30 * DAY;
 /** How long an invite stays in its sender's list. */
 export const INVITE_KEPT_FOR = 30 * DAY;
-export const INVITES_LISTED = 200;
+/** One more than a badge can show. Scrolling brings the rest. */
+export const INVITES_AT_FIRST = 100;
 export const INVITE_MESSAGE_MAX_LENGTH = 140;
 
 export const inviteMessageSchema = publicText({ max: INVITE_MESSAGE_MAX_LENGTH });

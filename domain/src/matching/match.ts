@@ -1,7 +1,8 @@
 import type { MemberSummary } from '../account';
 import type { Compatibility } from './score';
 
-export const MATCHES_LISTED = 1000;
+/** A launch reads this many conversations and this many matches. Scrolling brings the rest. */
+export const CHATS_AT_FIRST = 15;
 
 /** `matches/{id}`: its members read it, and only the server writes it. */
 export interface Match {

@@ -1,6 +1,6 @@
 import {
   matchingApi,
-  ownMatches,
+  newestMatches,
   selectWaitingInvites,
   sentInvites,
 } from '@bahane/app/src/core/matching';
@@ -12,7 +12,7 @@ import { openDiscover } from './discover';
 
 const { stage, adaAndBora, all, invite, usageOf } = useMatching();
 const waitingOn = (phone) => selectWaitingInvites(phone.state(), stage.now());
-const matchesOn = (phone) => ownMatches.select(phone.state()).data;
+const matchesOn = (phone) => newestMatches.select(phone.state()).data?.rows;
 
 it('carries an invite, its acceptance and an unmatch to both phones', async () => {
   const [ada, bora] = await adaAndBora();
@@ -25,7 +25,7 @@ it('carries an invite, its acceptance and an unmatch to both phones', async () =
   await adas.until(() => adas.allowance().invitesLeft === 4);
   const { data } = await boras.dispatch(matchingApi.endpoints.acceptInvite.initiate({ inviteId }));
   expect(boras.ids()).toEqual([]);
-  await adas.until((state) => sentInvites.select(state).data?.[0]?.matchId === data.matchId);
+  await adas.until((state) => sentInvites.select(state).data?.rows[0]?.matchId === data.matchId);
   for (const phone of [adas, boras]) await phone.until(() => matchesOn(phone)?.length === 1);
 
   await boras.dispatch(matchingApi.endpoints.unmatch.initiate(data));

@@ -2,10 +2,9 @@ import { partnerIn, unreadIn, type LastMessage, type MemberSummary } from '@baha
 import { createSelector } from '@reduxjs/toolkit';
 import { orderBy } from 'es-toolkit/array/orderBy';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
-import { ownMatches } from '../matching';
 import { selectMemberId, type State } from '../runtime';
 import { selectBlockedIds } from '../safety';
-import { ownDigests } from './live';
+import { selectDigests, selectLatestDigests, selectMatches } from './inbox';
 
 export interface ChatSummary {
   matchId: string;
@@ -19,22 +18,32 @@ export interface ChatSummary {
   activeAt: number;
 }
 
-/** The member's chats, the latest activity first. Undefined until they are known. */
+const selectUnreadCounts = createSelector(
+  [selectDigests, (state: State) => state.readMarks],
+  (digests, readMarks) =>
+    new Map(
+      digests.map(({ id, arrivals, readUpTo = 0 }) => [
+        id,
+        unreadIn({ arrivals, readUpTo: Math.max(readUpTo, readMarks[id] ?? 0) }).length,
+      ]),
+    ),
+);
+
+/** The member's chats as far as they are loaded, the latest activity first. Undefined before that. */
 export const selectChats = createSelector(
   [
-    (state: State) => ownMatches.select(state).data,
-    (state: State) => ownDigests.select(state).data,
-    (state: State) => state.readMarks,
+    selectMatches,
+    selectLatestDigests,
+    selectUnreadCounts,
     (state: State) => state.outbox,
     selectBlockedIds,
     selectMemberId,
   ],
-  (matches, digests, readMarks, outbox, blockedIds, memberId) => {
+  (matches, digests, unreadCounts, outbox, blockedIds, memberId) => {
     if (!matches || !digests) return undefined;
-    const digestsById = new Map(digests.map((digest) => [digest.id, digest]));
+    const lastMessages = new Map(digests.rows.map(({ id, last }) => [id, last]));
     const chats = matches.map((match): ChatSummary => {
-      const { last, arrivals, readUpTo = 0 } = digestsById.get(match.id) ?? {};
-      const unread = unreadIn({ arrivals, readUpTo: Math.max(readUpTo, readMarks[match.id] ?? 0) });
+      const last = lastMessages.get(match.id);
       const hasUnsent = outbox.some(
         ({ matchId, status }) => matchId === match.id && status === 'failed',
       );
@@ -42,15 +51,17 @@ export const selectChats = createSelector(
         matchId: match.id,
         partner: partnerIn(match, memberId),
         last,
-        unreadCount: unread.length,
+        unreadCount: unreadCounts.get(match.id) ?? 0,
         hasUnsent,
         isNew: !last && !hasUnsent,
         activeAt: last?.sentAt ?? match.createdAt,
       };
     });
-    const shown = chats.filter(({ partner, last }) =>
-      partner ? !blockedIds.has(partner.id) : last,
-    );
+    // A match from before this may have a conversation that is not loaded yet.
+    const knownSince = digests.hasMore ? (digests.rows.at(-1)?.last?.sentAt ?? 0) : 0;
+    const shown = chats
+      .filter(({ last, activeAt }) => last ?? activeAt > knownSince)
+      .filter(({ partner, last }) => (partner ? !blockedIds.has(partner.id) : last));
     return orderBy(shown, ['activeAt'], ['desc']);
   },
   // Most changes to the outbox and the read marks change no row.
@@ -58,6 +69,6 @@ export const selectChats = createSelector(
 );
 
 export const selectUnreadChatCount = createSelector(
-  [selectChats],
-  (chats = []) => chats.filter(({ unreadCount }) => unreadCount > 0).length,
+  [selectUnreadCounts],
+  (counts) => [...counts.values()].filter(Boolean).length,
 );

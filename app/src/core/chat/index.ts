@@ -2,7 +2,7 @@ import { wheneverMemberArrives } from '../account';
 import type { CoreContext } from '../runtime';
 import { draftsSlice } from './drafts';
 import { growHistories, historiesSlice } from './history';
-import { ownDigests } from './live';
+import { watchInbox } from './inbox';
 import { outboxSlice } from './outbox';
 import { readMarksSlice, sendReadMarks } from './readMarks';
 import { startSending } from './sending';
@@ -10,7 +10,7 @@ import { startSending } from './sending';
 export { selectChats, selectUnreadChatCount, type ChatSummary } from './chatList';
 export { addedToDraft, draftChanged, selectDraft } from './drafts';
 export { chatApi, followChat, selectHistory } from './history';
-export { digestPath, liveDigest, newestMessages, ownDigests } from './live';
+export { digestPath, latestDigests, liveDigest, newestMessages } from './live';
 export type { OutboxEntry } from './outbox';
 export { chatPhotosApi, imageUri, sendPhoto } from './photos';
 export type * from './ports';
@@ -25,6 +25,6 @@ export const chatCore: CoreContext = {
     dispatch(startSending);
     dispatch(growHistories);
     dispatch(wheneverMemberArrives(sendReadMarks));
-    return [dispatch(ownDigests.watch())];
+    return [dispatch(watchInbox)];
   },
 };

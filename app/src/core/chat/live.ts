@@ -1,10 +1,30 @@
-import { MATCHES_LISTED, MESSAGES_PER_PAGE, type ChatDigest, type Message } from '@bahane/domain';
-import { liveQuery } from '../runtime';
+import {
+  CHATS_AT_FIRST,
+  MAX_UNREAD_KEPT,
+  MESSAGES_PER_PAGE,
+  type ChatDigest,
+  type Message,
+} from '@bahane/domain';
+import { liveList, liveQuery } from '../runtime';
 
-export const ownDigests = liveQuery<(ChatDigest & { id: string })[]>(
-  'ownDigests',
+type Digest = ChatDigest & { id: string };
+
+export const latestDigests = liveList<Digest>('latestDigests', CHATS_AT_FIRST, (memberId) => ({
+  path: `inboxes/${memberId}/chats`,
+  orderBy: [['last.sentAt', 'desc']],
+}));
+
+export const unreadDigests = liveQuery<Digest[]>(
+  'unreadDigests',
   (listener, { documents, memberId }) =>
-    documents.watchList({ path: `inboxes/${memberId}/chats`, limit: MATCHES_LISTED }, listener),
+    documents.watchList(
+      {
+        path: `inboxes/${memberId}/chats`,
+        where: [['hasUnread', '==', true]],
+        limit: MAX_UNREAD_KEPT,
+      },
+      listener,
+    ),
 );
 
 export const digestPath = (memberId: string, matchId: string) =>

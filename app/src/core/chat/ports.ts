@@ -6,7 +6,11 @@ export interface Messages {
   send(senderId: string, message: { id: string; matchId: string; text: string }): Promise<void>;
   /** Newest first. */
   pageBefore(matchId: string, message: Pick<Message, 'id' | 'sentAt'>): Promise<Message[]>;
-  markRead(memberId: string, matchId: string, readUpTo: number): Promise<void>;
+  markRead(
+    memberId: string,
+    matchId: string,
+    mark: { readUpTo: number; hasUnread: boolean },
+  ): Promise<void>;
 }
 
 declare module '../runtime/ports' {

@@ -1,6 +1,7 @@
+import { unreadIn } from '@bahane/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { selectIsOnline, selectMemberId, triage, type UseCase } from '../runtime';
-import { ownDigests } from './live';
+import { selectDigests } from './inbox';
 
 type ReadMarks = Record<string, number>;
 
@@ -17,16 +18,17 @@ export const markRead =
     const state = getState();
     if (readUpTo > (state.readMarks[matchId] ?? 0))
       dispatch(readMarksSlice.actions.moved({ [matchId]: readUpTo }));
-    const stored = ownDigests.select(state).data?.find(({ id }) => id === matchId)?.readUpTo ?? 0;
-    if (readUpTo <= stored || !selectIsOnline(state)) return;
+    const stored = selectDigests(state).find(({ id }) => id === matchId);
+    if (readUpTo <= (stored?.readUpTo ?? 0) || !selectIsOnline(state)) return;
+    const hasUnread = unreadIn({ ...stored, readUpTo }).length > 0;
     messages
-      .markRead(selectMemberId(state), matchId, readUpTo)
+      .markRead(selectMemberId(state), matchId, { readUpTo, hasUnread })
       .catch((error: unknown) => triage(error, crashes));
   };
 
 /** Sends the marks that the server missed. */
 export const sendReadMarks: UseCase = (dispatch, getState) => {
-  for (const { id } of ownDigests.select(getState()).data ?? []) {
+  for (const { id } of selectDigests(getState())) {
     dispatch(markRead(id, getState().readMarks[id] ?? 0));
   }
 };

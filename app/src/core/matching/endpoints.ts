@@ -1,5 +1,5 @@
-import { matchingOperations as operations, type InputOf } from '@bahane/domain';
-import { api, calling, problemOf, running } from '../runtime';
+import { matchingOperations as operations, type InputOf, type Match } from '@bahane/domain';
+import { api, calling, problemOf, running, selectMemberId, type DocumentQuery } from '../runtime';
 import { PEOPLE_TAG } from '../safety';
 import { dealingSlice } from './dealingSlice';
 import { deckSlice } from './deckSlice';
@@ -30,7 +30,8 @@ const sendInvite = running(
 
 const acceptInvite = running(
   async (input: InputOf<typeof operations.acceptInvite>, { server }, { dispatch, getState }) => {
-    const invite = receivedInvites.select(getState()).data?.find(({ id }) => id === input.inviteId);
+    const waiting = receivedInvites.select(getState()).data?.rows;
+    const invite = waiting?.find(({ id }) => id === input.inviteId);
     const match = await server.call(operations.acceptInvite, input);
     if (invite) dispatch(removed(invite.fromId));
     return match;
@@ -43,11 +44,18 @@ const openCard = running(async (memberId: string, { server }, { dispatch }) => {
   return opened;
 });
 
+const matchWith = running(async (memberId: string, { documents }, { getState }) => {
+  const both = [selectMemberId(getState()), memberId].sort();
+  const where: DocumentQuery['where'] = [['listedFor', '==', both]];
+  return (await documents.list<Match>({ path: 'matches', where, limit: 1 }))[0] ?? null;
+});
+
 export const matchingApi = api
   .enhanceEndpoints({ addTagTypes: [PEOPLE_TAG, RELATION_TAG] })
   .injectEndpoints({
     endpoints: (build) => ({
       openCard: build.query({ ...openCard, providesTags: [PEOPLE_TAG, RELATION_TAG] }),
+      matchWith: build.query({ ...matchWith, providesTags: [RELATION_TAG], keepUnusedDataFor: 0 }),
       sendInvite: build.mutation({ ...sendInvite, ...changesRelation }),
       acceptInvite: build.mutation({ ...acceptInvite, ...changesRelation }),
       declineInvite: build.mutation({ ...calling(operations.declineInvite), ...changesRelation }),

@@ -2,7 +2,7 @@ import { listen, type CoreContext } from '../runtime';
 import { memberBlocked, safetyApi } from '../safety';
 import { dealingSlice, refreshDeck } from './dealingSlice';
 import { deckSlice } from './deckSlice';
-import { ownMatches, ownUsage, receivedInvites } from './live';
+import { newestMatches, ownUsage, receivedInvites } from './live';
 
 export { refreshDeck } from './dealingSlice';
 export { setDeckFilters, skipCard, undoSkip } from './deckSlice';
@@ -10,7 +10,7 @@ export { matchingApi } from './endpoints';
 export {
   liveMatch,
   newcomerNotice,
-  ownMatches,
+  newestMatches,
   receivedInvites,
   selectWaitingInvites,
   sentInvites,
@@ -35,6 +35,6 @@ export const matchingCore: CoreContext = {
         effect: () => void dispatch(refreshDeck()),
       }),
     );
-    return [receivedInvites, ownMatches, ownUsage].map((query) => dispatch(query.watch()));
+    return [receivedInvites, newestMatches, ownUsage].map((query) => dispatch(query.watch()));
   },
 };

@@ -1,64 +1,46 @@
 import {
-  INVITES_LISTED,
+  CHATS_AT_FIRST,
+  INVITES_AT_FIRST,
   inviteStatusAt,
-  MATCHES_LISTED,
   type Invite,
   type Match,
   type Usage,
 } from '@bahane/domain';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
-import { liveQuery, type DocumentQuery, type State } from '../runtime';
+import { liveList, liveQuery, type DocumentQuery, type State } from '../runtime';
 import { selectBlockedIds } from '../safety';
 
 const NEWEST_FIRST: DocumentQuery['orderBy'] = [['createdAt', 'desc']];
 
 const pendingInvites = (name: string, side: 'fromId' | 'toId') =>
-  liveQuery<Invite[]>(name, (listener, { documents, memberId }) =>
-    documents.watchList(
-      {
-        path: 'invites',
-        where: [
-          [side, '==', memberId],
-          ['status', '==', 'pending'],
-        ],
-        orderBy: NEWEST_FIRST,
-        limit: INVITES_LISTED,
-      },
-      listener,
-    ),
-  );
+  liveList<Invite>(name, INVITES_AT_FIRST, (memberId) => ({
+    path: 'invites',
+    where: [
+      [side, '==', memberId],
+      ['status', '==', 'pending'],
+    ],
+    orderBy: NEWEST_FIRST,
+  }));
 
 /** Some may have expired since they arrived: `selectWaitingInvites` leaves those out. */
-export const receivedInvites = pendingInvites('receivedInvites', 'toId');
+export const receivedInvites = pendingInvites('invitesReceived', 'toId');
 
 /** A week of invites at most, where `sentInvites` reads a month of them. */
-export const unansweredInvites = pendingInvites('unansweredInvites', 'fromId');
+export const unansweredInvites = pendingInvites('invitesUnanswered', 'fromId');
 
-export const sentInvites = liveQuery<Invite[]>('sentInvites', (listener, { documents, memberId }) =>
-  documents.watchList(
-    {
-      path: 'invites',
-      where: [['fromId', '==', memberId]],
-      orderBy: NEWEST_FIRST,
-      limit: INVITES_LISTED,
-    },
-    listener,
-  ),
-);
+export const sentInvites = liveList<Invite>('invitesSent', INVITES_AT_FIRST, (memberId) => ({
+  path: 'invites',
+  where: [['fromId', '==', memberId]],
+  orderBy: NEWEST_FIRST,
+}));
 
 /** The matches whose chat the member has, those with a deleted member included. */
-export const ownMatches = liveQuery<Match[]>('ownMatches', (listener, { documents, memberId }) =>
-  documents.watchList(
-    {
-      path: 'matches',
-      where: [['listedFor', 'array-contains', memberId]],
-      orderBy: NEWEST_FIRST,
-      limit: MATCHES_LISTED,
-    },
-    listener,
-  ),
-);
+export const newestMatches = liveList<Match>('newestMatches', CHATS_AT_FIRST, (memberId) => ({
+  path: 'matches',
+  where: [['listedFor', 'array-contains', memberId]],
+  orderBy: NEWEST_FIRST,
+}));
 
 export const liveMatch = liveQuery<Match | null, string>(
   'match',
@@ -77,7 +59,7 @@ export const newcomerNotice = liveQuery<{ cityId: string } | null>(
 
 export const selectWaitingInvites = createSelector(
   [
-    (state: State) => receivedInvites.select(state).data,
+    (state: State) => receivedInvites.select(state).data?.rows,
     selectBlockedIds,
     (_: State, now: number) => now,
   ],

@@ -39,7 +39,12 @@ function lastingReplies(api: ApiState) {
 }
 
 function lastingAnswers(live: LiveState) {
-  const entries = newest(live, ({ receivedAt }) => receivedAt);
+  // Listeners without an argument, the Profile's among them, are not crowded out by the others.
+  const standing = Object.entries(live).filter(([key]) => key.endsWith('()'));
+  const entries = {
+    ...newest(live, ({ receivedAt }) => receivedAt),
+    ...Object.fromEntries(standing),
+  };
   return mapValues(entries, ({ data, receivedAt }) => ({ data, receivedAt }));
 }
 

@@ -7,6 +7,7 @@ interface Subscription {
   watchers: number;
   stop: Stop;
   reopen(): void;
+  limitTo(limit: number): void;
 }
 
 const subscriptionsByStore = new WeakMap<() => State, Map<string, Subscription>>();
@@ -21,11 +22,13 @@ const { received, problemChanged } = liveSlice.actions;
 const NOTHING_YET = {};
 
 export interface LiveQuery<Data, Arg> {
-  select(state: State, arg: Arg): LiveEntry<Data>;
+  select(state: Pick<State, 'live'>, arg: Arg): LiveEntry<Data>;
   /** Listens until stopped. Watchers of the same argument share one listener. */
   watch(arg: Arg): UseCase<Stop>;
   /** Stores an answer that came another way, such as the reply to a command. */
   put(data: Data, arg: Arg): UseCase;
+  /** Opens a list again with this `limit`, which holds until its last watcher stops. */
+  limitTo(limit: number, arg: Arg): UseCase;
 }
 
 /**
@@ -34,7 +37,11 @@ export interface LiveQuery<Data, Arg> {
  */
 export function liveQuery<Data, Arg extends string | void = void>(
   name: string,
-  open: (listener: Listener<Data>, ports: Ports & { memberId: string }, arg: Arg) => Stop,
+  open: (
+    listener: Listener<Data>,
+    ports: Ports & { memberId: string; limit?: number },
+    arg: Arg,
+  ) => Stop,
 ): LiveQuery<Data, Arg> {
   const keyOf = (arg: Arg) => `${name}(${typeof arg === 'string' ? arg : ''})`;
   const put =
@@ -51,7 +58,9 @@ export function liveQuery<Data, Arg extends string | void = void>(
         fail: (error) =>
           dispatch(problemChanged({ key: keyOf(arg), problem: triage(error, ports.crashes) })),
       };
-      const start = () => open(listener, { ...ports, memberId: getState().session.memberId }, arg);
+      const { memberId } = getState().session;
+      let limit: number | undefined;
+      const start = () => open(listener, { ...ports, memberId, limit }, arg);
       return {
         watchers: 0,
         stop: start(),
@@ -59,12 +68,19 @@ export function liveQuery<Data, Arg extends string | void = void>(
           this.stop();
           this.stop = start();
         },
+        limitTo(wanted) {
+          if (wanted === limit) return;
+          limit = wanted;
+          this.reopen();
+        },
       };
     };
 
   return {
     put,
     select: (state, arg) => state.live[keyOf(arg)] ?? NOTHING_YET,
+    limitTo: (limit, arg) => (_dispatch, getState) =>
+      subscriptionsOf(getState).get(keyOf(arg))?.limitTo(limit),
     watch: (arg) => (dispatch, getState) => {
       const subscriptions = subscriptionsOf(getState);
       const subscription = subscriptions.get(keyOf(arg)) ?? dispatch(subscribe(arg));

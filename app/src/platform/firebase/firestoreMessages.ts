@@ -88,13 +88,9 @@ export function firestoreMessages(db: Firestore): Messages {
       return (await promptly(getDocsFromServer(older))).docs.map(plain) as Message[];
     },
 
-    markRead: (memberId, matchId, readUpTo) =>
+    markRead: (memberId, matchId, mark) =>
       commitNow(db, (transaction) =>
-        transaction.set(
-          doc(db, 'inboxes', memberId, 'chats', matchId),
-          { readUpTo },
-          { merge: true },
-        ),
+        transaction.set(doc(db, 'inboxes', memberId, 'chats', matchId), mark, { merge: true }),
       ),
   };
 }

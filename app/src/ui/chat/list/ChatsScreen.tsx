@@ -10,7 +10,7 @@ import { useChats } from './useChats';
 export function ChatsScreen() {
   const { t } = useTranslation('chat');
   const navigation = useAppNavigation();
-  const { newMatches, conversations, failed, refresh } = useChats();
+  const { newMatches, conversations, failed, refresh, loadMore } = useChats();
   const hasNewMatches = newMatches.length > 0;
   const hasConversations = Boolean(conversations?.length);
   const open = (matchId: string) => navigation.navigate('Chat', { matchId });
@@ -28,6 +28,7 @@ export function ChatsScreen() {
         gap="xxs"
         failed={failed}
         onRefresh={refresh}
+        onEndReached={loadMore}
         header={
           <Stack gap="lg">
             <Stack gap="sm">

@@ -1,4 +1,4 @@
-import { liveMatch, ownMatches } from '../../../core/matching';
+import { liveMatch, newestMatches } from '../../../core/matching';
 import { useOwnProfile } from '../../account';
 import { useLive } from '../../runtime';
 
@@ -6,7 +6,7 @@ import { useLive } from '../../runtime';
 export function useMatch(matchId: string) {
   const { id: memberId } = useOwnProfile();
   // The list has it offline, but may lag behind a Match that was just made.
-  const listed = useLive(ownMatches).data?.find(({ id }) => id === matchId);
+  const listed = useLive(newestMatches).data?.rows.find(({ id }) => id === matchId);
   const { data: match = listed, error, isError, refetch } = useLive(liveMatch, matchId);
   const isOver = error?.kind === 'refusal' || match?.listedFor.includes(memberId) === false;
   return { match: isOver ? null : match, isError, refetch };

@@ -4,10 +4,9 @@ import { xor } from 'es-toolkit/array/xor';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { ownMatches } from '../../../core/matching';
 import { MemberAvatar, useOwnProfile } from '../../account';
 import { colors, Field, Icon, radius, SearchField, space, Tappable, Text } from '../../design';
-import { useLive } from '../../runtime';
+import { useAllMatches } from './useAllMatches';
 
 /** Past this many matches, the rest are found by name. */
 const MATCHES_SHOWN = 15;
@@ -26,7 +25,7 @@ export function InviteeField({ value, onChange, invitedIds, hideLabel }: Invitee
   const { id: ownId } = useOwnProfile();
   const [search, setSearch] = useState('');
   const [leadingIds] = useState(value);
-  const guests = (useLive(ownMatches).data ?? []).flatMap((match) => {
+  const guests = useAllMatches().flatMap((match) => {
     const member = match.status === 'active' && partnerIn(match, ownId);
     return member && !invitedIds.includes(member.id) ? [{ matchId: match.id, member }] : [];
   });

@@ -3,17 +3,18 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { receivedInvites, sentInvites } from '../../../core/matching';
 import { useSilencedPushes } from '../../notifications';
-import { useLive } from '../../runtime';
+import { useAppDispatch, useLive } from '../../runtime';
 import { useUnblocked } from '../../safety';
 import { useWaitingInvites } from './useWaitingInvites';
 
 export function useInvites() {
+  const dispatch = useAppDispatch();
   const [box, setBox] = useState<'received' | 'sent'>('received');
   const [menuFor, setMenuFor] = useState<Invite>();
   const received = useLive(receivedInvites);
   const sent = useLive(sentInvites);
   const waiting = useWaitingInvites();
-  const outgoing = useUnblocked(sent.data, ({ toId }) => toId);
+  const outgoing = useUnblocked(sent.data?.rows, ({ toId }) => toId);
   const isReceived = box === 'received';
   const { isError, refetch } = isReceived ? received : sent;
   useSilencedPushes('/invites', useIsFocused() && isReceived);
@@ -26,6 +27,7 @@ export function useInvites() {
       items: isReceived ? received.data && waiting : outgoing,
       failed: isError,
       onRefresh: refetch,
+      onEndReached: () => dispatch((isReceived ? receivedInvites : sentInvites).extend),
     },
     showMenu: setMenuFor,
     menu: {

@@ -1,7 +1,7 @@
 import { inviteStatusAt, type MemberSummary } from '@bahane/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ownMatches, unansweredInvites } from '../../../core/matching';
+import { matchingApi, newestMatches, unansweredInvites } from '../../../core/matching';
 import { selectMemberId } from '../../../core/runtime';
 import { MemberAvatar } from '../../account';
 import { Badge, Button, IconButton, ListRow } from '../../design';
@@ -15,6 +15,13 @@ import {
 } from '../../runtime';
 import { useInvite } from '../invites/useInvite';
 
+function useMatchWith(memberId: string) {
+  const newest = useLive(newestMatches).data;
+  const listed = newest?.rows.find(({ memberIds }) => memberIds.includes(memberId));
+  const skip = listed !== undefined || !newest?.hasMore;
+  return matchingApi.useMatchWithQuery(memberId, { skip }).currentData ?? listed;
+}
+
 /** The next step with a member: invite them, wait for their answer, or open the chat. */
 function NextStep({ member }: { member: MemberSummary }) {
   const { t } = useTranslation('matching');
@@ -22,8 +29,8 @@ function NextStep({ member }: { member: MemberSummary }) {
   const isOnline = useIsOnline();
   const now = useNow();
   const { invite, isInviting } = useInvite();
-  const match = useLive(ownMatches).data?.find(({ memberIds }) => memberIds.includes(member.id));
-  const sent = useLive(unansweredInvites).data?.find(({ toId }) => toId === member.id);
+  const match = useMatchWith(member.id);
+  const sent = useLive(unansweredInvites).data?.rows.find(({ toId }) => toId === member.id);
 
   if (match) {
     const openChat = () => navigation.navigate('Chat', { matchId: match.id });
