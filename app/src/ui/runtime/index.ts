@@ -1,5 +1,6 @@
 export { dotted } from './dotted';
 export { pagingOf } from './pagingOf';
+export { resolverOf } from './resolverOf';
 export * from './routes';
 export { SlotsContext, useSlots, type Slots } from './slots';
 export { PortsContext, useAppDispatch, useAppSelector, useIsOnline, usePorts } from './store';
