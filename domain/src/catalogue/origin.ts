@@ -1,7 +1,7 @@
 import type { TasteNote } from '../account';
 import type { Language } from '../kernel';
 import type { CoffeeProcess } from './process';
-import { hasAllTerms, searchWordsOf } from './search';
+import { closestMatches, searchWordsOf } from './search';
 
 export type InBothLanguages = Record<Language, string>;
 
@@ -60,9 +60,7 @@ export function namesOfOrigin({ region, country }: OriginSummary): string[] {
 
 export function searchOrigins(origins: OriginSummary[], text: string): OriginSummary[] {
   const words = searchWordsOf(text);
-  return words.length > 0
-    ? origins.filter((origin) => hasAllTerms(namesOfOrigin(origin), words))
-    : [];
+  return words.length > 0 ? closestMatches(origins, namesOfOrigin, words) : [];
 }
 
 export function isHarvestMonth({ from, to }: Origin['harvest'], month: number): boolean {

@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import { expect, it } from 'vitest';
 import { compareTurkish } from '../kernel';
-import { hasAllTerms, queryTermsOf, searchTermsOf, sortKeyOf } from './search';
+import { closestMatches, hasAllTerms, queryTermsOf, searchTermsOf, sortKeyOf } from './search';
 
 const TEXTS = ['Huehuetenango Işıl', 'Kırk Yıl', 'Nariño'];
 
@@ -16,6 +16,19 @@ it.each([
   const terms = queryTermsOf(text);
   expect(terms.every((term) => searchTermsOf(TEXTS)[term])).toBe(found);
   expect(hasAllTerms(TEXTS, terms)).toBe(found);
+});
+
+it.each([
+  ['kenya', ['Kenya']],
+  ['kanya', ['Kenya', 'Konya']],
+  ['kenay', ['Kenya']],
+  ['etyopya', ['Etiyopya Guji']],
+  ['etiyyopya gujı', ['Etiyopya Guji']],
+  ['ethiopia', []],
+  ['gui', []],
+])('forgives one typo in a longer word, when nothing fits better: "%s"', (text, found) => {
+  const names = ['Kenya', 'Konya', 'Etiyopya Guji'];
+  expect(closestMatches(names, (name) => [name], queryTermsOf(text))).toEqual(found);
 });
 
 it('orders names by the Turkish alphabet', () => {

@@ -32,6 +32,8 @@ it('searches and lists the catalogue', async () => {
   ).toEqual(['Nyeri AA']);
   expect(await names(searchCoffees, queryTermsOf('72 narino'))).toEqual(['Nariño 72 Saat']);
   expect(await names(searchCoffees, queryTermsOf('ethiopia IHLAMUR'))).toEqual(['Hambela']);
+  for (const mistyped of ['hambella', 'habmela'])
+    expect(await names(searchCoffees, queryTermsOf(mistyped))).toEqual(['Hambela']);
   expect(await names(searchBrands, queryTermsOf('MARTI'))).toEqual(['Martı Coffee Roasters']);
   expect(await names(brands, 'brand')).toEqual(['Közde']);
   expect(await names(coffees, { originId: 'ethiopia' })).toEqual([

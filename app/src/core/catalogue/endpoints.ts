@@ -2,8 +2,11 @@ import {
   CATALOGUE_PAGE_SIZE,
   CATALOGUE_SEARCH_LIMITS,
   catalogueOperations as operations,
+  closestMatches,
   namedMatchesFirst,
   ORIGIN_INDEX_ID,
+  searchedTextsOf,
+  widerAndWider,
   type Brand,
   type BrandType,
   type Coffee,
@@ -29,6 +32,15 @@ function filtersOf(list: CoffeeList): Filters {
 }
 
 const withTerms = (terms: string[]): Filters => terms.map((term) => [`terms.${term}`, '==', true]);
+
+const searchCoffees = running(async (terms: string[], _ports, { dispatch }) => {
+  for (const asked of widerAndWider(terms)) {
+    const wanted = { where: withTerms(asked), limit: CATALOGUE_SEARCH_LIMITS.coffees };
+    const found = await dispatch(readCoffees(wanted, 'listed'));
+    if (found.length > 0) return closestMatches(found, searchedTextsOf, terms);
+  }
+  return [];
+});
 
 const pageAfter = (sortKey: string, where: Filters): Omit<DocumentQuery, 'path'> => ({
   where,
@@ -100,14 +112,7 @@ export const catalogueApi = api
         providesTags: [CATALOGUE_TAG],
       }),
       searchCoffees: build.query({
-        ...running((terms: string[], _ports, { dispatch }) =>
-          dispatch(
-            readCoffees(
-              { where: withTerms(terms), limit: CATALOGUE_SEARCH_LIMITS.coffees },
-              'listed',
-            ),
-          ),
-        ),
+        ...searchCoffees,
         keepUnusedDataFor: 0,
       }),
       searchBrands: build.query({

@@ -1,5 +1,5 @@
 import {
-  hasAllTerms,
+  closestMatches,
   namedMatchesFirst,
   parseBarcode,
   queryTermsOf,
@@ -57,10 +57,7 @@ export const selectSeenMatching = createSelector(
     const code = parseBarcode(text);
     if (code.valid) return compact([coffeeWithCode(seen, code.gtins)]);
     const terms = queryTermsOf(text);
-    return namedMatchesFirst(
-      seen.filter((coffee) => hasAllTerms(searchedTextsOf(coffee), terms)),
-      terms,
-    );
+    return namedMatchesFirst(closestMatches(seen, searchedTextsOf, terms), terms);
   },
 );
 
