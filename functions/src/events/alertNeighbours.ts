@@ -9,9 +9,9 @@ import {
 import { filterAsync, orderBy } from 'es-toolkit';
 import { alertSubscribersNear, queueNotice } from '../notifications';
 import type { Backend, Change } from '../runtime';
+import { blockedIdsOf } from '../safety';
 import { coffeeNowAlerts } from './collections';
 import { noticeOf } from './notices';
-import { whoCanSee } from './viewer';
 
 const { minScore, perMeetup, perMemberPerDay } = COFFEE_NOW_ALERTS;
 
@@ -40,18 +40,19 @@ export async function alertNeighbours(
   const now = backend.clock.now();
   if (isQuietHour(now)) return;
 
-  const compatible = (await alertSubscribersNear(backend.db, event.place.position))
+  const [neighbours, blockedIds] = await Promise.all([
+    alertSubscribersNear(backend.db, event.place.position),
+    // Nothing else can hide a public table at which only its host sits yet.
+    blockedIdsOf(backend.db, host.id),
+  ]);
+  const compatible = neighbours
     .map((member) => ({ id: member.id, score: scoreCompatibility(host, member, now).total }))
-    .filter(({ id, score }) => id !== host.id && score >= minScore);
+    .filter(({ id, score }) => id !== host.id && !blockedIds.has(id) && score >= minScore);
   const candidateIds = orderBy(compatible, ['score'], ['desc']).map(({ id }) => id);
 
   const chosenIds: string[] = [];
   while (candidateIds.length > 0 && chosenIds.length < perMeetup) {
-    const nextIds = await whoCanSee(
-      backend,
-      event,
-      candidateIds.splice(0, perMeetup - chosenIds.length),
-    );
+    const nextIds = candidateIds.splice(0, perMeetup - chosenIds.length);
     chosenIds.push(...(await filterAsync(nextIds, (id) => spendAlert(backend, change, id))));
   }
   queueNotice(backend, change, chosenIds, noticeOf('coffeeNow', event, host));

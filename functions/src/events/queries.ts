@@ -11,6 +11,7 @@ import {
   type EventViewer,
   type Position,
 } from '@bahane/domain';
+import { clamp } from 'es-toolkit';
 import { FieldPath, type Firestore, type Query } from 'firebase-admin/firestore';
 import { areaAround, axesOf } from './area';
 import { events, type StoredEvent } from './collections';
@@ -75,7 +76,7 @@ interface Wanted {
 }
 
 /** Some more than asked for are read at once, since a few will be hidden or outside the circle. */
-const SPARE_READS = 5;
+const SPARE_READS = { min: 5, max: 25 };
 
 /** The query's first events that the viewer can see. Every list is read through here. */
 export async function readVisible(
@@ -83,8 +84,11 @@ export async function readVisible(
   { viewer, now, count, accepts, maxReads = Infinity }: Wanted,
 ): Promise<CoffeeEvent[]> {
   const found: CoffeeEvent[] = [];
-  const limit = count + SPARE_READS;
-  for (let rest = query, reads = 0; found.length < count && reads < maxReads; reads += limit) {
+  for (let rest = query, reads = 0; found.length < count && reads < maxReads;) {
+    // Only what is still missing, and as many more as have been passed over so far.
+    const limit =
+      count - found.length + clamp(reads - found.length, SPARE_READS.min, SPARE_READS.max);
+    reads += limit;
     const { docs } = await rest.limit(limit).get();
     const visible = docs
       .map((doc) => doc.data())

@@ -12,6 +12,8 @@ import { alertSubscribers, type AlertSubscriber } from './collections';
 /** Wider than the alert radius everywhere in Turkey, so an area and its neighbours cover it. */
 const AREA_DEGREES = 0.0625;
 const NEIGHBOURS = [-AREA_DEGREES, 0, AREA_DEGREES];
+/** The alert radius in degrees, where those are shortest in Turkey. */
+const REACH = { lat: COFFEE_NOW_ALERT_RADIUS_KM / 111, lng: COFFEE_NOW_ALERT_RADIUS_KM / 82 };
 const MAX_SUBSCRIBERS_READ = 200;
 
 const areaOf = ({ lat, lng }: Position) =>
@@ -40,11 +42,14 @@ export async function alertSubscribersNear(
   const areas = NEIGHBOURS.flatMap((north) =>
     NEIGHBOURS.map((east) => areaOf({ lat: place.lat + north, lng: place.lng + east })),
   );
-  const around = await readAll(
-    alertSubscribers(db)
-      .where('area', 'in', areas)
-      .orderBy('lastActiveAt', 'desc')
-      .limit(MAX_SUBSCRIBERS_READ),
-  );
+  let query = alertSubscribers(db).where('area', 'in', areas).orderBy('lastActiveAt', 'desc');
+  // Most of the areas lies out of reach, and its members would crowd out the true neighbours.
+  for (const axis of ['lat', 'lng'] as const) {
+    query = query
+      .where(`cell.${axis}`, '>=', place[axis] - REACH[axis])
+      .where(`cell.${axis}`, '<=', place[axis] + REACH[axis])
+      .orderBy(`cell.${axis}`);
+  }
+  const around = await readAll(query.limit(MAX_SUBSCRIBERS_READ));
   return around.filter(({ cell }) => distanceKm(cell, place) <= COFFEE_NOW_ALERT_RADIUS_KM);
 }

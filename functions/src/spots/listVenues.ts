@@ -55,6 +55,7 @@ export const listVenues = operation(
       radiusKm: VENUE_REACH_KM,
       limit: end + 1,
       accepts,
+      methods: filter.methods,
     });
     const ids = found.slice(offset, end).map(({ id }) => id);
     return { venues: await readApprovedVenues(db, ids), nextOffset: nextAfter(found) };

@@ -16,6 +16,7 @@ export const mapVenues = operation(
       position,
       radiusKm,
       limit: MAX_VENUES_ON_MAP + 1,
+      methods: filter.methods,
       accepts: (entry) =>
         search.matches(entry.name) && passesVenueFilter(entry, filter, clock.now()),
     });

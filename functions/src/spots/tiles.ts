@@ -1,11 +1,12 @@
 import {
+  BREW_METHODS,
   distanceKm,
   type BrewMethod,
   type Position,
   type Venue,
   type VenuePin,
 } from '@bahane/domain';
-import { clamp } from 'es-toolkit';
+import { clamp, sumBy, uniq } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import { geohashForLocation } from 'geofire-common';
 import { venueTileIndex } from './collections';
@@ -50,6 +51,19 @@ export function unpack([id, text]: [string, string]): TileEntry {
   const [name, lat, lng, featuredUntil, methods, roasterIds, shifts] = JSON.parse(text) as Packed;
   const hours = shifts && shifts.map(([day, opens, closes]) => ({ day, opens, closes }));
   return { id, name, position: { lat, lng }, featuredUntil, methods, roasterIds, hours };
+}
+
+const menuOf = (methods: BrewMethod[]) => sumBy(methods, (one) => 1 << BREW_METHODS.indexOf(one));
+
+/** Each set of methods that some venue of a tile serves, as bits. */
+export const menusIn = (entries: TileEntry[]): string =>
+  uniq(entries.map(({ methods }) => menuOf(methods)))
+    .sort()
+    .join();
+
+export function hasMenuWith(menus: string, methods: BrewMethod[]): boolean {
+  const wanted = menuOf(methods);
+  return menus.split(',').some((menu) => (Number(menu) & wanted) === wanted);
 }
 
 export const tileIndexOf = (db: Firestore) => venueTileIndex(db).doc('turkey');

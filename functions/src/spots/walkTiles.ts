@@ -1,9 +1,9 @@
-import { distanceKm, type Position } from '@bahane/domain';
+import { distanceKm, type BrewMethod, type Position } from '@bahane/domain';
 import { sortBy } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import { venueTiles } from './collections';
 import { readByIds } from './readByIds';
-import { kmToTile, tileIndexOf, unpack, type TileEntry } from './tiles';
+import { hasMenuWith, kmToTile, tileIndexOf, unpack, type TileEntry } from './tiles';
 
 const FIRST_TILES = 4;
 
@@ -12,6 +12,8 @@ export interface Walk {
   radiusKm: number;
   limit: number;
   accepts?: (entry: TileEntry) => boolean;
+  /** Tiles in which no venue serves all of these are not read. */
+  methods?: BrewMethod[];
 }
 
 export function nearestFirst<Item extends Pick<TileEntry, 'id' | 'position'>>(
@@ -32,14 +34,14 @@ export function nearestFirst<Item extends Pick<TileEntry, 'id' | 'position'>>(
  */
 export async function walkTiles(
   db: Firestore,
-  { position, radiusKm, limit, accepts = () => true }: Walk,
+  { position, radiusKm, limit, accepts = () => true, methods = [] }: Walk,
 ): Promise<TileEntry[]> {
-  const { centres = {} } = (await tileIndexOf(db).get()).data() ?? {};
+  const { centres = {}, menus = {} } = (await tileIndexOf(db).get()).data() ?? {};
+  const promising = Object.entries(centres).filter(
+    ([geohash]) => menus[geohash] === undefined || hasMenuWith(menus[geohash], methods),
+  );
   const unread = sortBy(
-    Object.entries(centres).map(([geohash, centre]) => ({
-      geohash,
-      km: kmToTile(position, centre),
-    })),
+    promising.map(([geohash, centre]) => ({ geohash, km: kmToTile(position, centre) })),
     ['km'],
   );
 

@@ -2,7 +2,7 @@ import { venueSearchTerms, type Venue } from '@bahane/domain';
 import { groupBy, isEqual, omit } from 'es-toolkit';
 import type { Change } from '../runtime';
 import { venues, venueTiles } from './collections';
-import { pack, tileAt, tileIndexOf } from './tiles';
+import { menusIn, pack, tileAt, tileIndexOf, unpack, type TileEntry } from './tiles';
 
 const listedByTile = (all: (Venue | undefined)[]) =>
   groupBy(
@@ -18,7 +18,7 @@ async function writeTile(
 ) {
   const tile = venueTiles(change.db).doc(geohash);
   const before = (await change.read(tile))?.entries ?? {};
-  const entries = {
+  const entries: Record<string, string> = {
     ...omit(
       before,
       leaving.map(({ id }) => id),
@@ -26,16 +26,19 @@ async function writeTile(
     ...Object.fromEntries(arriving.map((venue) => [venue.id, pack(venue)])),
   };
   if (!isEqual(before, entries)) change.set(tile, { entries });
+  return Object.entries(entries).map(unpack);
 }
 
-async function indexTiles(change: Change, listed: Venue[]) {
-  const before = (await change.read(tileIndexOf(change.db)))?.centres ?? {};
-  const tiles = listed.map(({ position }) => tileAt(position));
-  const centres = {
-    ...before,
-    ...Object.fromEntries(tiles.map((tile) => [tile.geohash, tile.centre])),
-  };
-  if (!isEqual(before, centres)) change.set(tileIndexOf(change.db), { centres });
+async function indexTiles(change: Change, tiles: TileEntry[][]) {
+  const before = await change.read(tileIndexOf(change.db));
+  const after = { centres: { ...before?.centres }, menus: { ...before?.menus } };
+  for (const entries of tiles) {
+    if (!entries[0]) continue;
+    const { geohash, centre } = tileAt(entries[0].position);
+    after.centres[geohash] = centre;
+    after.menus[geohash] = menusIn(entries);
+  }
+  if (!isEqual(before, after)) change.set(tileIndexOf(change.db), after);
 }
 
 /** The one way to save venues: their tiles change in the same commit. Call it once per change. */
@@ -47,10 +50,8 @@ export async function writeVenues(change: Change, saved: Venue[]): Promise<void>
   for (const venue of saved) {
     change.set(refOf(venue), { ...venue, searchTerms: venueSearchTerms(venue.name) });
   }
-  await Promise.all([
-    indexTiles(change, Object.values(arriving).flat()),
-    ...Object.keys({ ...leaving, ...arriving }).map((geohash) =>
-      writeTile(change, geohash, leaving[geohash], arriving[geohash]),
-    ),
-  ]);
+  const tiles = Object.keys({ ...leaving, ...arriving }).map((geohash) =>
+    writeTile(change, geohash, leaving[geohash], arriving[geohash]),
+  );
+  if (tiles.length > 0) await indexTiles(change, await Promise.all(tiles));
 }

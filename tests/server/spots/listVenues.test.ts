@@ -86,6 +86,17 @@ describe('listVenues', () => {
     expect(map.reads).toBeLessThanOrEqual(5);
   });
 
+  it('reads no tile in which nobody serves the method, until somebody does', async () => {
+    const cafes = range(8).map((at) =>
+      inventVenue(stage, { name: `Cafe ${at}`, position: northOfModa(5 * at), methods: [] }),
+    );
+    await saveVenues(stage, cafes);
+    const search = () => stage.meter.measure(() => listAll({ methods: ['coldBrew'] }));
+    expect(await search()).toMatchObject({ result: [], reads: 2 });
+    await saveVenues(stage, [{ ...cafes[7], methods: ['espresso', 'coldBrew'] }]);
+    expect(await search()).toMatchObject({ result: ['Cafe 7'], reads: 4 });
+  });
+
   it('finds a rare name in any province, and the nearest branches of a chain', async () => {
     const branches = range(45).map((index) =>
       inventVenue(stage, { name: `Zincir ${index}`, position: northOfModa(index / 4) }),
