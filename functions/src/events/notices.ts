@@ -53,6 +53,26 @@ const NEWS = {
     tr: ({ title, name }) => [`${name} masana katıldı`, title],
     en: ({ title, name }) => [`${name} is joining you`, title],
   },
+  left: {
+    kind: 'eventChange',
+    tr: ({ title, name }) => [`${name} masandan ayrıldı`, title],
+    en: ({ title, name }) => [`${name} gave up their seat`, title],
+  },
+  onMyWay: {
+    kind: 'eventChange',
+    tr: ({ title, name }) => [`${name} yolda`, title],
+    en: ({ title, name }) => [`${name} is on the way`, title],
+  },
+  here: {
+    kind: 'eventChange',
+    tr: ({ title, place, name }) => [`${name} geldi`, `${title} · ${place}`],
+    en: ({ title, place, name }) => [`${name} has arrived`, `${title} · ${place}`],
+  },
+  cantCome: {
+    kind: 'eventChange',
+    tr: ({ title, name }) => [`${name} gelemiyor`, title],
+    en: ({ title, name }) => [`${name} can’t come`, title],
+  },
   invited: {
     kind: 'eventInvite',
     tr: ({ title, when, place, name }) => [

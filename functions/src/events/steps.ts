@@ -20,7 +20,7 @@ import {
   seatAlerts,
   type StoredEvent,
 } from './collections';
-import { vacateEvents } from './departure';
+import { partAtSmallTables, vacateEvents } from './departure';
 import { eventsOfMember } from './queries';
 import { dropSeatAlerts } from './seats';
 import { readViewer } from './viewer';
@@ -65,6 +65,7 @@ const reportedEvent: ReportTarget = {
 
 export const steps: Steps = {
   profileChanged: vacateEvents,
+  blocked: partAtSmallTables,
 
   async erase({ db }, memberId) {
     await changeEach(eventsOfMember(db, memberId), (change, event) =>

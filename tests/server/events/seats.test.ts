@@ -152,3 +152,21 @@ test('attendees mark their arrival on the day, and only other attendees see it',
   expect(await attendees(host, event)).toMatchObject([{ isHost: true }, { arrival: 'here' }]);
   expect(await attendees(visitor, event)).toMatchObject([{ isHost: true }, { arrival: null }]);
 });
+
+test.each([
+  [6, ['Ada is joining you', 'Ada is on the way', 'Ada can’t come', 'Ada gave up their seat']],
+  [7, []],
+])(
+  'at %i seats the host hears %j, however often each call is repeated',
+  async (capacity, heard) => {
+    const [host, guest] = [await addMember(), await addMember({ displayName: 'Ada' })];
+    const event = await addEvent(stage, host, { capacity });
+    stage.clock.set(event.startsAt - HOUR);
+    await join(guest, event);
+    for (const arrival of ['onMyWay', 'onMyWay', null, 'cantCome'])
+      await stage.call(guest, operations.markArrival, { eventId: event.id, arrival });
+    await leave(guest, event);
+    await leave(guest, event);
+    expect(host.pushes().map(({ title }) => title)).toEqual(heard);
+  },
+);

@@ -160,9 +160,28 @@ test('a block hides a small table from the one who has not joined, and the two f
   expect(await attendees(blocker, large)).toMatchObject([{ id: host.id }, { id: blocker.id }]);
 });
 
-test('a block with the host hides their events, but a seat holder keeps the event without the host', async () => {
+test('a block parts two who share a small table: the blocker leaves, unless they are its host', async () => {
+  const [other, blocker, blocked] = [await addMember(), await addMember(), await addMember()];
+  const tables = await Promise.all(
+    [other, blocker, blocked].map((host) => addEvent(stage, host, { capacity: 6 })),
+  );
+  for (const guest of [blocker, blocked])
+    await Promise.all(tables.map((table) => join(guest, table)));
+  const pushesBefore = blocked.pushes();
+  await block(blocker, blocked);
+
+  const opens = (member) => Promise.all(tables.map((table) => outcomeOf(open(member, table))));
+  expect(await opens(blocker)).toEqual(['not-found', 'ok', 'not-found']);
+  expect(await opens(blocked)).toEqual(['ok', 'not-found', 'ok']);
+  expect(blocked.pushes()).toEqual(pushesBefore);
+});
+
+test('a block with the host hides their events, but a seat holder keeps a large one without the host', async () => {
   const [host, guest] = [await addMember(), await addMember()];
-  const [joined, other] = [await addEvent(stage, host), await addEvent(stage, host)];
+  const [joined, other] = [
+    await addEvent(stage, host, { capacity: 7 }),
+    await addEvent(stage, host),
+  ];
   await join(guest, joined);
   await block(host, guest);
 

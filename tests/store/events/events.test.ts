@@ -1,11 +1,13 @@
 import { selectViewpoint } from '@bahane/app/src/core/account';
 import { eventsApi, liveSeats, selectListedEvent } from '@bahane/app/src/core/events';
 import { ownEntitlement } from '@bahane/app/src/core/membership';
+import { selectDevicePosition } from '@bahane/app/src/core/places';
 import { Failure } from '@bahane/app/src/core/runtime';
 import { eventsOperations, NO_EVENT_FILTER } from '@bahane/domain';
 import { expect, test, vi } from 'vitest';
 import { setTier } from '../../../dev/seed/account';
 import { addEvent, eventFieldsOf } from '../../../dev/seed/events';
+import { fakeHardware } from '../../support/fakeHardware';
 import { openPhone } from '../../support/phone';
 import { outcomeOf, useStage } from '../../support/stage';
 
@@ -40,6 +42,24 @@ test('a Free member’s phone cannot read an early-access event, and lists it wh
   await phone.until((state) => !selectListedEvent(state, id));
   await setTier(stage.backend, member.id, 'premium');
   await phone.until((state) => selectListedEvent(state, id));
+});
+
+test('a member who is abroad sees their own city’s events, and a push brings the list up to date', async () => {
+  const host = await stage.addMember();
+  const { id } = await addEvent(stage, host);
+  const listeners = new Set<(push: object) => void>();
+  const onMessage = (listener) => (listeners.add(listener), () => listeners.delete(listener));
+  const phone = await openPhone(stage, await stage.addMember(), {
+    position: { lat: 37.33, lng: -122.01 },
+    push: { ...fakeHardware({}).ports.push, onMessage },
+  });
+  await phone.until(selectDevicePosition);
+  await phone.dispatch(eventsApi.endpoints.nearbyEvents.initiate(NO_EVENT_FILTER));
+  expect(selectListedEvent(phone.state(), id)).toBeDefined();
+
+  await stage.call(host, eventsOperations.cancelEvent, { eventId: id });
+  for (const listener of listeners) listener({ kind: 'eventChange', path: `/events/${id}` });
+  await phone.until((state) => !selectListedEvent(state, id));
 });
 
 test('seats follow another member’s join, and a listed event outlasts an offline restart', async () => {

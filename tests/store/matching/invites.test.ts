@@ -32,6 +32,18 @@ it('carries an invite, its acceptance and an unmatch to both phones', async () =
   await adas.until(() => matchesOn(adas).length === 0);
 });
 
+it('drops the card of someone who was invited unknown to this phone, once it learns of it', async () => {
+  const [bora, can] = await addCrowd(stage, alike(2));
+  const ada = await stage.addMember();
+  const phone = await openDiscover(stage, ada);
+  for (const other of [bora, can]) await invite(ada, other);
+
+  await phone.dispatch(matchingApi.endpoints.openCard.initiate(bora.id));
+  expect(phone.ids()).toEqual([can.id]);
+  await invite(can, ada);
+  await phone.until(() => phone.ids().length === 0);
+});
+
 it('stops counting an invite when it expires, with no word from the server', async () => {
   const [ada, bora] = await adaAndBora();
   await invite(bora, ada);

@@ -1,4 +1,4 @@
-import { cityById, distanceKm, Refusal, type Position } from '@bahane/domain';
+import { cityById, distanceKm, locateCity, Refusal, type Position } from '@bahane/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectDevicePosition } from '../places';
 import type { State } from '../runtime';
@@ -12,11 +12,11 @@ export interface Viewpoint {
   isCityCentre: boolean;
 }
 
-/** Where distances are measured from: the device, or else the centre of the member's city. */
+/** Where distances are measured from: the device if it is in Turkey, or else the member's city. */
 export const selectViewpoint = createSelector(
   [selectDevicePosition, (state: State) => selectOwnProfile(state)?.cityId],
   (position, cityId): Viewpoint | null => {
-    if (position) return { position, isCityCentre: false };
+    if (position && locateCity(position)) return { position, isCityCentre: false };
     return cityId ? { position: cityById(cityId).centre, isCityCentre: true } : null;
   },
 );

@@ -1,4 +1,7 @@
+import { NOTICE_GROUP_OF } from '@bahane/domain';
+import { watchPushes } from '../notifications';
 import type { CoreContext } from '../runtime';
+import { eventsApi } from './endpoints';
 import { keepEventsFresh } from './keepEventsFresh';
 import { eventDraftSlice, eventFilterSlice } from './slices';
 
@@ -18,6 +21,7 @@ export const eventsCore: CoreContext = {
   savedSlices: [eventDraftSlice],
   start(dispatch) {
     dispatch(keepEventsFresh);
-    return [];
+    const refresh = () => dispatch(eventsApi.util.invalidateTags(['Events']));
+    return [dispatch(watchPushes(({ kind }) => NOTICE_GROUP_OF[kind] === 'meetups' && refresh()))];
   },
 };

@@ -41,6 +41,8 @@ const acceptInvite = running(
 const openCard = running(async (memberId: string, { server }, { dispatch }) => {
   const { wasCharged, ...opened } = await server.call(operations.openCard, { memberId });
   if (wasCharged) dispatch(chargedElsewhere());
+  // An invite whose reply was lost, or that went from another phone.
+  if (opened.relation.kind === 'invited') dispatch(removed(memberId));
   return opened;
 });
 

@@ -1,4 +1,4 @@
-import { listen, type CoreContext } from '../runtime';
+import { listen, type CoreContext, type State, type UseCase } from '../runtime';
 import { memberBlocked, safetyApi } from '../safety';
 import { dealingSlice, refreshDeck } from './dealingSlice';
 import { deckSlice } from './deckSlice';
@@ -19,6 +19,15 @@ export {
 export { selectAllowance, selectDeck } from './selectors';
 export { watchDeck } from './watchDeck';
 
+const selectMatches = (state: State) => newestMatches.select(state).data?.rows;
+
+const dropMatchedCards: UseCase = (dispatch, getState) => {
+  const matchedIds = selectMatches(getState())?.flatMap(({ memberIds }) => memberIds);
+  for (const { id } of getState().deck.cards) {
+    if (matchedIds?.includes(id)) dispatch(deckSlice.actions.removed(id));
+  }
+};
+
 export const matchingCore: CoreContext = {
   slices: [dealingSlice],
   savedSlices: [deckSlice],
@@ -33,6 +42,12 @@ export const matchingCore: CoreContext = {
       listen({
         matcher: safetyApi.endpoints.unblockMember.matchFulfilled,
         effect: () => void dispatch(refreshDeck()),
+      }),
+    );
+    dispatch(
+      listen({
+        predicate: (_, now, before) => selectMatches(now) !== selectMatches(before),
+        effect: () => dispatch(dropMatchedCards),
       }),
     );
     return [receivedInvites, newestMatches, ownUsage].map((query) => dispatch(query.watch()));

@@ -30,7 +30,7 @@ async function callAsModerator<Op extends Operation>(
 const moderating = <Op extends Operation>(operation: Op) =>
   running<OutputOf<Op>, InputOf<Op>>((input, ports) => callAsModerator(ports, operation, input));
 
-const TAG = 'Moderation';
+export const TAG = 'Moderation';
 type After = ModerationCursor | null;
 
 const deciding = <Op extends Operation>(operation: Op) => ({

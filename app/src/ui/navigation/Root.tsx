@@ -10,6 +10,7 @@ import { OpeningScreen } from './OpeningScreen';
 import { screensFor } from './screens';
 import { SLOTS } from './slots';
 import { SplashEnd } from './splash';
+import { stackSiblings } from './stackSiblings';
 import { TabsScreen } from './TabsScreen';
 import { useProfileLanguage, useServerClock, useStanding } from './useStanding';
 
@@ -49,7 +50,7 @@ export function Root() {
 
 function Screens({ standing }: { standing: Standing }) {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false }} UNSTABLE_router={stackSiblings}>
       {isInside(standing) && <Stack.Screen name="Tabs" component={TabsScreen} />}
       {screensFor(standing).map(({ name, component, options }) => (
         <Stack.Screen

@@ -1,12 +1,18 @@
 import { suggestionFields } from '@bahane/domain';
+import { pick } from 'es-toolkit/object/pick';
 import { useEffect } from 'react';
-import { shelfApi } from '../../../core/catalogue';
-import { useAppNavigation } from '../../runtime';
+import { ownSuggestions, shelfApi } from '../../../core/catalogue';
+import { useAppNavigation, useLive } from '../../runtime';
 import { BLANK_COFFEE, useCoffeeForm } from './useCoffeeForm';
 
 export function useSuggestion(gtin: string) {
   const navigation = useAppNavigation();
-  const { control, handleSubmit, formState } = useCoffeeForm(BLANK_COFFEE, suggestionFields);
+  // After a rejection, the author starts from what they sent.
+  const earlier = useLive(ownSuggestions).data?.find((own) => own.gtin === gtin);
+  const { control, handleSubmit, formState } = useCoffeeForm(
+    { ...BLANK_COFFEE, ...(earlier && pick(earlier, ['name', 'brandName'])) },
+    suggestionFields,
+  );
   const [suggest, { data: outcome, error, isLoading }] = shelfApi.useSuggestCoffeeMutation();
 
   // Somebody else's suggestion of this code was approved while the member typed.

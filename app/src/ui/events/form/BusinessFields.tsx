@@ -1,7 +1,7 @@
 import { earlyAccessEnd, TICKET_NOTE_LENGTH } from '@bahane/domain';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormTextField, SwitchRow } from '../../design';
+import { FormTextField, Notice, SwitchRow } from '../../design';
 import { useNow } from '../../runtime';
 import { useEventText } from '../useEventText';
 import type { EventFormControl } from './useEventForm';
@@ -16,7 +16,10 @@ export function BusinessFields({
   const { t } = useTranslation('events');
   const text = useEventText();
   const now = useNow();
-  const [time, visibility] = useWatch({ control, name: ['time', 'visibility'] });
+  const [time, visibility, matchIds] = useWatch({
+    control,
+    name: ['time', 'visibility', 'matchIds'],
+  });
   const { value, onChange } = useController({ control, name: 'earlyAccess' }).field;
   const opensAt = earlyAccessEnd(publishedAt ?? now, time.startsAt);
   const hasTime = opensAt > now;
@@ -42,6 +45,9 @@ export function BusinessFields({
           value={value && hasTime}
           onChange={onChange}
         />
+      )}
+      {visibility === 'public' && value && hasTime && matchIds.length > 0 && (
+        <Notice icon="crown" message={t('hosting.earlyInvitees')} />
       )}
     </>
   );

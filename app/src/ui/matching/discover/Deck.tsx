@@ -68,18 +68,20 @@ export function Deck() {
               )}
             </Row>
           </Stack>
-          <InviteButtons
-            leading={
-              <IconButton
-                icon="x"
-                large
-                label={t('discover.skip')}
-                onPress={() => top && swipes.swipe(top, 'skip')}
-              />
-            }
-            onInvite={() => top && swipes.swipe(top, 'invite')}
-            onAddNote={() => top && addNote(top)}
-          />
+          <Stack style={swipes.hasJustInvited && styles.deaf}>
+            <InviteButtons
+              leading={
+                <IconButton
+                  icon="x"
+                  large
+                  label={t('discover.skip')}
+                  onPress={() => top && swipes.swipe(top, 'skip')}
+                />
+              }
+              onInvite={() => top && swipes.swipe(top, 'invite')}
+              onAddNote={() => top && addNote(top)}
+            />
+          </Stack>
         </Stack>
       )}
       <SafetyMenu {...menu} member={top} />
@@ -90,5 +92,6 @@ export function Deck() {
 
 const styles = StyleSheet.create({
   deck: { paddingHorizontal: space.md, paddingTop: space.xxs },
+  deaf: { pointerEvents: 'none' },
   corner: { position: 'absolute', top: space.xs, right: space.xs },
 });

@@ -12,6 +12,9 @@ import { useWaitingInvites } from '../invites/useWaitingInvites';
 import type { Swipe } from './Stamp';
 import { useAllowance } from './useAllowance';
 
+/** An invite cannot be taken back, so a double tap must not send one to the next card too. */
+const DOUBLE_TAP_MS = 400;
+
 interface Layer {
   card: MemberCard;
   leaving?: Swipe;
@@ -28,6 +31,7 @@ export function useSwipes(cards: readonly MemberCard[]) {
   const waiting = useWaitingInvites();
   const { invite } = useInvite();
   const [flying, setFlying] = useState<Layer[]>([]);
+  const [hasJustInvited, setHasJustInvited] = useState(false);
 
   const invitedYou = ({ id }: MemberCard) => waiting.some(({ fromId }) => fromId === id);
   const needsPremium = (card: MemberCard) => allowance?.invitesLeft === 0 && !invitedYou(card);
@@ -49,8 +53,10 @@ export function useSwipes(cards: readonly MemberCard[]) {
       setFlying((layers) => [...layers, { card, leaving: way }]);
       if (cards[1]) announce(cards[1]);
     }
-    if (way === 'skip') dispatch(skipCard(card.id));
-    else void invite(card);
+    if (way === 'skip') return void dispatch(skipCard(card.id));
+    setHasJustInvited(true);
+    setTimeout(() => setHasJustInvited(false), DOUBLE_TAP_MS);
+    void invite(card);
   }
 
   // Drawing the card beneath can wait until the new top card is on screen.
@@ -64,6 +70,7 @@ export function useSwipes(cards: readonly MemberCard[]) {
     land: ({ id }: MemberCard) =>
       setFlying((layers) => layers.filter(({ card }) => card.id !== id)),
     invitedYou,
+    hasJustInvited,
     withInviteFor,
     canInvite,
     swipe: (card: MemberCard, way: Swipe) =>

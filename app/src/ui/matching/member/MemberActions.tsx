@@ -1,4 +1,5 @@
 import type { MemberSummary, Relation } from '@bahane/domain';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, useSheet } from '../../design';
 import { useAppNavigation } from '../../runtime';
@@ -18,10 +19,20 @@ function InviteStranger({ member }: { member: MemberSummary }) {
   );
 }
 
+/** Goes back to the chat if the member came from it. */
+function OpenChat(chat: { matchId: string }) {
+  const { t } = useTranslation('matching');
+  const navigation = useAppNavigation();
+  const open = () => {
+    const behind = navigation.getState().routes.findLast(({ name }) => name === 'Chat');
+    navigation.navigate('Chat', chat, { pop: isEqual(behind?.params, chat) });
+  };
+  return <Button label={t('invites.openChat')} icon="message-circle" onPress={open} />;
+}
+
 /** What the viewer can do next, given where the two stand. */
 export function MemberActions({ member, relation }: { member: MemberSummary; relation: Relation }) {
   const { t } = useTranslation('matching');
-  const navigation = useAppNavigation();
   switch (relation.kind) {
     case 'stranger':
       return <InviteStranger member={member} />;
@@ -29,9 +40,7 @@ export function MemberActions({ member, relation }: { member: MemberSummary; rel
       return <Notice tone="success" message={t('invite.waiting', { name: member.displayName })} />;
     case 'invitedYou':
       return <AnswerButtons inviteId={relation.inviteId} name={member.displayName} />;
-    case 'matched': {
-      const openChat = () => navigation.popTo('Chat', { matchId: relation.matchId });
-      return <Button label={t('invites.openChat')} icon="message-circle" onPress={openChat} />;
-    }
+    case 'matched':
+      return <OpenChat matchId={relation.matchId} />;
   }
 }

@@ -9,7 +9,11 @@ export function useAdminQueue() {
   const rows = pagedRows(moderationApi.useQueueInfiniteQuery(kind));
   return {
     kind,
-    setKind,
+    // The list is fetched afresh, and its count must agree with it.
+    setKind: (chosen: QueueKind) => {
+      setKind(chosen);
+      void recount();
+    },
     counts,
     otherWithWork: QUEUE_KINDS.find((other) => other !== kind && counts?.[other]),
     list: { ...rows, onRefresh: () => Promise.all([rows.onRefresh(), recount()]) },

@@ -24,7 +24,10 @@ export const en = {
     },
     eventInvite: { label: 'Meetup invites', hint: 'A match invites you to a meetup' },
     reminder: { label: 'Reminders', hint: 'An event that you joined is coming up' },
-    eventChange: { label: 'Changes of plan', hint: 'A new time, a new place or a cancellation' },
+    eventChange: {
+      label: 'Changes of plan',
+      hint: 'A new time or place, a cancellation, and who is coming to a small meetup',
+    },
     seatOpen: { label: 'Open seats', hint: 'A seat opens at a full event that you’re waiting for' },
     review: {
       label: 'Your suggestions',

@@ -1,20 +1,16 @@
-import { cityById, locateCity, MAP_ZOOM, type Position } from '@bahane/domain';
+import { cityById, MAP_ZOOM, type Position } from '@bahane/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import { useState } from 'react';
-import { selectOwnProfile } from '../../../core/account';
-import { selectDevicePosition, type MapCamera } from '../../../core/places';
-import type { State } from '../../../core/runtime';
+import { selectViewpoint } from '../../../core/account';
+import type { MapCamera } from '../../../core/places';
 import { useAppSelector } from '../../runtime';
 
 const ISTANBUL = '34';
 
-const selectOpeningCamera = createSelector(
-  [selectDevicePosition, (state: State) => selectOwnProfile(state)?.cityId ?? ISTANBUL],
-  (position, cityId): MapCamera =>
-    position && locateCity(position)
-      ? { centre: position, zoom: MAP_ZOOM.district }
-      : { centre: cityById(cityId).centre, zoom: MAP_ZOOM.city },
-);
+const selectOpeningCamera = createSelector([selectViewpoint], (viewpoint): MapCamera => ({
+  centre: viewpoint?.position ?? cityById(ISTANBUL).centre,
+  zoom: viewpoint?.isCityCentre === false ? MAP_ZOOM.district : MAP_ZOOM.city,
+}));
 
 /** Opens on `focus`, or else around the member, or else on their city. A new `focus` moves it. */
 export function useMapCamera(focus?: MapCamera) {

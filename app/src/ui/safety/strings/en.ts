@@ -4,7 +4,7 @@ export const en = {
     action: 'Block',
     title: 'Block {{name}}?',
     message:
-      'You won’t see each other anywhere on Bahane, and any chat between you ends. We won’t tell them.',
+      'You won’t see each other anywhere on Bahane, and any chat between you ends. If you share a small meetup you leave it, or they do if you’re the host. We won’t tell them.',
     done: '{{name}} is blocked.',
     failed: '{{name}} isn’t blocked yet.',
   },

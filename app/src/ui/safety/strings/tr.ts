@@ -6,7 +6,7 @@ export const tr: typeof en = {
     action: 'Engelle',
     title: '{{name}} engellensin mi?',
     message:
-      'Bahane’de birbirinizi hiçbir yerde görmezsiniz, varsa sohbetiniz de kapanır. Ona haber vermeyiz.',
+      'Bahane’de birbirinizi hiçbir yerde görmezsiniz, varsa sohbetiniz de kapanır. Aynı küçük buluşmadaysanız sen ayrılırsın; ev sahibi sensen o ayrılır. Ona haber vermeyiz.',
     done: '{{name}} engellendi.',
     failed: '{{name}} engellenemedi.',
   },
