@@ -21,18 +21,19 @@ import { webcam } from './standIns/webcam/webcam';
 /** The real adapters wherever a browser can run them, and stand-ins for the rest. */
 export function browserPorts(): Ports {
   const { connection, ports } = emulatedFirebase(browserSessionPersistence);
+  const clock = serverClock(Date);
   return {
     ...ports,
     identity: withLinkLogin(ports.identity),
     documents: countingReads(ports.documents),
-    clock: serverClock(Date),
+    clock,
     device: withAirplaneMode({ ...expoDevice(), ...browserSystem }, connection.firestore),
     haptics: { play: noop },
     storage: tabStorage,
     crashes: { report: (error) => reportError(error) },
     publisher: DEV_PUBLISHER,
     locator: switchedLocator,
-    billing: fakeBilling,
+    billing: fakeBilling(clock),
     push: browserPush(),
     MapView: LibreMapView,
     camera: webcam(),

@@ -1,5 +1,5 @@
 import type { Billing, OwnedPurchase } from '@bahane/app/src/core/membership';
-import { DAY, SECOND, type PaidTier } from '@bahane/domain';
+import { DAY, SECOND, type Clock, type PaidTier } from '@bahane/domain';
 import { delay } from 'es-toolkit';
 import { readSwitches } from './switches';
 
@@ -15,8 +15,8 @@ const inAccount = slot(() => localStorage, 'bahane.purchase');
 const onPhone = slot(() => sessionStorage, 'bahane.purchase');
 const awaitingApproval = slot(() => sessionStorage, 'bahane.pendingPurchase');
 
-function invent(tier: PaidTier, accountToken: string): OwnedPurchase {
-  const token = `fake:${accountToken}:${tier}:${Date.now() + 30 * DAY}`;
+function invent(tier: PaidTier, accountToken: string, now: number): OwnedPurchase {
+  const token = `fake:${accountToken}:${tier}:${now + 30 * DAY}`;
   return { receipt: { store: 'apple', token }, tier, isFinished: false };
 }
 
@@ -31,7 +31,7 @@ export function approvePendingPurchase() {
 }
 
 /** A store whose next answer the dev console chooses. */
-export const fakeBilling: Billing = {
+export const fakeBilling = (clock: Clock): Billing => ({
   getOffers: () =>
     Promise.resolve([
       { tier: 'premium', price: '₺149,99' },
@@ -43,11 +43,11 @@ export const fakeBilling: Billing = {
     if (script === 'failure') throw new Error('The store is scripted to fail');
     if (script === 'cancel') return 'cancelled';
     if (script === 'pending') {
-      awaitingApproval.write(invent(tier, accountToken));
+      awaitingApproval.write(invent(tier, accountToken, clock.now()));
       return 'pending';
     }
     if (script === 'delay') await delay(SLOW_STORE);
-    own(invent(tier, accountToken));
+    own(invent(tier, accountToken, clock.now()));
     return 'purchased';
   },
 
@@ -66,4 +66,4 @@ export const fakeBilling: Billing = {
     window.addEventListener(UPDATED, onUpdate);
     return () => window.removeEventListener(UPDATED, onUpdate);
   },
-};
+});

@@ -1,3 +1,4 @@
 export * from './block';
 export * from './operations';
+export * from './readyReasons';
 export * from './report';

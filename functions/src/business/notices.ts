@@ -1,4 +1,4 @@
-import { BUSINESS_PANEL_PATH, type Language, type NoticeText } from '@bahane/domain';
+import { BUSINESS_PANEL_PATH, reasonIn, type Language, type NoticeText } from '@bahane/domain';
 import type { Notice } from '../notifications';
 
 const panelNotice = (texts: Record<Language, NoticeText>): Notice => ({
@@ -15,8 +15,8 @@ export const claimApprovedNotice = (name: string) =>
 
 export const claimRejectedNotice = (name: string, reason: string) =>
   panelNotice({
-    tr: { title: 'Başvurunu onaylayamadık', body: `${name}: ${reason}` },
-    en: { title: 'We couldn’t approve your claim', body: `${name}: ${reason}` },
+    tr: { title: 'Başvurunu onaylayamadık', body: `${name}: ${reasonIn('tr', reason)}` },
+    en: { title: 'We couldn’t approve your claim', body: `${name}: ${reasonIn('en', reason)}` },
   });
 
 export const handedOverNotice = (name: string) =>

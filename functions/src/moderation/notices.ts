@@ -1,4 +1,4 @@
-import { SANCTION_PATH, type Language, type NoticeText } from '@bahane/domain';
+import { SANCTION_PATH, reasonIn, type Language, type NoticeText } from '@bahane/domain';
 import type { Notice } from '../notifications';
 
 const notice = (
@@ -25,8 +25,8 @@ export const approvalNotice = (name: string, path: string) =>
 
 export const rejectionNotice = (name: string, reason: string, path: string) =>
   notice('review', path, {
-    tr: { title: 'Önerini ekleyemedik', body: `${name}: ${reason}` },
-    en: { title: 'We couldn’t add your suggestion', body: `${name}: ${reason}` },
+    tr: { title: 'Önerini ekleyemedik', body: `${name}: ${reasonIn('tr', reason)}` },
+    en: { title: 'We couldn’t add your suggestion', body: `${name}: ${reasonIn('en', reason)}` },
   });
 
 // These two show on a lock screen, so the particulars stay in the app.

@@ -32,7 +32,7 @@ it('carries an invite, its acceptance and an unmatch to both phones', async () =
   await adas.until(() => matchesOn(adas).length === 0);
 });
 
-it('drops the card of someone who was invited unknown to this phone, once it learns of it', async () => {
+it('keeps the deck and an open card in step with invites that this phone did not send', async () => {
   const [bora, can] = await addCrowd(stage, alike(2));
   const ada = await stage.addMember();
   const phone = await openDiscover(stage, ada);
@@ -42,6 +42,10 @@ it('drops the card of someone who was invited unknown to this phone, once it lea
   expect(phone.ids()).toEqual([can.id]);
   await invite(can, ada);
   await phone.until(() => phone.ids().length === 0);
+
+  await invite(bora, ada);
+  const openCard = matchingApi.endpoints.openCard.select(bora.id);
+  await phone.until((state) => openCard(state).data.relation.kind === 'matched');
 });
 
 it('stops counting an invite when it expires, with no word from the server', async () => {

@@ -8,7 +8,7 @@ import { receivedInvites } from './live';
 const { chargedElsewhere, putBack, removed } = deckSlice.actions;
 const { inviteBegan, inviteEnded } = dealingSlice.actions;
 
-const RELATION_TAG = 'Relation';
+export const RELATION_TAG = 'Relation';
 const changesRelation = { invalidatesTags: [RELATION_TAG] } as const;
 
 /** The card leaves the deck at once, and comes back unless the invite went out or never can. */

@@ -1,7 +1,7 @@
-import { listen, type CoreContext, type State, type UseCase } from '../runtime';
-import { memberBlocked, safetyApi } from '../safety';
-import { dealingSlice, refreshDeck } from './dealingSlice';
+import type { CoreContext } from '../runtime';
+import { dealingSlice } from './dealingSlice';
 import { deckSlice } from './deckSlice';
+import { followRelations } from './followRelations';
 import { newestMatches, ownUsage, receivedInvites } from './live';
 
 export { refreshDeck } from './dealingSlice';
@@ -19,37 +19,11 @@ export {
 export { selectAllowance, selectDeck } from './selectors';
 export { watchDeck } from './watchDeck';
 
-const selectMatches = (state: State) => newestMatches.select(state).data?.rows;
-
-const dropMatchedCards: UseCase = (dispatch, getState) => {
-  const matchedIds = selectMatches(getState())?.flatMap(({ memberIds }) => memberIds);
-  for (const { id } of getState().deck.cards) {
-    if (matchedIds?.includes(id)) dispatch(deckSlice.actions.removed(id));
-  }
-};
-
 export const matchingCore: CoreContext = {
   slices: [dealingSlice],
   savedSlices: [deckSlice],
   start(dispatch) {
-    dispatch(
-      listen({
-        actionCreator: memberBlocked,
-        effect: ({ payload }) => void dispatch(deckSlice.actions.removed(payload.memberId)),
-      }),
-    );
-    dispatch(
-      listen({
-        matcher: safetyApi.endpoints.unblockMember.matchFulfilled,
-        effect: () => void dispatch(refreshDeck()),
-      }),
-    );
-    dispatch(
-      listen({
-        predicate: (_, now, before) => selectMatches(now) !== selectMatches(before),
-        effect: () => dispatch(dropMatchedCards),
-      }),
-    );
+    dispatch(followRelations);
     return [receivedInvites, newestMatches, ownUsage].map((query) => dispatch(query.watch()));
   },
 };

@@ -1,7 +1,7 @@
-import type { Claim } from '@bahane/domain';
+import { reasonIn, type Claim } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
 import { Badge, Button, Card, REVIEW_LOOKS, Row, Stack, Text, useSheet } from '../../design';
-import { useAppNavigation, useTimeText } from '../../runtime';
+import { useAppNavigation, useLanguage, useTimeText } from '../../runtime';
 import { HoldingPicture } from '../HoldingPicture';
 import { ReleaseSheet } from './ReleaseSheet';
 
@@ -9,6 +9,7 @@ import { ReleaseSheet } from './ReleaseSheet';
 export function ClaimCard({ claim: { target, name, reason, createdAt } }: { claim: Claim }) {
   const { t } = useTranslation('business');
   const navigation = useAppNavigation();
+  const language = useLanguage();
   const { format } = useTimeText();
   const withdrawal = useSheet();
   const status = reason ? 'rejected' : 'pending';
@@ -22,7 +23,9 @@ export function ClaimCard({ claim: { target, name, reason, createdAt } }: { clai
         </Stack>
       </Row>
       <Text tone="secondary">
-        {reason ?? t('claim.sentOn', { day: format(createdAt, 'date') })}
+        {reason
+          ? reasonIn(language, reason)
+          : t('claim.sentOn', { day: format(createdAt, 'date') })}
       </Text>
       <Row gap="xs" wrap>
         <Button

@@ -1,6 +1,7 @@
 import {
   CLAIM_EVIDENCE_LENGTH,
   claimFields,
+  reasonIn,
   type Claim,
   type Holding,
   type Venue,
@@ -10,7 +11,13 @@ import { useTranslation } from 'react-i18next';
 import { businessApi, ownClaims } from '../../../core/business';
 import { catalogueApi } from '../../../core/catalogue';
 import { Card, FormTextField, Notice, Row, Text } from '../../design';
-import { resolverOf, useAppNavigation, useLive, type ScreenProps } from '../../runtime';
+import {
+  resolverOf,
+  useAppNavigation,
+  useLanguage,
+  useLive,
+  type ScreenProps,
+} from '../../runtime';
 import { useVenue } from '../../spots';
 import { FormScreen } from '../FormScreen';
 import { HoldingPicture } from '../HoldingPicture';
@@ -24,6 +31,7 @@ interface Subject {
 function ClaimForm({ target, page, earlier }: Subject & { earlier?: Claim }) {
   const { t } = useTranslation('business');
   const navigation = useAppNavigation();
+  const language = useLanguage();
   const [claim] = businessApi.useClaimHoldingMutation();
   const form = useForm({
     resolver: resolverOf(claimFields),
@@ -47,7 +55,11 @@ function ClaimForm({ target, page, earlier }: Subject & { earlier?: Claim }) {
         <Text tone="secondary">{t(`claim.gains.${target.kind}`)}</Text>
       </Card>
       {earlier?.reason ? (
-        <Notice tone="danger" title={t('claim.status.rejected')} message={earlier.reason} />
+        <Notice
+          tone="danger"
+          title={t('claim.status.rejected')}
+          message={reasonIn(language, earlier.reason)}
+        />
       ) : null}
       {earlier?.status === 'pending' && <Notice icon="clock" message={t('claim.waiting')} />}
       {page.ownerId !== null && <Notice tone="warning" message={t('claim.contested')} />}

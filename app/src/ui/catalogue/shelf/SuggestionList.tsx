@@ -1,4 +1,4 @@
-import { printGtin, type CoffeeSuggestion } from '@bahane/domain';
+import { printGtin, reasonIn, type CoffeeSuggestion } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
 import { ownSuggestions } from '../../../core/catalogue';
 import {
@@ -12,13 +12,14 @@ import {
   Stack,
   Text,
 } from '../../design';
-import { dotted, useAppNavigation, useLive, useTimeText } from '../../runtime';
+import { dotted, useAppNavigation, useLanguage, useLive, useTimeText } from '../../runtime';
 import { useScanAction } from '../ScanButton';
 
 function SuggestionCard({ suggestion }: { suggestion: CoffeeSuggestion }) {
   const { name, brandName, gtin, status, reason, coffeeId, createdAt } = suggestion;
   const { t } = useTranslation('catalogue');
   const navigation = useAppNavigation();
+  const language = useLanguage();
   const time = useTimeText();
   return (
     <Card gap="sm" aria-label={name}>
@@ -30,7 +31,7 @@ function SuggestionCard({ suggestion }: { suggestion: CoffeeSuggestion }) {
         <Text variant="subheading">{name}</Text>
         <Text tone="secondary">{dotted(brandName, printGtin(gtin))}</Text>
       </Stack>
-      {reason ? <Text>{t('suggest.reason', { reason })}</Text> : null}
+      {reason ? <Text>{t('suggest.reason', { reason: reasonIn(language, reason) })}</Text> : null}
       {status === 'approved' && (
         <Button
           compact

@@ -25,7 +25,9 @@ export function useLeaving() {
   return {
     manageSubscription: isSubscribed ? () => billing.manage() : undefined,
     pause: profile?.status === 'active' && !profile.paused ? pause : undefined,
-    deleteAccount: () => attempt(deleteAccount(undefined)),
+    deleteAccount: async () => {
+      if (await attempt(deleteAccount(undefined))) showToast(t('deletion.done'));
+    },
     isDeleting,
   };
 }

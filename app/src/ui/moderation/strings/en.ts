@@ -1,3 +1,4 @@
+import { READY_REASONS } from '@bahane/domain';
 import { forMembers } from './members.en';
 
 export const en = {
@@ -115,16 +116,16 @@ export const en = {
     noBreach: { label: 'No breach', text: 'Nothing here is against the rules.' },
     handled: { label: 'Already handled', text: 'Dealt with under an earlier report.' },
     abuse: { label: 'Abuse', text: 'Insults, threats and harassment have no place on Bahane.' },
-    spam: { label: 'Spam', text: 'Bahane isn’t for advertising, selling or asking for money.' },
+    spam: { label: 'Spam', text: READY_REASONS.spam.en },
     sexual: { label: 'Sexual', text: 'Sexual content isn’t allowed on Bahane.' },
     fake: {
       label: 'Identity',
       text: 'Members must be 18 or over and use their own name and photo.',
     },
-    closed: { label: 'Out of date', text: 'This is closed or no longer available.' },
-    duplicate: { label: 'Duplicate', text: 'This is already on Bahane.' },
-    unverified: { label: 'Can’t verify', text: 'We couldn’t confirm these details.' },
-    notCoffee: { label: 'Not coffee', text: 'This barcode doesn’t belong to a coffee.' },
+    closed: { label: 'Out of date', text: READY_REASONS.closed.en },
+    duplicate: { label: 'Duplicate', text: READY_REASONS.duplicate.en },
+    unverified: { label: 'Can’t verify', text: READY_REASONS.unverified.en },
+    notCoffee: { label: 'Not coffee', text: READY_REASONS.notCoffee.en },
     appeal: { label: 'Appeal upheld', text: 'The member’s appeal was upheld.' },
     served: { label: 'Long enough', text: 'The suspension has lasted long enough.' },
   },

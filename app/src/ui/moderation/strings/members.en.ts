@@ -48,6 +48,7 @@ export const forMembers = {
     before: 'Before you go',
     pause: 'Pause my profile instead',
     pauseHint: 'Nobody new sees you, and your chats stay.',
+    done: 'Your account is deleted.',
     paused: 'Your profile is paused. Come back any time from Settings.',
     action: 'Delete my account',
     confirmTitle: 'Delete your account?',

@@ -50,6 +50,7 @@ export const forMembers: typeof en = {
     before: 'Gitmeden önce',
     pause: 'Silmek yerine mola ver',
     pauseHint: 'Yeni kişilere görünmezsin, sohbetlerin kalır.',
+    done: 'Hesabın silindi.',
     paused: 'Profilin molada. İstediğin zaman Ayarlar’dan dönebilirsin.',
     action: 'Hesabımı sil',
     confirmTitle: 'Hesabın silinsin mi?',

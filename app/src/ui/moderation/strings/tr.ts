@@ -1,3 +1,4 @@
+import { READY_REASONS } from '@bahane/domain';
 import type { en } from './en';
 import { forMembers } from './members.tr';
 
@@ -116,16 +117,16 @@ export const tr: typeof en = {
     noBreach: { label: 'İhlal yok', text: 'Kurallara aykırı bir şey yok.' },
     handled: { label: 'Zaten çözüldü', text: 'Önceki bir şikâyetle sonuçlandırıldı.' },
     abuse: { label: 'Taciz', text: 'Bahane’de hakarete, tehdide ve tacize yer yok.' },
-    spam: { label: 'Spam', text: 'Bahane reklam yapma, satış ya da para isteme yeri değil.' },
+    spam: { label: 'Spam', text: READY_REASONS.spam.tr },
     sexual: { label: 'Cinsel içerik', text: 'Bahane’de cinsel içerik paylaşılamaz.' },
     fake: {
       label: 'Kimlik',
       text: 'Üyeler 18 yaşını doldurmuş olmalı, kendi adını ve fotoğrafını kullanmalı.',
     },
-    closed: { label: 'Güncel değil', text: 'Kapanmış ya da artık bulunmuyor.' },
-    duplicate: { label: 'Zaten var', text: 'Bu zaten Bahane’de kayıtlı.' },
-    unverified: { label: 'Doğrulanamadı', text: 'Bu bilgileri doğrulayamadık.' },
-    notCoffee: { label: 'Kahve değil', text: 'Bu barkod bir kahveye ait değil.' },
+    closed: { label: 'Güncel değil', text: READY_REASONS.closed.tr },
+    duplicate: { label: 'Zaten var', text: READY_REASONS.duplicate.tr },
+    unverified: { label: 'Doğrulanamadı', text: READY_REASONS.unverified.tr },
+    notCoffee: { label: 'Kahve değil', text: READY_REASONS.notCoffee.tr },
     appeal: { label: 'İtiraz haklı', text: 'Üyenin itirazı haklı bulundu.' },
     served: { label: 'Süre yeterli', text: 'Askıda geçen süre yeterli görüldü.' },
   },

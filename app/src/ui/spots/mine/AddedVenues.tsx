@@ -1,11 +1,12 @@
-import type { VenueSubmission } from '@bahane/domain';
+import { reasonIn, type VenueSubmission } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
 import { Badge, ListRow, REVIEW_LOOKS, RowGroup, Section } from '../../design';
-import { useAppNavigation, useTimeText } from '../../runtime';
+import { useAppNavigation, useLanguage, useTimeText } from '../../runtime';
 
 export function AddedVenues({ submissions }: { submissions: VenueSubmission[] }) {
   const { t } = useTranslation('spots');
   const navigation = useAppNavigation();
+  const language = useLanguage();
   const { day } = useTimeText();
   return (
     <Section title={t('mine.added')}>
@@ -14,7 +15,7 @@ export function AddedVenues({ submissions }: { submissions: VenueSubmission[] })
           <ListRow
             key={id}
             title={name}
-            subtitle={reason ?? day(createdAt, 'date')}
+            subtitle={reason ? reasonIn(language, reason) : day(createdAt, 'date')}
             trailing={<Badge {...REVIEW_LOOKS[status]} label={t(`mine.status.${status}`)} />}
             onPress={
               status === 'approved'
