@@ -24,6 +24,11 @@ export function withAirplaneMode(device: Device, firestore: Firestore): Device {
       stopWatching();
     };
   };
-  watchConnection((online) => void (online ? enableNetwork : disableNetwork)(firestore));
+  // Enabling a network that is enabled already would break Firestore's listeners.
+  let wasOnline = true;
+  watchConnection((online) => {
+    if (online !== wasOnline) void (online ? enableNetwork : disableNetwork)(firestore);
+    wasOnline = online;
+  });
   return { ...device, watchConnection };
 }

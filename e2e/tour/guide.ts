@@ -23,23 +23,28 @@ export async function walk(page: Page, stops: Stop[], words: Words, folder: stri
   const loading = page.getByRole('progressbar', { name: design.loading });
   const busy = page.locator('[aria-busy=true]:visible');
   const banner = page.getByRole('status').getByText(design.offline.banner);
+  const retry = page.getByRole('button', { name: design.retry });
   const alert = page.getByRole('alert');
   /** What proves that a picture shows the state it is named for. */
   const signs: Record<string, Locator> = {
     loading,
-    failed: page.getByRole('button', { name: design.retry }),
+    failed: retry,
     unreachable: banner,
     offline: banner,
     invalid: alert,
     unsaved: alert,
   };
 
-  async function arrive({ state, steps }: Stop) {
+  async function arrive({ screen, state, steps }: Stop) {
     for (const step of steps) await take(page, step);
     if (state !== 'loading') await expect(loading.or(busy)).toHaveCount(0);
     if (state === 'offline') await setSwitches(page, { offline: true });
     const sign = signs[state.split(' ')[0]];
-    if (sign) await expect.soft(sign.first(), `it is ${state}`).toBeVisible();
+    if (sign) await expect.soft(sign.first(), `${screen} is ${state}`).toBeVisible();
+    else await expect.soft(retry.or(banner), `${screen}: ${state} has loaded`).toHaveCount(0);
+    await page.waitForFunction(() =>
+      [...document.querySelectorAll('video')].every((camera) => camera.currentTime > 0),
+    );
   }
 
   async function show({ width, textScale }: (typeof VIEWS)[number]) {

@@ -58,8 +58,9 @@ export function layoutFaults() {
       range.setStart(node, index);
       range.setEnd(node, index + word.length);
       const box = range.getBoundingClientRect();
-      if (range.getClientRects().length > 1 && box.height > range.getClientRects()[0].height)
-        faults.add(`Split: ${word}`);
+      const isSplit = box.height > range.getClientRects()[0]?.height;
+      // An e-mail address has no better place to break.
+      if (isSplit && !textContent.includes('@')) faults.add(`Split: ${word}`);
       else if (isCutOff(box, element, 'X') || isCutOff(box, element, 'Y'))
         faults.add(`Cut off: ${textContent}`);
     }

@@ -56,6 +56,7 @@ export function SafetyMenu({
     },
     member && {
       label: t('block.action'),
+      subtitle: title && member.displayName,
       icon: 'slash',
       danger: true,
       onPress: () => setBlocking(member),

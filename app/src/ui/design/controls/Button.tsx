@@ -33,12 +33,14 @@ export function Button({
   ...tappable
 }: ButtonProps) {
   const { control, tones } = useSurface();
-  const { fill, ink } = {
+  const looks = {
     filled: { fill: colors.accent, ink: colors.backdrop },
     tonal: { fill: control, ink: tones.primary },
     text: { fill: undefined, ink: tones.accent },
     danger: { fill: colors.danger, ink: colors.backdrop },
-  }[variant];
+  };
+  // A faded accent would leave its dark label unreadable.
+  const { fill, ink } = looks[disabled && !busy && variant !== 'text' ? 'tonal' : variant];
 
   return (
     <Tappable

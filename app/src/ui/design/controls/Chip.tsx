@@ -95,6 +95,7 @@ const styles = StyleSheet.create({
     minWidth: size.target,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: space.xxs,
   },
   pill: {
     justifyContent: 'center',

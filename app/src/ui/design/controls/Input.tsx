@@ -15,7 +15,7 @@ export function Input({ invalid, style, onFocus, onBlur, ...input }: InputProps)
   const { control, hairline, tones } = useSurface();
   const [focused, setFocused] = useState(false);
   const Box = useBottomSheetInternal(true) ? BottomSheetTextInput : TextInput;
-  const edge = focused ? colors.accent : hairline;
+  const edge = focused ? tones.secondary : hairline;
 
   return (
     <Box

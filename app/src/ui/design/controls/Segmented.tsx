@@ -65,7 +65,8 @@ export function Segmented<Value extends string | number>({
 const styles = StyleSheet.create({
   track: { borderRadius: radius.pill },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: size.target,
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,6 +4,7 @@ import { Stack } from '../foundation/Stack';
 import { Sheet, type Closable } from './Sheet';
 
 export interface MenuAction extends Omit<Action, 'busy'> {
+  subtitle?: string;
   danger?: boolean;
 }
 

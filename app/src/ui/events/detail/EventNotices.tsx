@@ -10,7 +10,6 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../design';
 import { PushPrompt } from '../../notifications';
 import { useNow } from '../../runtime';
-import { AlertOffer } from '../now/AlertOffer';
 import { useEventText } from '../useEventText';
 
 /** The one thing, if any, that the member should know or turn on for this event. */
@@ -32,8 +31,7 @@ export function EventNotices({ event, awaitsSeat }: EventDetail) {
       />
     );
   }
-  if (event.isCoffeeNow) return isGoing(event) ? null : <AlertOffer />;
-  if (!isGoing(event)) return null;
+  if (event.isCoffeeNow || !isGoing(event)) return null;
   return (
     <PushPrompt
       dismissible

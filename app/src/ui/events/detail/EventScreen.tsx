@@ -5,6 +5,7 @@ import { IconButton, Screen, Section, Text, useSheet } from '../../design';
 import { useNow, type ScreenProps } from '../../runtime';
 import { SafetyMenu } from '../../safety';
 import { EventCover } from '../artwork/EventCover';
+import { AlertOffer } from '../now/AlertOffer';
 import { ArrivalChoice } from './ArrivalChoice';
 import { Attendees } from './Attendees';
 import { EventHeadline } from './EventHeadline';
@@ -60,6 +61,7 @@ function EventPage({ detail }: { detail: EventDetail }) {
           canRemove={isHost && isOn}
         />
         {event.isCoffeeNow && planActions}
+        {event.isCoffeeNow && !isGoing(event) && <AlertOffer />}
         <EventPlace event={event} />
       </Screen>
       {isHost ? (

@@ -1,9 +1,4 @@
-import {
-  EVENT_DESCRIPTION_LENGTH,
-  EVENT_TITLE_LENGTH,
-  EVENT_VISIBILITIES,
-  type BrewMethod,
-} from '@bahane/domain';
+import { EVENT_DESCRIPTION_LENGTH, EVENT_VISIBILITIES, type BrewMethod } from '@bahane/domain';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +14,7 @@ import { useTier } from '../../membership';
 import { BusinessFields } from './BusinessFields';
 import { SeatsField, TimeField, TypeField, WhereField } from './fields';
 import { InviteeField } from './InviteeField';
+import { TitleField } from './TitleField';
 import { useEventForm, type EventFormOptions } from './useEventForm';
 
 interface EventFormProps extends EventFormOptions {
@@ -60,13 +56,7 @@ export function EventForm({
       }
     >
       {notice}
-      <FormTextField
-        control={control}
-        name="title"
-        label={t('form.title')}
-        placeholder={t('form.titleExample')}
-        limit={EVENT_TITLE_LENGTH.max}
-      />
+      <TitleField control={control} />
       <TimeField control={control} />
       <WhereField control={control} sharedMethods={sharedMethods} />
       <Controller

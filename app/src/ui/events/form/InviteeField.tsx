@@ -76,7 +76,9 @@ export function InviteeField({ value, onChange, invitedIds, hideLabel }: Invitee
                 variant="caption"
                 tone={isChosen ? 'primary' : 'secondary'}
                 align="center"
-                numberOfLines={2}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.4}
+                style={styles.name}
               >
                 {member.displayName}
               </Text>
@@ -90,6 +92,7 @@ export function InviteeField({ value, onChange, invitedIds, hideLabel }: Invitee
 
 const styles = StyleSheet.create({
   guest: { width: 72, alignItems: 'center', gap: space.xxs },
+  name: { maxWidth: '100%' },
   tick: {
     position: 'absolute',
     top: 32,

@@ -2,9 +2,11 @@ import type { MemberCard } from '@bahane/domain';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { MemberAvatar, useOwnProfile } from '../../account';
 import {
   colors,
   radius,
+  Row,
   ScoreRing,
   Sheet,
   size,
@@ -28,9 +30,11 @@ export interface DeckCardProps {
   covered: boolean;
 }
 
-function ExplainedScore({ card: { score }, covered }: Omit<DeckCardProps, 'invitedYou'>) {
+function ExplainedScore({ card, covered }: Omit<DeckCardProps, 'invitedYou'>) {
   const { t } = useTranslation('matching');
   const explanation = useSheet();
+  const viewer = useOwnProfile();
+  const { score } = card;
   const value = score.total;
   return (
     <>
@@ -43,6 +47,11 @@ function ExplainedScore({ card: { score }, covered }: Omit<DeckCardProps, 'invit
         <ScoreRing value={value} parts={scoreParts(score)} size={80} waiting={covered} />
       </Tappable>
       <Sheet {...explanation} title={t('score.title', { value })}>
+        <Row aria-hidden gap="xs" justify="center">
+          <MemberAvatar member={viewer} size={64} />
+          <ScoreRing value={value} parts={scoreParts(score)} size={96} />
+          <MemberAvatar member={card} size={64} />
+        </Row>
         <ScoreBreakdown score={score} />
       </Sheet>
     </>
