@@ -17,8 +17,11 @@ const isOperatorsToFix = (error: unknown): error is Error =>
     'code' in error &&
     /^(ERR_PARSE_ARGS|ENOENT|EISDIR|EACCES)/.test(String(error.code)));
 
-export function runScript(main: () => Promise<void>): void {
-  main().catch((error: unknown) => {
+export function runScript(
+  command: (args: string[]) => Promise<void>,
+  args = process.argv.slice(2),
+): Promise<void> {
+  return command(args).catch((error: unknown) => {
     console.error(isOperatorsToFix(error) ? error.message : error);
     process.exitCode = 1;
   });

@@ -1,5 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { pipeline } from 'node:stream';
+import { stripVTControlCharacters } from 'node:util';
 import { searchWordsOf } from '@bahane/domain';
 import { CsvError, parse, type Options } from 'csv-parse';
 import { mapValues, noop, sumBy } from 'es-toolkit';
@@ -30,7 +31,7 @@ async function* recordsOf(file: string, options: Options) {
   let line = 1;
   try {
     for await (const record of records) {
-      yield { line, values: record.map((value) => value.trim()) };
+      yield { line, values: record.map((value) => stripVTControlCharacters(value).trim()) };
       line += 1 + sumBy(record, (value) => value.match(/\r\n|\n|\r/g)?.length ?? 0);
     }
   } catch (error) {

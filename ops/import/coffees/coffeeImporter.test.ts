@@ -31,6 +31,7 @@ it.each(
     'spaces around separators': table([HEADER, ...ROWS], ' , '),
     'Windows line ends': table([HEADER, ...ROWS], ',', '\r\n'),
     'a byte-order mark': `\ufeff${CLEAN}`,
+    'terminal colours': CLEAN.replace(/name|Harman/g, '\x1b[32m$&\x1b[0m'),
     'UTF-16': Buffer.from(`\ufeff${CLEAN}`, 'utf16le'),
     'Turkish headings in capitals': table([
       ['BARKOD', 'ÜRÜN ADI', 'KAVURUCU', 'MENŞEİ', 'İŞLEM', 'NOTALAR'],

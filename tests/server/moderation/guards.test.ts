@@ -1,9 +1,9 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
 import { moderationOperations, REPORT_TARGET_TYPES } from '@bahane/domain';
 import { OPERATIONS } from '@bahane/functions/src/createServer';
 import { reportTargetFor } from '@bahane/functions/src/safety';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { adminCommand } from '../../../ops/adminCommand';
+import { operate } from '../../support/operator';
 import { outcomeOf, useStage } from '../../support/stage';
 import { communityOn } from './community';
 
@@ -42,7 +42,7 @@ test('every admin operation needs the claim, the role and an active account', as
 });
 
 test('every operation has a rate limit, unless it only reads or is bounded as noted', () => {
-  const onlyReads = /^(list|get|read|count|map)[A-Z]|^suggestCoffeeNowCafe$/;
+  const onlyReads = /^(list|get|read|count|map|tell)[A-Z]|^suggestCoffeeNowCafe$/;
   const bounded = {
     checkIn: 'writes a few times a day at most',
     openCard: 'counts against the day’s profiles',
@@ -75,24 +75,24 @@ test.each(REPORT_TARGET_TYPES)(
 );
 
 test('the operator’s script grants and revokes the role, and explains a mistake', async () => {
-  const script = (...args) =>
-    promisify(execFile)(process.execPath, ['--import', 'tsx', 'ops/admin.ts', ...args], {
-      env: { ...process.env, GCLOUD_PROJECT: stage.projectId },
-    });
+  vi.stubEnv('GCLOUD_PROJECT', stage.projectId);
+  onTestFinished(vi.unstubAllEnvs);
+  const script = (...args) => operate(adminCommand, ...args);
   const [member, witness] = await Promise.all([stage.addMember({ id: 'irem' }), addAdmin()]);
   const roles = async () => [
     (await profileOf(member))?.role,
     (await stage.backend.auth.getUser(member.id)).customClaims?.role,
   ];
 
-  const [granted] = await Promise.all([
-    script('grant', ' İREM@Bahane.test'),
-    expect(script('grant', 'nobody@bahane.test')).rejects.toMatchObject({
-      code: 1,
-      stderr: expect.stringContaining('No member has the address'),
-    }),
-  ]);
-  expect(granted.stdout).toBe('irem@bahane.test is now a moderator.\n');
+  for (const [args, exitCode, message] of [
+    [['promote', 'irem@bahane.test'], 1, 'Usage'],
+    [['grant', 'irem'], 1, 'is not an e-mail address'],
+    [['grant', 'nobody@bahane.test'], 1, 'No member has the address'],
+    [['grant', ' İREM@Bahane.test'], 0, 'irem@bahane.test is now a moderator.'],
+    [['grant', 'irem@bahane.test'], 0, 'was already a moderator.'],
+  ]) {
+    expect(await script(...args)).toEqual({ exitCode, lines: [expect.stringContaining(message)] });
+  }
   expect(await roles()).toEqual(['admin', 'admin']);
   await script('revoke', 'irem@bahane.test');
   expect(await roles()).toEqual(['user', 'user']);
