@@ -15,6 +15,7 @@ export { changeProfile, writeProfile } from './changeProfile';
 export { photos } from './collections';
 export { newProfile } from './createProfile';
 export { encodePhoto } from './encodePhoto';
+export { queueAppleRevocation } from './providers/appleRevocation';
 export { relaySignIn } from './providers/relaySignIn';
 export { readProfiles } from './readProfiles';
 export { serveLegalPage } from './serveLegalPage';

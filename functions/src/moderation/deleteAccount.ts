@@ -1,5 +1,5 @@
 import { moderationOperations } from '@bahane/domain';
-import { barAddress, writeProfile } from '../account';
+import { barAddress, queueAppleRevocation, writeProfile } from '../account';
 import { addressKeyOf, commitIfUnchanged, operation, profiles } from '../runtime';
 
 /** Hides the member and ends their sign-in. `eraseDeletedMembers` removes the rest. */
@@ -17,6 +17,8 @@ export const deleteAccount = operation(
         after: { ...before, status: 'deleted', deletedAt: clock.now(), photoId: null, cell: null },
       });
     });
+    // Someone who never finished onboarding has no Profile, and so gets no erasure.
+    await queueAppleRevocation(backend, id);
     await auth.deleteUsers([id]);
   },
 );

@@ -122,3 +122,12 @@ test('deleting the account revokes Apple’s token', async () => {
     `refresh-${emailOf(member.id)}`,
   );
 });
+
+test('so does deleting it before onboarding is finished', async () => {
+  const email = 'undecided@bahane.test';
+  await redeem(await backInApp('apple', { email }));
+  const { uid: id } = await stage.backend.auth.getUserByEmail(email);
+  await stage.call({ id }, moderationOperations.deleteAccount, {});
+  await stage.runJobs();
+  expect(await (await fetch(`${PROVIDER}/revoke`)).json()).toContain(`refresh-${email}`);
+});
