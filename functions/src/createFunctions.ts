@@ -16,13 +16,21 @@ type Page = (backend: Backend, request: Request, response: Response) => Promise<
 export const PAGES = { photo: servePhoto, legal: serveLegalPage, [SIGN_IN_RELAY]: relaySignIn };
 
 const JOB_TIMEOUT_SECONDS = 540;
+export const MEMORY_MIB = 512;
+/** On one instance. Each may bring a photo, and all of those must fit its memory. */
+export const CALLS_AT_ONCE = 30;
 
 /** Services in, Cloud Functions out. `connect` waits for an instance, where secrets exist. */
 export function createFunctions(connect: () => Services, secrets: string[] = []) {
   const server = once(() => createServer(connect()));
   onInit(server);
 
-  const options = { region: REGION, memory: '512MiB', secrets } as const;
+  const options = {
+    region: REGION,
+    memory: `${MEMORY_MIB}MiB`,
+    concurrency: CALLS_AT_ONCE,
+    secrets,
+  } as const;
   const callables = uniq(OPERATIONS.map(({ contract }) => callableFor(contract))).map(
     (name) => [name, onCall<unknown>(options, (request) => answerCall(server(), request))] as const,
   );

@@ -4,8 +4,9 @@ import { z } from 'zod/v3';
 export const PHOTO_EDGES = { full: 1080, thumb: 192 } as const;
 export type PhotoSize = keyof typeof PHOTO_EDGES;
 
-// The phone resizes a photo before it uploads, so real uploads stay far below both.
-export const PHOTO_MAX_PIXELS = 25_000_000;
-const PHOTO_MAX_BASE64_LENGTH = 4_000_000;
+// The phone resizes a photo before it uploads, so real uploads stay below both.
+// Larger ones could exhaust the function's memory.
+export const PHOTO_MAX_PIXELS = 3_000_000;
+const PHOTO_MAX_BASE64_LENGTH = 1_500_000;
 
 export const photoUploadSchema = z.string().min(1).max(PHOTO_MAX_BASE64_LENGTH);

@@ -1,5 +1,4 @@
 import { scheduleInOutage } from '@bahane/domain';
-import { chunk } from 'es-toolkit';
 import { warn } from 'firebase-functions/logger';
 import { commitIfUnchanged, readAll, runAll, type Backend, type Job } from '../runtime';
 import { purchaseRef, purchases, type Purchase } from './collections';
@@ -13,12 +12,10 @@ const CHECKS_AT_ONCE = 10;
 /** Finds renewals, expiries, refunds and tier changes by asking the stores again. */
 export const recheckSubscriptions: Job = async (backend) => {
   const due = purchases(backend.db).where('checkAt', '<=', backend.clock.now());
-  for (const some of chunk(await readAll(due.limit(CHECKS_PER_RUN)), CHECKS_AT_ONCE)) {
-    await runAll(
-      backend,
-      some.map((purchase) => () => recheck(backend, purchase)),
-    );
-  }
+  const checks = (await readAll(due.limit(CHECKS_PER_RUN))).map(
+    (purchase) => () => recheck(backend, purchase),
+  );
+  await runAll(backend, checks, CHECKS_AT_ONCE);
 };
 
 async function recheck(backend: Backend, purchase: Purchase): Promise<void> {

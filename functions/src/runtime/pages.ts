@@ -19,9 +19,11 @@ export async function* pagesOf<Doc extends object>(
 }
 
 export async function deleteAll<Doc extends object>(query: Query<Doc, Doc>): Promise<void> {
-  for await (const page of pagesOf(query)) {
-    const batch = query.firestore.batch();
-    for (const { ref } of page) batch.delete(ref);
-    await batch.commit();
-  }
+  // Names only: a page of photos would fill the memory.
+  const { docs } = await query.select().limit(PAGE_SIZE).get();
+  if (docs.length === 0) return;
+  const batch = query.firestore.batch();
+  for (const { ref } of docs) batch.delete(ref);
+  await batch.commit();
+  if (docs.length === PAGE_SIZE) return deleteAll(query);
 }

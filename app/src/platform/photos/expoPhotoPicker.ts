@@ -13,7 +13,9 @@ export const expoPhotoPicker: PhotoPicker = {
 
     const editor = ImageManipulator.manipulate(picked.uri);
     const longerEdge = picked.width >= picked.height ? 'width' : 'height';
-    if (picked[longerEdge] > PHOTO_EDGES.full) editor.resize({ [longerEdge]: PHOTO_EDGES.full });
+    // The system gives 0 for a size that it does not know.
+    const isLarge = picked[longerEdge] === 0 || picked[longerEdge] > PHOTO_EDGES.full;
+    if (isLarge) editor.resize({ [longerEdge]: PHOTO_EDGES.full });
     const image = await editor.renderAsync();
     const saved = await image.saveAsync({
       format: SaveFormat.JPEG,

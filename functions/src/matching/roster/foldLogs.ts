@@ -1,5 +1,5 @@
 import { editsBySheet, rewriteSheet, type RosterEdit, type RosterSheet } from '@bahane/domain';
-import { sortBy, uniq } from 'es-toolkit';
+import { limitAsync, sortBy, uniq } from 'es-toolkit';
 import { FieldValue, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { commitIfUnchanged, readAll, runAll, type Backend, type Change } from '../../runtime';
 import { rosterLogs, rosters, rosterSheets, type RosterLog } from '../collections';
@@ -7,6 +7,10 @@ import { pack, unpack } from './packed';
 
 /** Keeps a commit well below Firestore's 10 MB. */
 const SHEETS_PER_COMMIT = 50;
+/** Each holds a commit's sheets in memory, and every city and every erasure may want one. */
+const FOLDS_AT_ONCE = 2;
+
+export const foldCity = limitAsync(foldAll, FOLDS_AT_ONCE);
 
 /** Moves logged edits onto their sheets. Searches are right without it; it keeps them cheap. */
 export async function foldRosterLogs(backend: Backend): Promise<void> {
@@ -17,7 +21,7 @@ export async function foldRosterLogs(backend: Backend): Promise<void> {
   );
 }
 
-export async function foldCity(backend: Backend, cityId: string): Promise<void> {
+async function foldAll(backend: Backend, cityId: string): Promise<void> {
   const { db } = backend;
   const isDone = await commitIfUnchanged(db, async (change) => {
     // The contents are read first: a run that holds stale logs then loses the race for them.
@@ -28,6 +32,7 @@ export async function foldCity(backend: Backend, cityId: string): Promise<void> 
       sheets,
       logs.flatMap((log) => log.data().entries),
     );
+    if (logs.length === 0) return true;
     const taken = due.slice(0, SHEETS_PER_COMMIT);
 
     const untouched = sheets.filter((sheet) => !taken.some((each) => each.sheet === sheet));
@@ -49,7 +54,7 @@ export async function foldCity(backend: Backend, cityId: string): Promise<void> 
     for (const log of logs) change.afterCommit(() => trimLog(log, folded));
     return taken.length === due.length;
   });
-  if (!isDone) await foldCity(backend, cityId);
+  if (!isDone) await foldAll(backend, cityId);
 }
 
 async function replaceSheet(
