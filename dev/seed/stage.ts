@@ -14,7 +14,13 @@ import { addMember, type MemberSpec } from './account';
 export type Stage = ReturnType<typeof openStage>;
 
 /** A member, or just an id for someone without a Profile, or null for someone signed out. */
-type Actor = { id: string; role?: string } | null;
+export type Actor = { id: string; role?: string } | null;
+
+export const credentialsOf = (actor: Actor, ip = 'local') => ({
+  uid: actor?.id ?? null,
+  hasAdminClaim: actor?.role === 'admin',
+  ip,
+});
 
 const overTheWire = (value: unknown): unknown => JSON.parse(JSON.stringify(value ?? null));
 
@@ -31,9 +37,9 @@ export function openStage({
     actor: Actor,
     operation: Op,
     input: InputOf<Op>,
-    ip = 'local',
+    ip?: string,
   ) {
-    const credentials = { uid: actor?.id ?? null, hasAdminClaim: actor?.role === 'admin', ip };
+    const credentials = credentialsOf(actor, ip);
     try {
       return overTheWire(
         await server.call(operation.name, credentials, overTheWire(input)),

@@ -1,18 +1,23 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { context } from 'esbuild';
+import { context, type BuildOptions } from 'esbuild';
 import manifest from '../../functions/package.json';
 import { ROOT } from './paths';
 
+const { dependencies } = manifest;
+
+export const SERVER_BUNDLING: BuildOptions = {
+  bundle: true,
+  platform: 'node',
+  external: [...Object.keys(dependencies), 'google-gax'],
+};
+
 /** Bundles the dev entry of the functions into `folder`, as a package that the emulator can load. */
 export async function bundleDevFunctions(folder: string, { watch }: { watch: boolean }) {
-  const { dependencies } = manifest;
   const bundler = await context({
     entryPoints: [join(ROOT, 'dev/functions/index.ts')],
     outfile: join(folder, 'index.js'),
-    bundle: true,
-    platform: 'node',
-    external: [...Object.keys(dependencies), 'google-gax'],
+    ...SERVER_BUNDLING,
   });
   const stop = () => bundler.dispose();
   try {
