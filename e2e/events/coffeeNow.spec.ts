@@ -37,7 +37,7 @@ test('Coffee now: two taps open a table, a neighbour joins from the push, and th
   await shot(neighbour, 'coffee-now-joined');
 
   await expect(host.getByText('2 of 4 seats taken')).toBeVisible();
-  await expect(host.getByText('On the way')).toBeVisible();
+  await expect(host.getByText('On the way', { exact: true })).toBeVisible();
   await shot(host, 'coffee-now-hosting');
 });
 
