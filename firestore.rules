@@ -149,10 +149,11 @@ service cloud.firestore {
       }
 
       allow read: if isOwner(memberId);
-      // The other member of the chat reads the mark, to show "Seen".
-      allow get: if hasChat(channelId);
+      // The other member of the chat reads the mark, to show "Seen", unless it was made in private.
+      allow get: if hasChat(channelId) && (resource == null || !resource.data.get('isPrivate', false));
       allow create, update: if isOwner(memberId)
-        && request.resource.data.diff(resource == null ? {} : resource.data).affectedKeys().hasOnly(['readUpTo', 'hasUnread'])
+        && request.resource.data.diff(resource == null ? {} : resource.data).affectedKeys().hasOnly(['readUpTo', 'hasUnread', 'isPrivate'])
+        && request.resource.data.get('isPrivate', false) is bool
         && request.resource.data.readUpTo is number
         && request.resource.data.get('hasUnread', true) in [true, !isAllRead(request.resource.data)]
         && hasChat(channelId);

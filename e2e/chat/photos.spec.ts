@@ -4,7 +4,7 @@ import { addMatch } from '../../dev/seed/matching';
 import { expect, shot, test } from '../support';
 import { button } from './chatScreen';
 
-test('a Premium member sends a plan and a photo, which a Free member can open but not answer in kind', async ({
+test('a Premium member sends a plan and a photo, which a Free member can open, and answer in kind after buying', async ({
   stage,
   phone,
 }) => {
@@ -21,7 +21,11 @@ test('a Premium member sends a plan and a photo, which a Free member can open bu
   await button(premium, 'Add a photo').click();
   await expect(button(premium, 'Send photo')).toBeInViewport();
   await shot(premium, 'chat-photo-confirm');
-  await premium.route('**/api', (route) => route.abort());
+  await premium.route('**/api', async (route) => {
+    if (!route.request().postData()?.includes('sendPhoto')) return route.fallback();
+    await expect(button(premium, /Uploading \d+ KB/)).toBeVisible();
+    return route.abort();
+  });
   await button(premium, 'Send photo').click();
   await expect(button(premium, 'Not sent — retry')).toBeVisible();
   await premium.unrouteAll();
@@ -40,4 +44,5 @@ test('a Premium member sends a plan and a photo, which a Free member can open bu
   await button(free, 'Close').click();
   await button(free, 'Add a photo').click();
   await expect(free).toHaveURL(/reason=photos/);
+  await Promise.all([free.waitForEvent('filechooser'), button(free, 'Get Premium').click()]);
 });

@@ -8,12 +8,18 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { relaySignIn, serveLegalPage, servePhoto } from './account';
 import { answerCall } from './answerCall';
 import { createServer, OPERATIONS, TRIGGERS } from './createServer';
+import { serveEventLink } from './events';
 import { CADENCES, type Backend } from './runtime';
 import type { Services } from './services';
 
 type Page = (backend: Backend, request: Request, response: Response) => Promise<void> | void;
 
-export const PAGES = { photo: servePhoto, legal: serveLegalPage, [SIGN_IN_RELAY]: relaySignIn };
+export const PAGES = {
+  photo: servePhoto,
+  legal: serveLegalPage,
+  event: serveEventLink,
+  [SIGN_IN_RELAY]: relaySignIn,
+};
 
 const JOB_TIMEOUT_SECONDS = 540;
 export const MEMORY_MIB = 512;

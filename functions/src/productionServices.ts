@@ -34,7 +34,11 @@ export function productionServices(environment: NodeJS.ProcessEnv): Services {
     clock: Date,
     random: cryptoRandom,
     hashSecret: settings.HASH_SECRET,
-    publisher: { name: settings.PUBLISHER, email: settings.CONTACT_EMAIL },
+    publisher: {
+      name: settings.PUBLISHER,
+      email: settings.CONTACT_EMAIL,
+      downloadUrl: settings.DOWNLOAD_URL,
+    },
     mail: smtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
     push: phonePush({
       ios: apnsSender({ key: settings.APNS_KEY, keyId: settings.APNS_KEY_ID, teamId }),

@@ -18,6 +18,7 @@ export const settingsSchema = secrets.extend({
   GCLOUD_PROJECT: text,
   PUBLISHER: text,
   CONTACT_EMAIL: z.string().email(),
+  DOWNLOAD_URL: z.string().url(),
   MAIL_FROM: text,
   APPLE_TEAM_ID: text,
   APNS_KEY_ID: text,

@@ -59,6 +59,7 @@ it('loads without settings, and declares each function in Frankfurt with the sec
     photo: 'page',
     legal: 'page',
     signInRelay: 'page',
+    event: 'page',
     announceMessage: 'messageThrottles/{memberId}',
     everyMinute: '* * * * *',
     everyHour: '0 * * * *',
@@ -93,6 +94,7 @@ it('refuses the receipts of the billing stand-in without asking a store', async 
     ...mapValues(settingsSchema.shape, (_, name) => (name.endsWith('_KEY') ? key : 'a'.repeat(32))),
     SMTP_URL: `smtp://${confined.env.GCE_METADATA_HOST}`,
     CONTACT_EMAIL: 'merhaba@bahane.test',
+    DOWNLOAD_URL: 'https://bahane.test',
   });
 
   const receipt = 'fake:account:business:4102444800000';

@@ -77,7 +77,9 @@ export const accountOperations = defineOperations({
   },
   editProfile: {
     access: 'member',
-    input: profileFields.extend({ language, paused: z.boolean(), hidden: z.boolean() }).partial(),
+    input: profileFields
+      .extend({ language, paused: z.boolean(), hidden: z.boolean(), hidesSeen: z.boolean() })
+      .partial(),
     output: returns(),
     refusals: ['not-a-photo'],
     rate: perHour(60),

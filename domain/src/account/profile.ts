@@ -22,6 +22,8 @@ export interface Profile extends Taste {
   paused: boolean;
   /** Shown only to people whom the member invites. */
   hidden: boolean;
+  /** Matches are not told when the member has read their messages. */
+  hidesSeen?: boolean;
   role: 'user' | 'admin';
   status: 'active' | 'suspended' | 'deleted';
   termsAcceptedAt: number;

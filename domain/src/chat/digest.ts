@@ -16,10 +16,12 @@ export interface LastMessage extends Arrival, Pick<Message, 'kind'> {
 
 /** `inboxes/{uid}/chats/{matchId}`: one member's row for one chat. */
 export interface ChatDigest {
-  /** The read mark. The member writes it, and `hasUnread` with it. */
+  /** The read mark. The member writes it, and the next two with it. */
   readUpTo?: number;
   /** Lets a query find the unread chats, however old. */
   hasUnread?: boolean;
+  /** The mark was made with "Seen" off, so the rules keep the digest from the other member. */
+  isPrivate?: boolean;
   last?: LastMessage;
   /** Listed, not counted, so that a message that is recorded twice or late still counts once. */
   arrivals?: Arrival[];

@@ -23,6 +23,7 @@ import { endEvents, sendReminders } from './sweeps';
 export { attendanceOf, attendances, events, eventSeats } from './collections';
 export { newEvent, resolvePlace } from './plan';
 export { newAttendance } from './seats';
+export { serveEventLink } from './serveEventLink';
 export { readViewer, readVisibleEvent } from './viewer';
 export { storedEventOf } from './writeEvent';
 

@@ -10,3 +10,4 @@ export { addressKeyOf, fingerprint } from './fingerprint';
 export { CADENCES, runAll, type Cadence, type Job } from './jobs';
 export { operation } from './operation';
 export { deleteAll, pagesOf, readAll } from './pages';
+export { sendWebPage } from './webPage';

@@ -50,6 +50,13 @@ export const rows: Row[] = [
   },
   {
     ...digest,
+    when: 'after a read with "Seen" off',
+    data: { readUpTo: 1, isPrivate: true },
+    given: activeChat,
+    allow: { get: ['owner'], list: ['owner'], create: ['owner'], update: ['owner'] },
+  },
+  {
+    ...digest,
     when: 'after an unmatch or a block',
     given: endedFor([]),
     allow: { get: ['owner'], list: ['owner'] },

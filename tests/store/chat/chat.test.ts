@@ -1,7 +1,10 @@
+import { selectOwnProfile } from '@bahane/app/src/core/account';
 import {
   chatApi,
+  digestPath,
   draftChanged,
   followChat,
+  liveDigest,
   markRead,
   selectChats,
   selectDraft,
@@ -11,7 +14,12 @@ import {
   sendMessage,
 } from '@bahane/app/src/core/chat';
 import { Failure } from '@bahane/app/src/core/runtime';
-import { AUTO_RESEND_WITHIN, MESSAGE_RATE, MESSAGES_PER_PAGE } from '@bahane/domain';
+import {
+  accountOperations,
+  AUTO_RESEND_WITHIN,
+  MESSAGE_RATE,
+  MESSAGES_PER_PAGE,
+} from '@bahane/domain';
 import { chatDigests, messages, messageThrottles } from '@bahane/functions/src/chat/collections';
 import { readAll } from '@bahane/functions/src/runtime';
 import { Timestamp } from 'firebase-admin/firestore';
@@ -163,4 +171,20 @@ it('offline, the list and the chat stay, and reading clears the badge and is tol
   await expect
     .poll(() => readAll(chatDigests(stage.db, ada.id)))
     .toMatchObject([{ readUpTo: sentAt }]);
+});
+
+it('with "Seen" off, a read never reaches the other phone, though it was already listening', async () => {
+  await openChat();
+  const boras = await openPhone(stage, bora);
+  const path = digestPath(ada.id, match.id);
+  const receipt = () => liveDigest.select(boras.state(), path);
+  boras.dispatch(liveDigest.watch(path));
+  phone.dispatch(markRead(match.id, 1));
+  await boras.until(() => receipt().data?.readUpTo === 1);
+
+  await stage.call(ada, accountOperations.editProfile, { hidesSeen: true });
+  await phone.until((state) => selectOwnProfile(state)?.hidesSeen);
+  phone.dispatch(markRead(match.id, 2));
+  await boras.until(() => receipt().problem);
+  expect(receipt()).toMatchObject({ data: { readUpTo: 1 }, problem: { code: 'forbidden' } });
 });

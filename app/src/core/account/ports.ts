@@ -28,8 +28,7 @@ declare module '../runtime/ports' {
   interface Ports {
     identity: Identity;
     authoriser: Authoriser;
-    /** `downloadUrl` is where someone without the app can get it. */
-    publisher: Publisher & { downloadUrl: string };
+    publisher: Publisher;
     photoPicker: PhotoPicker;
   }
 }

@@ -15,7 +15,7 @@ export type { OutboxEntry } from './outbox';
 export { chatPhotosApi, imageUri, sendPhoto } from './photos';
 export type * from './ports';
 export { markRead } from './readMarks';
-export { discardMessage, sendDraft, sendMessage } from './sending';
+export { discardMessage, selectMessageUnderWay, sendDraft, sendMessage } from './sending';
 export { selectTimeline, type MessageRow, type TimelineRow } from './timeline';
 
 export const chatCore: CoreContext = {

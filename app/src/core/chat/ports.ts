@@ -9,7 +9,7 @@ export interface Messages {
   markRead(
     memberId: string,
     matchId: string,
-    mark: { readUpTo: number; hasUnread: boolean },
+    mark: { readUpTo: number; hasUnread: boolean; isPrivate: boolean },
   ): Promise<void>;
 }
 

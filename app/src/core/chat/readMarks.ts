@@ -1,5 +1,6 @@
 import { unreadIn } from '@bahane/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { selectOwnProfile } from '../account';
 import { selectIsOnline, selectMemberId, triage, type UseCase } from '../runtime';
 import { selectDigests } from './inbox';
 
@@ -21,8 +22,9 @@ export const markRead =
     const stored = selectDigests(state).find(({ id }) => id === matchId);
     if (readUpTo <= (stored?.readUpTo ?? 0) || !selectIsOnline(state)) return;
     const hasUnread = unreadIn({ ...stored, readUpTo }).length > 0;
+    const isPrivate = selectOwnProfile(state)?.hidesSeen ?? false;
     messages
-      .markRead(selectMemberId(state), matchId, { readUpTo, hasUnread })
+      .markRead(selectMemberId(state), matchId, { readUpTo, hasUnread, isPrivate })
       .catch((error: unknown) => triage(error, crashes));
   };
 

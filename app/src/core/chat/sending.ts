@@ -7,6 +7,7 @@ import {
   selectIsOnline,
   selectMemberId,
   triage,
+  type State,
   type UseCase,
 } from '../runtime';
 import { draftChanged, selectDraft } from './drafts';
@@ -31,13 +32,16 @@ export const sendDraft =
 
 export const discardMessage = (id: string) => removed([id]);
 
+export const selectMessageUnderWay = ({ outbox }: State) =>
+  outbox.find(({ status }) => status === 'sending');
+
 /** One at a time: they keep their order, and each needs the throttle as the last one left it. */
 const sendWaiting: UseCase<Promise<void>> = async (
   dispatch,
   getState,
   { messages, server, crashes },
 ) => {
-  const next = () => getState().outbox.find(({ status }) => status === 'sending');
+  const next = () => selectMessageUnderWay(getState());
   try {
     for (let message = next(); message; message = next()) {
       if (message.kind === 'photo') await server.call(chatOperations.sendPhoto, message);

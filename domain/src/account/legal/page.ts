@@ -5,6 +5,8 @@ export type LegalPageName = (typeof LEGAL_PAGES)[number];
 export interface Publisher {
   name: string;
   email: string;
+  /** Where someone without the app can get it. */
+  downloadUrl: string;
 }
 
 export interface LegalPage {

@@ -42,6 +42,13 @@ export function SettingsScreen() {
             value={preferences.hidden}
             onChange={(hidden) => change({ hidden })}
           />
+          <SwitchRow
+            icon="message-circle"
+            label={t('settings.seen')}
+            hint={t('settings.seenHint')}
+            value={!preferences.hidesSeen}
+            onChange={(showsSeen) => change({ hidesSeen: !showsSeen })}
+          />
           <ListRow
             icon="slash"
             title={t('settings.blocked')}

@@ -3,7 +3,7 @@ import { accountApi } from '../../../core/account';
 import { useAttempt } from '../../runtime';
 import { useOwnProfile } from '../useOwnProfile';
 
-type Preferences = Pick<Profile, 'language' | 'paused' | 'hidden'>;
+type Preferences = Pick<Profile, 'language' | 'paused' | 'hidden' | 'hidesSeen'>;
 
 /** Settings that save as they are switched. A switch moves at once, and back if the save fails. */
 export function usePreferences() {

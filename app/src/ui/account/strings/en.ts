@@ -96,6 +96,8 @@ export const en = {
     pausedHint: 'Nobody new sees you. Your chats carry on.',
     hidden: 'Hidden mode',
     hiddenHint: 'Show me only to people I invite.',
+    seen: 'Show “Seen”',
+    seenHint: 'Your matches can tell when you’ve read their message.',
     blocked: 'Blocked members',
     notifications: 'Notifications',
     about: 'About Bahane',

@@ -94,6 +94,8 @@ export const tr: typeof en = {
     pausedHint: 'Yeni kişilere görünmezsin. Sohbetlerin sürer.',
     hidden: 'Gizli mod',
     hiddenHint: 'Seni yalnızca davet ettiklerin görür.',
+    seen: 'Görüldü bilgisi',
+    seenHint: 'Eşleştiğin kişiler mesajlarını okuduğunu görür.',
     blocked: 'Engellediklerim',
     notifications: 'Bildirimler',
     about: 'Bahane hakkında',

@@ -8,6 +8,7 @@ import { imageUri, type MessageRow } from '../../../core/chat';
 import { colors, Icon, radius, Row, space, Tappable, Text } from '../../design';
 import { useAppNavigation, useProblemText } from '../../runtime';
 import { useChatPhoto } from './useChatPhoto';
+import { usePhotoStage } from './usePhotoStage';
 
 const NARROWEST = 3 / 4;
 const WIDEST = 16 / 9;
@@ -35,8 +36,10 @@ export function PhotoBubble({
   const [wasTapped, setWasTapped] = useRecyclingState(false, [id]);
   const photo = useChatPhoto(matchId, id, wasTapped || (isOwn && !outgoing));
   const uri = outgoing?.kind === 'photo' ? imageUri('jpeg', outgoing.photo) : photo.uri;
-  const isBusy = photo.isFetching || outgoing?.status === 'sending';
-  const hint = photo.error ? problemText(photo.error) : t('photo.reveal');
+  const stage = usePhotoStage(outgoing) ?? (photo.isFetching ? t('photo.downloading') : undefined);
+  const isBusy = stage !== undefined;
+  const hint = stage ?? (photo.error ? problemText(photo.error) : t('photo.reveal'));
+  const isShown = Boolean(uri) && !isBusy;
 
   function press() {
     if (outgoing) onMenu();
@@ -47,7 +50,7 @@ export function PhotoBubble({
 
   return (
     <Tappable
-      aria-label={`${sender}: ${uri ? t('preview.photo') : hint}`}
+      aria-label={`${sender}: ${isShown ? t('preview.photo') : hint}`}
       aria-busy={isBusy}
       onPress={press}
       onLongPress={onMenu}
@@ -71,10 +74,13 @@ export function PhotoBubble({
           style={StyleSheet.absoluteFill}
         />
       ) : null}
-      {isBusy && <ActivityIndicator aria-hidden color={colors.text} style={styles.pill} />}
-      {!isBusy && !uri && (
+      {!isShown && (
         <Row gap="xs" style={styles.pill}>
-          <Icon name={photo.error ? 'refresh-cw' : 'eye'} size={16} />
+          {isBusy ? (
+            <ActivityIndicator aria-hidden color={colors.text} />
+          ) : (
+            <Icon name={photo.error ? 'refresh-cw' : 'eye'} size={16} />
+          )}
           <Text variant="label" style={styles.hint}>
             {hint}
           </Text>
