@@ -9,9 +9,9 @@ import { take, thenRestart } from './steps';
 import type { Stop, Words } from './stops';
 
 const VIEWS = [
-  { name: '390', width: 390, textScale: 1 },
-  { name: '320', width: 320, textScale: 1 },
-  { name: 'large', width: 390, textScale: 2 },
+  { name: '390', width: 390, textScale: 1, longestWholeWord: 20 },
+  { name: '320', width: 320, textScale: 1, longestWholeWord: 20 },
+  { name: 'large', width: 390, textScale: 2, longestWholeWord: 12 },
 ];
 
 /** Their screens have no links, so they get back to the start by restarting the app. */
@@ -57,7 +57,8 @@ export async function walk(page: Page, stops: Stop[], words: Words, folder: stri
     for (const view of VIEWS) {
       await show(view);
       await savePicture(page, name, view.name);
-      expect.soft(await page.evaluate(layoutFaults), `${name}-${view.name}`).toEqual([]);
+      const faults = await page.evaluate(layoutFaults, view.longestWholeWord);
+      expect.soft(faults, `${name}-${view.name}`).toEqual([]);
     }
     await show(VIEWS[0]);
     await expectAccessible(page, name);

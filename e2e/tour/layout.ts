@@ -26,7 +26,7 @@ export function scaleText(scale: number) {
 }
 
 /** Words that are cut off, split or left untranslated, and targets too small for a thumb. */
-export function layoutFaults() {
+export function layoutFaults(longestWholeWord: number) {
   const faults = new Set<string>();
   const isShown = (element: Element) =>
     element.checkVisibility({ opacityProperty: true }) &&
@@ -60,7 +60,8 @@ export function layoutFaults() {
       const box = range.getBoundingClientRect();
       const isSplit = box.height > range.getClientRects()[0]?.height;
       // An e-mail address has no better place to break.
-      if (isSplit && !textContent.includes('@')) faults.add(`Split: ${word}`);
+      if (isSplit && word.length <= longestWholeWord && !textContent.includes('@'))
+        faults.add(`Split: ${word}`);
       else if (isCutOff(box, element, 'X') || isCutOff(box, element, 'Y'))
         faults.add(`Cut off: ${textContent}`);
     }

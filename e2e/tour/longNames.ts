@@ -48,14 +48,21 @@ export async function addLongNames(stage: Stage) {
   const taste = { methods: [...BREW_METHODS], tasteNotes: [...TASTE_NOTES], isBarista: true };
   const mood = { mood: 'chatty', moodSetAt: now() } as const;
   const add = (spec) => stage.addMember({ ...taste, ...mood, cityId, position, ...spec });
-  const own = await add({ id: 'long', displayName: 'Ayşegül Sümeyye Karaosmanoğlu', tier: 'business' });
+  const own = await add({
+    id: 'long',
+    displayName: 'Ayşegül Sümeyye Karaosmanoğlu',
+    tier: 'business',
+  });
   const [friend, inviter, stranger, blocked] = await Promise.all(
     NAMES.map((displayName) => add({ displayName })),
   );
   const match = await addMatch(stage, own, friend);
   await addMessages(stage, match, [{ senderId: friend.id, text: WORDY, sentAt: now() }]);
   await call(inviter, matchingOperations.sendInvite, { memberId: own.id, message: WORDY });
-  await call(own, safetyOperations.blockMember, { memberId: blocked.id, knownAs: blocked.displayName });
+  await call(own, safetyOperations.blockMember, {
+    memberId: blocked.id,
+    knownAs: blocked.displayName,
+  });
 
   await addCatalogue(stage, [COFFEE]);
   const coffeeId = idOfNames(COFFEE.roaster, COFFEE.name);
@@ -71,8 +78,13 @@ export async function addLongNames(stage: Stage) {
 
   const place = { name: CAFE, position, address: 'Trabzon Bulvarı', methods: taste.methods };
   const { id: venueId } = await addVenue(stage, { ...place, hours: openOn(WEEKDAYS, 8, 22) });
-  for (const fan of [own, stranger]) await call(fan, spotsOperations.recommendVenue, { venueId, tip: WORDY });
-  await grantHolding(stage, own, { kind: 'venue', id: venueId }, PERSONAS.admin);
+  for (const fan of [own, stranger])
+    await call(fan, spotsOperations.recommendVenue, { venueId, tip: WORDY });
+  const owned = await addVenue(stage, {
+    name: 'Ahır Dağı Etekleri Üçüncü Dalga Kahvecisi ve Kitabevi',
+    position: { ...position, lat: position.lat + 0.02 },
+  });
+  await grantHolding(stage, own, { kind: 'venue', id: owned.id }, PERSONAS.admin);
   const brand = { kind: 'brand', id: idOfNames(COFFEE.roaster) } as const;
   await call(own, businessOperations.claimHolding, { target: brand, evidence: EVIDENCE });
   await call(own, spotsOperations.addVenue, {
@@ -87,7 +99,7 @@ export async function addLongNames(stage: Stage) {
     ...plan,
     type: 'cupping',
     time: { startsAt: now() + 4 * HOUR, endsAt: now() + 6 * HOUR },
-    earlyAccess: false,
+
     description: WORDY,
     matchIds: [match.id],
   });

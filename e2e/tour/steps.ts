@@ -10,7 +10,10 @@ const ROLES = ['button', 'tab', 'switch', 'checkbox', 'radio'] as const;
 
 /** One of the app's strings, whatever fills its gaps. */
 export const worded = (text: string, whole = false) => {
-  const pattern = text.split(/{{\w+}}/).map(escapeRegExp).join('.+');
+  const pattern = text
+    .split(/{{\w+}}/)
+    .map(escapeRegExp)
+    .join('.+');
   return new RegExp(whole ? `^${pattern}$` : pattern);
 };
 
@@ -51,10 +54,18 @@ export const switching = (changes: Parameters<typeof setSwitches>[1]) => (page: 
 
 export const filming = (code?: string) => () => film(code);
 
-export const scrolling = (by: number) => async (page: Page) => {
-  await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
-  await page.mouse.move(8, 400);
-  await page.mouse.wheel(0, by);
+async function scrollDown(to: number) {
+  for (const view of document.querySelectorAll('div'))
+    if (getComputedStyle(view).overflowY === 'auto') view.scrollTop = to;
+  await new Promise((drawn) => requestIdleCallback(drawn, { timeout: 1000 }));
+}
+
+/** More than once, since a page grows as its parts arrive. */
+export const scrolling = (to: number) => async (page: Page) => {
+  for (let times = 0; times < 3; times++) {
+    await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
+    await page.evaluate(scrollDown, to);
+  }
 };
 
 export const toTheEnd = scrolling(10_000);

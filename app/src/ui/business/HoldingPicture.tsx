@@ -1,5 +1,5 @@
 import type { HoldingKind } from '@bahane/domain';
-import { Avatar } from '../design';
+import { BrandThumb } from '../catalogue';
 import { VenueThumb } from '../spots';
 
 interface HoldingPictureProps {
@@ -9,5 +9,5 @@ interface HoldingPictureProps {
 }
 
 export function HoldingPicture({ kind, ...picture }: HoldingPictureProps) {
-  return kind === 'venue' ? <VenueThumb {...picture} /> : <Avatar {...picture} />;
+  return kind === 'venue' ? <VenueThumb {...picture} /> : <BrandThumb {...picture} />;
 }

@@ -1,9 +1,9 @@
 import type { Brand, Coffee, OriginSummary } from '@bahane/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, ListRow } from '../design';
+import { ListRow } from '../design';
 import { dotted, useAppNavigation } from '../runtime';
-import { CoffeeThumb, Thumbnail, THUMBNAIL_SIZE } from './artwork/Thumbnail';
+import { BrandThumb, CoffeeThumb, Thumbnail } from './artwork/Thumbnail';
 import { useOriginText } from './useOriginText';
 
 interface CoffeeRowProps {
@@ -42,15 +42,15 @@ export function OriginRow({ origin }: { origin: OriginSummary }) {
   );
 }
 
-export function BrandRow({ brand }: { brand: Brand }) {
+export function BrandRow({ brand, onPress }: { brand: Brand; onPress?: () => void }) {
   const { t } = useTranslation('catalogue');
   const navigation = useAppNavigation();
   return (
     <ListRow
       title={brand.name}
       subtitle={t(`brand.type.${brand.type}`)}
-      leading={<Avatar name={brand.name} size={THUMBNAIL_SIZE} />}
-      onPress={() => navigation.push('Brand', { brandId: brand.id })}
+      leading={<BrandThumb name={brand.name} />}
+      onPress={onPress ?? (() => navigation.push('Brand', { brandId: brand.id }))}
     />
   );
 }

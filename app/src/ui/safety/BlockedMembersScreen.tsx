@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Avatar,
   Button,
+  Card,
   ConfirmSheet,
   EmptyState,
   ListRow,
@@ -23,7 +24,7 @@ export function BlockedMembersScreen() {
       <PagedList
         items={members}
         keyOf={({ id }) => id}
-        gap="xxs"
+
         failed={isError}
         onRefresh={refetch}
         header={members?.length ? <Text tone="secondary">{t('blocked.intro')}</Text> : null}
@@ -35,21 +36,21 @@ export function BlockedMembersScreen() {
           />
         }
         renderItem={(member) => (
-          <ListRow
-            title={member.displayName}
-            subtitle={time.day(member.blockedAt, 'date')}
-            leading={<Avatar name={member.displayName} />}
-            trailing={
-              <Button
-                compact
-                variant="tonal"
-                label={t('unblock.action')}
-                aria-label={t('unblock.label', { name: member.displayName })}
-                disabled={!isOnline}
-                onPress={() => choose(member)}
-              />
-            }
-          />
+          <Card gap="xs">
+            <ListRow
+              title={member.displayName}
+              subtitle={time.day(member.blockedAt, 'date')}
+              leading={<Avatar name={member.displayName} />}
+            />
+            <Button
+              compact
+              variant="tonal"
+              label={t('unblock.action')}
+              aria-label={t('unblock.label', { name: member.displayName })}
+              disabled={!isOnline}
+              onPress={() => choose(member)}
+            />
+          </Card>
         )}
       />
       {chosen && (

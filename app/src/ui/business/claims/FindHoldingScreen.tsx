@@ -1,16 +1,13 @@
 import { HOLDING_KINDS, type HoldingKind } from '@bahane/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBrandSearch } from '../../catalogue';
+import { BrandRow, useBrandSearch } from '../../catalogue';
 import {
-  Avatar,
   EmptyState,
-  ListRow,
   PagedList,
   Screen,
   SearchField,
   Segmented,
-  size,
   Stack,
   Toolbar,
 } from '../../design';
@@ -48,7 +45,7 @@ function Venues({ text }: { text: string }) {
 }
 
 function Brands({ text }: { text: string }) {
-  const { t } = useTranslation(['business', 'catalogue']);
+  const { t } = useTranslation('business');
   const navigation = useAppNavigation();
   const brands = useBrandSearch(text);
   if (brands.length === 0) {
@@ -67,13 +64,11 @@ function Brands({ text }: { text: string }) {
   }
   return (
     <Stack gap="xxs">
-      {brands.map(({ id, name, type }) => (
-        <ListRow
-          key={id}
-          title={name}
-          subtitle={t(`catalogue:brand.type.${type}`)}
-          leading={<Avatar name={name} size={size.target} />}
-          onPress={() => navigation.navigate('Claim', { kind: 'brand', id })}
+      {brands.map((brand) => (
+        <BrandRow
+          key={brand.id}
+          brand={brand}
+          onPress={() => navigation.navigate('Claim', { kind: 'brand', id: brand.id })}
         />
       ))}
     </Stack>

@@ -2,10 +2,11 @@ import type { Coffee, OriginSummary } from '@bahane/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, Icon, radius, space, type IconName } from '../../design';
-import { Bag } from './Bag';
+import { Bag, plainBagOf } from './Bag';
 import { Landscape } from './Landscape';
 
 export const THUMBNAIL_SIZE = 64;
+const BAG_SHARE = 0.81;
 
 type Scenery = Pick<OriginSummary, 'id' | 'terrain'>;
 
@@ -21,9 +22,14 @@ export function sceneryOf({
     : { id: brand?.id ?? id, terrain: 'forest' };
 }
 
-export function Thumbnail({ id, terrain, children }: Scenery & { children?: ReactNode }) {
+export function Thumbnail({
+  id,
+  terrain,
+  size = THUMBNAIL_SIZE,
+  children,
+}: Scenery & { size?: number; children?: ReactNode }) {
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, { width: size, height: size }]}>
       <Landscape id={id} terrain={terrain} />
       {children}
     </View>
@@ -33,7 +39,15 @@ export function Thumbnail({ id, terrain, children }: Scenery & { children?: Reac
 export function CoffeeThumb({ coffee }: { coffee: Coffee }) {
   return (
     <Thumbnail {...sceneryOf(coffee)}>
-      <Bag coffee={coffee} height={52} />
+      <Bag coffee={coffee} height={THUMBNAIL_SIZE * BAG_SHARE} />
+    </Thumbnail>
+  );
+}
+
+export function BrandThumb({ name, size = THUMBNAIL_SIZE }: { name: string; size?: number }) {
+  return (
+    <Thumbnail id={name} terrain="forest" size={size}>
+      <Bag coffee={plainBagOf(name)} height={size * BAG_SHARE} />
     </Thumbnail>
   );
 }

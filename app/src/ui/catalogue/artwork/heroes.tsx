@@ -1,4 +1,4 @@
-import type { BrandSummary, Coffee } from '@bahane/domain';
+import type { Coffee } from '@bahane/domain';
 import { Bag, plainBagOf } from './Bag';
 import { Hero } from './Hero';
 import { sceneryOf } from './Thumbnail';
@@ -12,10 +12,10 @@ export function CoffeeHero({ coffee }: { coffee: Coffee }) {
 }
 
 /** A brand's first three coffees, with the first in the middle. */
-export function BrandHero({ brand, coffees = [] }: { brand: BrandSummary; coffees?: Coffee[] }) {
-  const [first = plainBagOf(brand.name), second, third] = coffees;
+export function BrandHero({ name, coffees = [] }: { name: string; coffees?: Coffee[] }) {
+  const [first = plainBagOf(name), second, third] = coffees;
   return (
-    <Hero id={brand.id} terrain="forest">
+    <Hero id={name} terrain="forest">
       {second && <Bag coffee={second} height={132} />}
       <Bag coffee={first} height={172} />
       {third && <Bag coffee={third} height={132} />}

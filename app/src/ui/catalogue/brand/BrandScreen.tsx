@@ -21,7 +21,7 @@ export function BrandScreen({ route }: ScreenProps<'Brand'>) {
   return (
     <Screen
       title={brand.name}
-      hero={<BrandHero brand={brand} coffees={coffees.data?.pages[0]} />}
+      hero={<BrandHero name={brand.name} coffees={coffees.data?.pages[0]} />}
       actions={<IconButton icon="more-horizontal" label={t('more')} onPress={menu.show} />}
       onRefresh={() => Promise.all([query.refetch(), coffees.refetch()])}
     >

@@ -1,18 +1,9 @@
 import { printGtin, type Barcode } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
 import { catalogueApi } from '../../../core/catalogue';
-import {
-  Avatar,
-  Button,
-  IconButton,
-  ListRow,
-  Notice,
-  Row,
-  Stack,
-  Text,
-  useOffline,
-} from '../../design';
+import { Button, IconButton, ListRow, Notice, Row, Stack, Text, useOffline } from '../../design';
 import { useAppNavigation } from '../../runtime';
+import { BrandThumb } from '../artwork/Thumbnail';
 import { BarcodeHintNotice } from '../BarcodeHintNotice';
 import { CoffeeRow } from '../rows';
 import { useIsSuggested } from '../suggest/useIsSuggested';
@@ -28,7 +19,7 @@ function Unknown({ gtin }: { gtin: string }) {
       <BarcodeHintNotice gtin={gtin} />
       {brand && (
         <ListRow
-          leading={<Avatar name={brand.name} size={44} />}
+          leading={<BrandThumb name={brand.name} size={44} />}
           title={t('answer.probably', { brand: brand.name })}
           subtitle={t('answer.samePrefix')}
           onPress={() => navigation.navigate('Brand', { brandId: brand.id })}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, Points, Screen, Stack, Text } from '../../design';
+import { Button, Points, Screen, Stack, Text } from '../../design';
 import { ScanHero } from '../artwork/ScanHero';
 
 /** What a scan gives, before the phone asks for the camera. */
@@ -10,6 +10,9 @@ export function CameraRequest({ onAsk, onType }: Record<'onAsk' | 'onType', () =
       hero={<ScanHero />}
       footer={
         <>
+          <Text variant="caption" tone="secondary" align="center">
+            {t('camera.why')}
+          </Text>
           <Button icon="camera" label={t('camera.ask')} onPress={onAsk} />
           <Button compact variant="text" label={t('scanner.type')} onPress={onType} />
         </>
@@ -27,7 +30,6 @@ export function CameraRequest({ onAsk, onType }: Record<'onAsk' | 'onType', () =
           ]}
         />
       </Stack>
-      <Notice icon="lock" message={t('camera.why')} />
     </Screen>
   );
 }

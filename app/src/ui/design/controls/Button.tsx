@@ -51,6 +51,7 @@ export function Button({
         styles.button,
         compact && styles.compact,
         flex && styles.flex,
+        disabled && styles.disabled,
         busy && styles.busy,
         { backgroundColor: fill },
       ]}
@@ -82,6 +83,7 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: size.target },
   flex: { flex: 1 },
+  disabled: { opacity: 0.6 },
   busy: { opacity: 0.85 },
   label: { flexShrink: 1 },
 });

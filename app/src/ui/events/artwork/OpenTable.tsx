@@ -31,6 +31,9 @@ function FreeSeat() {
 export function OpenTable({ capacity, seatsTaken }: Pick<LiveSeats, 'capacity' | 'seatsTaken'>) {
   const seatWidth = Math.min(TABLE.widestSeat, TABLE.length / capacity);
   const scale = seatWidth / CUP_WIDTH;
+  // From the middle, which is all that a card shows.
+  const firstTaken = Math.floor((capacity - seatsTaken) / 2);
+  const cupAt = (seat: number) => CUP_COLORS.slice(0, seatsTaken)[seat - firstTaken];
   return (
     <>
       <Path d="M178 100h44l178 104H0z" fill={art.sun} opacity={0.14} stroke="none" />
@@ -50,9 +53,9 @@ export function OpenTable({ capacity, seatsTaken }: Pick<LiveSeats, 'capacity' |
           scale={scale}
         >
           <Saucer x={0} y={0} scale={0.9} />
-          {seat < seatsTaken ? (
+          {cupAt(seat) ? (
             <>
-              <Cup x={0} y={0} color={CUP_COLORS[seat]} />
+              <Cup x={0} y={0} color={cupAt(seat)} />
               <Steam x={0} y={-57} scale={0.8} color={art.paper} />
             </>
           ) : (

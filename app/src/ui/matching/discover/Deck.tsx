@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { selectDeck, undoSkip, watchDeck } from '../../../core/matching';
-import { IconButton, Row, space, Stack, useBottomClearance, useSheet } from '../../design';
+import { IconButton, space, Stack, useBottomClearance, useSheet } from '../../design';
 import { useAppDispatch, useAppSelector } from '../../runtime';
 import { SafetyMenu } from '../../safety';
 import { InviteButtons } from '../invites/InviteButtons';
@@ -49,7 +49,7 @@ export function Deck() {
                 onGone={() => swipes.land(card)}
               />
             ))}
-            <Row gap="xs" style={styles.corner}>
+            <Stack gap="xs" style={styles.corner}>
               {canUndo && (
                 <IconButton
                   icon="rotate-ccw"
@@ -66,7 +66,7 @@ export function Deck() {
                   onPress={menu.show}
                 />
               )}
-            </Row>
+            </Stack>
           </Stack>
           <Stack style={swipes.hasJustInvited && styles.deaf}>
             <InviteButtons
@@ -93,5 +93,5 @@ export function Deck() {
 const styles = StyleSheet.create({
   deck: { paddingHorizontal: space.md, paddingTop: space.xxs },
   deaf: { pointerEvents: 'none' },
-  corner: { position: 'absolute', top: space.xs, right: space.xs },
+  corner: { position: 'absolute', top: space.xs, right: space.xs, flexDirection: 'column-reverse' },
 });

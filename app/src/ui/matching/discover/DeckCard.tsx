@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
   card: { flex: 1, borderRadius: radius.lg, backgroundColor: colors.panel, userSelect: 'none' },
   grow: { flexGrow: 1 },
   details: { padding: space.md, paddingTop: space.sm },
-  // Clear of the two buttons in the other corner.
-  flags: { position: 'absolute', top: space.md, left: space.sm, right: 2 * size.target + space.lg },
+  // Clear of the buttons in the other corner.
+  flags: { position: 'absolute', top: space.md, left: space.sm, right: size.target + space.md },
 });

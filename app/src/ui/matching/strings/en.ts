@@ -17,7 +17,7 @@ export const en = {
   },
   stamp: { invite: 'COFFEE?', skip: 'NOT TODAY' },
   card: {
-    nameAndAge: '{{name}},\u00a0{{age}}',
+    nameAndAge: '{{name}}, {{age}}',
     barista: 'Barista',
     invitedYou: 'Invited you',
     mood: '{{mood}} today',

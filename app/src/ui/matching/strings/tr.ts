@@ -19,7 +19,7 @@ export const tr: typeof en = {
   },
   stamp: { invite: 'KAHVE?', skip: 'BAŞKA SEFERE' },
   card: {
-    nameAndAge: '{{name}},\u00a0{{age}}',
+    nameAndAge: '{{name}}, {{age}}',
     barista: 'Barista',
     invitedYou: 'Seni davet etti',
     mood: 'Bugün: {{mood}}',

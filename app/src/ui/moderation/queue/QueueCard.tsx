@@ -1,4 +1,4 @@
-import { cityById, hintOfGtin, printGtin, type QueueEntry } from '@bahane/domain';
+import { cityById, hintOfGtin, type QueueEntry } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
 import { MemberAvatar } from '../../account';
 import { HoldingPicture } from '../../business';
@@ -42,7 +42,7 @@ function Summary({ kind, item }: QueueEntry) {
     case 'coffee':
       return (
         <>
-          <Named name={item.name} facts={[item.brand?.name, ...item.gtins.map(printGtin)]} />
+          <Named name={item.name} facts={[item.brand?.name]} />
           {item.gtins.some(hintOfGtin) && (
             <Badge tone="accent" icon="alert-triangle" label={t('coffee.oddBarcode')} />
           )}

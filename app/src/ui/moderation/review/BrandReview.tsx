@@ -29,7 +29,7 @@ export function BrandReview({ brand }: { brand: Brand }) {
       kind="brand"
       item={brand}
       subtitle={t(`catalogue:brand.type.${brand.type}`)}
-      hero={<BrandHero brand={brand} coffees={coffees} />}
+      hero={<BrandHero name={brand.name} coffees={coffees} />}
       review={(verdict) => review({ id: brand.id, verdict })}
       presets={['unverified', 'spam']}
       form={form}

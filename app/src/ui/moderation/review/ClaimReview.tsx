@@ -11,7 +11,7 @@ import { SubmissionReview } from './SubmissionReview';
 export function ClaimReview({ claim }: { claim: QueuedClaim }) {
   const { t } = useTranslation('moderation');
   const [review] = moderationApi.useReviewClaimMutation();
-  const { kind, id } = claim.target;
+  const { kind } = claim.target;
   const openPage = useOpenHolding(claim.target);
 
   return (
@@ -19,13 +19,7 @@ export function ClaimReview({ claim }: { claim: QueuedClaim }) {
       kind="claim"
       item={claim}
       subtitle={t(`about.${kind}`)}
-      hero={
-        kind === 'venue' ? (
-          <Storefront name={claim.name} />
-        ) : (
-          <BrandHero brand={{ id, name: claim.name }} />
-        )
-      }
+      hero={kind === 'venue' ? <Storefront name={claim.name} /> : <BrandHero name={claim.name} />}
       review={(verdict) => review({ id: claim.id, verdict })}
       presets={['unverified', 'closed']}
     >

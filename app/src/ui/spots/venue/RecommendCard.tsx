@@ -15,7 +15,7 @@ export function RecommendCard({ venue }: { venue: Venue }) {
   return (
     <Card glow>
       <Row gap="xs" justify="space-between" wrap>
-        <Stack>
+        <Stack style={{ flexShrink: 1 }}>
           <Text variant="subheading">
             {count > 0 ? t('recommendations', { count }) : t('recommend.none')}
           </Text>
