@@ -11,6 +11,10 @@ const againstEmulators = {
 export default defineConfig({
   test: {
     maxWorkers: 2,
+    // Loading the server anew for each file takes longer than most files' tests.
+    isolate: false,
+    restoreMocks: true,
+    silent: 'passed-only',
     teardownTimeout: 30_000,
     coverage: {
       enabled: Boolean(process.env.COVERAGE),
@@ -22,6 +26,7 @@ export default defineConfig({
     },
     projects: [
       {
+        extends: true,
         test: {
           name: 'unit',
           include: ['{domain,functions,app,dev,ops,bench}/**/*.test.ts'],
@@ -29,14 +34,19 @@ export default defineConfig({
         },
       },
       {
+        extends: true,
         test: {
           name: 'server',
           include: ['tests/{server,store}/**/*.test.ts'],
           ...againstEmulators,
         },
       },
-      { test: { name: 'rules', include: ['tests/rules/**/*.test.ts'], ...againstEmulators } },
       {
+        extends: true,
+        test: { name: 'rules', include: ['tests/rules/**/*.test.ts'], ...againstEmulators },
+      },
+      {
+        extends: true,
         test: {
           name: 'release',
           include: ['tests/release/*.test.ts'],

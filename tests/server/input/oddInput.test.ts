@@ -1,13 +1,11 @@
 import { Refusal } from '@bahane/domain';
 import { OPERATIONS } from '@bahane/functions/src/createServer';
+import * as rateLimit from '@bahane/functions/src/runtime/rateLimit';
 import { forEachAsync, partition, uniqBy } from 'es-toolkit';
 import { expect, test, vi } from 'vitest';
 import { useStage } from '../../support/stage';
 import { spoiled, spoilersOf, typicalOf } from './inputsOf';
 import { addRealValues } from './realValues';
-
-// A rate limit would answer in the handlers' place.
-vi.mock('@bahane/functions/src/runtime/rateLimit');
 
 const stage = useStage({ mail: { send: async () => {} } });
 
@@ -44,6 +42,8 @@ async function faultsOf(contract, { caller, known, unusedFor }) {
 }
 
 test('every operation answers odd input with a reply or a coded refusal', async () => {
+  // A rate limit would answer in the handlers' place.
+  vi.spyOn(rateLimit, 'spendCall').mockResolvedValue();
   const world = await addRealValues(stage);
   const faults = [];
   const tryOut = async ({ contract }) => void faults.push(...(await faultsOf(contract, world)));
@@ -51,4 +51,5 @@ test('every operation answers odd input with a reply or a coded refusal', async 
   await forEachAsync(first, tryOut, { concurrency: OPERATIONS_AT_ONCE });
   for (const operation of last) await tryOut(operation);
   expect(faults).toEqual([]);
-}, 300_000);
+  expect(rateLimit.spendCall).toHaveBeenCalled();
+});

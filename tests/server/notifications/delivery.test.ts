@@ -11,12 +11,10 @@ import { deviceTokens, queuedNotices } from '@bahane/functions/src/notifications
 import { LEASE, retryNotices } from '@bahane/functions/src/notifications/deliver';
 import { commitIfUnchanged, readAll } from '@bahane/functions/src/runtime';
 import { range } from 'es-toolkit';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { addPhone } from '../../../dev/seed/notifications';
 import { useScriptedPush } from '../../support/scriptedPush';
 import { useStage } from '../../support/stage';
-
-vi.mock('firebase-functions/logger');
 
 const push = useScriptedPush();
 const stage = useStage({ push });

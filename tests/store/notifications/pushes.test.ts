@@ -24,6 +24,7 @@ function willingPush() {
     register: async ({ ask }) =>
       (isAllowed ||= ask) ? { permission: 'granted', address } : { permission: 'undetermined' },
     unregister: vi.fn(async () => {}),
+    onMessage: vi.fn(() => () => {}),
   };
 }
 
@@ -60,7 +61,7 @@ it('pushes resume when a suspension is lifted', async () => {
 });
 
 it('in front, a push is news unless its screen is in view', async () => {
-  const push = { ...willingPush(), onMessage: vi.fn(), dismiss: vi.fn() };
+  const push = { ...willingPush(), dismiss: vi.fn() };
   const phone = await openPhone(stage, await stage.addMember(), { push });
   const news = [];
   phone.dispatch(watchPushes(({ body }) => news.push(body)));

@@ -10,12 +10,10 @@ import { range } from 'es-toolkit';
 import { initializeApp } from 'firebase-admin/app';
 import { getMessaging } from 'firebase-admin/messaging';
 import { generate } from 'selfsigned';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { apnsSender } from './apnsSender';
 import { fcmSender } from './fcmSender';
 import { phonePush } from './phonePush';
-
-vi.mock('firebase-functions/logger');
 
 const LOOPBACK = '127.0.0.1';
 const NOW = Date.parse('2027-01-07T09:00:00Z');
