@@ -1,6 +1,9 @@
+import { lazy } from 'react';
 import { createRoot } from 'react-dom/client';
-import { Console } from './Console';
 import { takeSwitchesFromLink } from './links';
+
+// A phone without the frame never loads it, nor its large barcode library.
+const Console = lazy(async () => ({ default: (await import('./Console')).Console }));
 
 takeSwitchesFromLink();
 
