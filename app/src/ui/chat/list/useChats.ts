@@ -19,6 +19,9 @@ export function useChats() {
     conversations: chats?.filter(({ isNew }) => !isNew),
     failed: matches.isError || digests.isError,
     refresh: matches.refetch,
-    loadMore: () => dispatch(latestDigests.extend),
+    loadMore: () => {
+      dispatch(newestMatches.extend);
+      dispatch(latestDigests.extend);
+    },
   };
 }
