@@ -19,6 +19,9 @@ test('a member filters the events and opens one from the map', async ({ stage, p
   await shot(page, 'events');
   await card(/Evde V60/).scrollIntoViewIfNeeded();
   await shot(page, 'events-agenda');
+  await expect(card(/^Şimdi kahve$/)).not.toBeInViewport();
+  await page.getByRole('tab', { name: 'Etkinlikler' }).click();
+  await expect(card(/^Şimdi kahve$/)).toBeInViewport();
 
   await page.getByRole('button', { name: 'Filtreler' }).click();
   const sheet = page.getByRole('dialog', { name: 'Filtreler' });

@@ -2,7 +2,7 @@ import type { Match, MemberSummary } from '@bahane/domain';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import type { MessageRow, TimelineRow } from '../../../core/chat';
 import { Button, IconButton, Pending, space, Stack } from '../../design';
 import { Beginning } from './Beginning';
@@ -59,6 +59,7 @@ export function Thread({ match, partner }: { match: Match; partner: MemberSummar
         onStartReached={older.load}
         onStartReachedThreshold={0.5}
         {...listProps}
+        onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />

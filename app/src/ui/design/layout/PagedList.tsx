@@ -1,14 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Pending } from '../content/Loadable';
 import { Notice } from '../content/Notice';
 import { ListSkeleton, Spinner } from '../content/Skeleton';
 import { useOffline } from '../foundation/environment';
 import { Stack } from '../foundation/Stack';
 import { space, type Space } from '../tokens';
-import { useBottomClearance } from './clearance';
+import { BackToTop } from './BackToTop';
+import { useBottomClearance, useInsideTabs } from './clearance';
 import { TabBarShade } from './TabBarShade';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -49,7 +50,9 @@ export function PagedList<Item>({
   gap = 'sm',
 }: PagedListProps<Item>) {
   const { t } = useTranslation('design');
+  const list = useRef<FlashListRef<Item>>(null);
   const offline = useOffline();
+  const insideTabs = useInsideTabs();
   const paddingBottom = useBottomClearance();
   const refreshControl = useRefreshControl(onRefresh);
   const stale = failed && items !== undefined && !offline;
@@ -57,6 +60,7 @@ export function PagedList<Item>({
   return (
     <>
       <FlashList
+        ref={list}
         data={items ?? []}
         keyExtractor={keyOf}
         getItemType={kindOf}
@@ -91,11 +95,13 @@ export function PagedList<Item>({
         // A new first row must come into view, not be kept above the fold.
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
+        onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         contentContainerStyle={{ ...styles.content, paddingBottom }}
       />
       <TabBarShade />
+      {insideTabs && <BackToTop target={list} />}
     </>
   );
 }

@@ -4,7 +4,8 @@ import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native
 import { useOffline } from '../foundation/environment';
 import { Stack } from '../foundation/Stack';
 import { colors, space } from '../tokens';
-import { useBottomClearance, useTopEdge } from './clearance';
+import { BackToTop } from './BackToTop';
+import { useBottomClearance, useInsideTabs, useTopEdge } from './clearance';
 import { Header, type HeaderProps } from './Header';
 import { HeroHeader } from './HeroHeader';
 import { OfflineBanner } from './OfflineBanner';
@@ -35,6 +36,7 @@ export function Screen({
   ...header
 }: ScreenProps) {
   const top = useTopEdge();
+  const insideTabs = useInsideTabs();
   const clearance = useBottomClearance();
   const refreshControl = useRefreshControl(onRefresh);
   const underStatusBar = !useOffline() && Boolean(hero);
@@ -82,6 +84,7 @@ export function Screen({
           <Stack flex>{children}</Stack>
         )}
         {scroll && <TabBarShade />}
+        {scroll && insideTabs && <BackToTop target={scrollView} />}
         {footer ? (
           <View style={[styles.footer, { paddingBottom: clearance }]}>{footer}</View>
         ) : null}
