@@ -10,8 +10,9 @@ test('a member allows pushes and chooses their kinds, and each push opens its sc
 }) => {
   const ada = await stage.addMember();
   const path = chatPath((await addMatch(stage, ada, await stage.addMember())).id);
-  const send = (kind, body) =>
-    notify(stage.backend, [ada.id], { kind, path, text: () => ({ title: 'Deniz', body }) });
+  const withBora = await addMatch(stage, ada, await stage.addMember({ displayName: 'Bora' }));
+  const send = (kind, body, to = path) =>
+    notify(stage.backend, [ada.id], { kind, path: to, text: () => ({ title: 'Deniz', body }) });
   const page = await phone(ada, {
     path: '/settings/notifications',
     permissions: { notifications: 'undetermined', location: 'undetermined' },
@@ -34,14 +35,18 @@ test('a member allows pushes and chooses their kinds, and each push opens its sc
   await banner(/Out for a filter/).click();
   await expect(chat).toBeVisible();
 
-  await tap('Back');
   await setSwitches(page, { pushBanners: false });
-  await send('message', 'I have the table by the window');
+  await send('message', 'I have the table by the window', chatPath(withBora.id));
   await tap('Open');
-  await expect(chat).toBeVisible();
+  await expect(page.getByRole('button', { name: 'View profile: Bora' })).toBeVisible();
+  await tap('Back');
+  await expect(page.getByRole('button', { name: 'View profile: Deniz' })).toBeVisible();
 
   await page.goto(`/?tapped=${path}`);
   await expect(chat).toBeVisible();
   await tap('Back');
   await expect(page.getByRole('tab', { name: 'Chats' })).toBeVisible();
+
+  await page.goto('/chats/a%2Fmangled%20link');
+  await expect(page.getByRole('heading', { name: 'Discover' })).toBeVisible();
 });

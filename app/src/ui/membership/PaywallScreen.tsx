@@ -4,21 +4,23 @@ import { Brewer, Button, Notice, Row, Screen, Stack, Text, useIsNarrow } from '.
 import { useAppNavigation, useIsOnline, type ScreenProps } from '../runtime';
 import { Comparison } from './Comparison';
 import { PlanCard } from './PlanCard';
-import { usePaywall } from './usePaywall';
+import { TIER_FOR_REASON, usePaywall } from './usePaywall';
 
 const LIMITS = { invites: FREE_INVITES_PER_DAY, profiles: FREE_PROFILES_PER_DAY };
 
 export function PaywallScreen({ route: { params } }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation(['membership', 'account']);
   const navigation = useAppNavigation();
-  const paywall = usePaywall(params?.reason);
+  // A link can name any reason.
+  const reason = params?.reason && params.reason in TIER_FOR_REASON ? params.reason : undefined;
+  const paywall = usePaywall(reason);
   const hasRoom = !useIsNarrow();
 
   return (
     <Screen modal title={t('title')} footer={<Checkout {...paywall} />}>
       <Row gap="md">
         <Text role="heading" variant="title" flex>
-          {t(`reason.${params?.reason ?? 'none'}`, LIMITS)}
+          {t(`reason.${reason ?? 'none'}`, LIMITS)}
         </Text>
         {hasRoom && <Brewer method={paywall.chosen === 'business' ? 'espresso' : 'pourOver'} />}
       </Row>

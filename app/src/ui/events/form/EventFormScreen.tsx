@@ -21,6 +21,7 @@ function Edit({ eventId }: { eventId: string }) {
   const { t } = useTranslation('events');
   const { detail, ...missing } = useEventDetail(eventId);
   if (!detail) return <MissingEvent {...missing} />;
+  if (detail.event.role !== 'host') return <MissingEvent {...missing} isGone />;
   return (
     <EventForm
       title={t('hosting.edit')}

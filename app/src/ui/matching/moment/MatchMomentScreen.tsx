@@ -12,7 +12,7 @@ export function MatchMomentScreen({ route: { params } }: ScreenProps<'MatchMomen
   const { t } = useTranslation(['matching', 'design']);
   const navigation = useAppNavigation();
   const profile = useOwnProfile();
-  const { data: match, isError, refetch } = useLive(liveMatch, params.matchId);
+  const { data: match, error, isError, refetch } = useLive(liveMatch, params.matchId);
   const partner = match?.status === 'active' && partnerIn(match, profile.id);
   const leave = () => navigation.goBack();
   useSilencedPushes(`/chats/${params.matchId}`, true);
@@ -20,7 +20,7 @@ export function MatchMomentScreen({ route: { params } }: ScreenProps<'MatchMomen
   if (!partner) {
     return (
       <Screen modal>
-        {match === undefined ? (
+        {match === undefined && error?.kind !== 'refusal' ? (
           <Pending failed={isError} onRetry={refetch} skeleton={<Spinner />} />
         ) : (
           <EmptyState
