@@ -7,6 +7,7 @@ import {
   HOUR,
   matchingOperations,
   safetyOperations,
+  snapToGrid,
   spotsOperations,
   TASTE_NOTES,
   WEEKDAYS,
@@ -22,7 +23,9 @@ import { GUJI, withCheckDigit } from '../../dev/seed/sampleCoffees';
 import { addVenue, openOn } from '../../dev/seed/spots';
 import type { Stage } from '../../dev/seed/stage';
 
-const { id: cityId, centre: position } = cityById('46');
+const { id: cityId, centre } = cityById('46');
+const cell = snapToGrid(centre);
+const position = { ...cell, lat: cell.lat + 0.0005 };
 const NAMES = [
   'Abdurrahman Küçükkaramanlıoğlu',
   'Şehrazat Nur Büyükdemircioğlu',

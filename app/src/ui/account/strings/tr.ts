@@ -95,7 +95,7 @@ export const tr: typeof en = {
     hidden: 'Gizli mod',
     hiddenHint: 'Seni yalnızca davet ettiklerin görür.',
     seen: 'Görüldü bilgisi',
-    seenHint: 'Eşleştiğin kişiler mesajlarını okuduğunu görür.',
+    seenHint: 'Bir mesajı okuduğunda karşı taraf bunu görür.',
     blocked: 'Engellediklerim',
     notifications: 'Bildirimler',
     about: 'Bahane hakkında',

@@ -29,10 +29,11 @@ import { BarChart } from './BarChart';
 function Change({ trend }: { trend: Trend }) {
   const { t } = useTranslation(['business', 'design']);
   const change = changeOfTrend(trend);
+  if (change === null && trend.total === 0) return null;
   if (!change) {
     return (
       <Text variant="caption" tone="secondary">
-        {change === null && trend.total > 0 ? t('trends.new') : t('design:percent', { value: 0 })}
+        {change === null ? t('trends.new') : t('design:percent', { value: 0 })}
       </Text>
     );
   }

@@ -28,7 +28,7 @@ function GuestRow({ guest }: { guest: Guest }) {
       leading={<MemberAvatar member={guest} size={size.target} />}
       title={guest.displayName}
       subtitle={t('guests.joined', { when: moment(guest.joinedAt) })}
-      trailing={guest.arrival && <ArrivalBadge arrival={guest.arrival} />}
+      badge={guest.arrival && <ArrivalBadge arrival={guest.arrival} />}
       onPress={() => navigation.navigate('Member', { memberId: guest.id })}
     />
   );

@@ -1,5 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { pick } from 'es-toolkit/object/pick';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { businessApi } from '../../../core/business';
 import {
@@ -25,10 +27,12 @@ import { usePanel, type OwnPage } from './usePanel';
 function PagePicker({ pages, chosen }: { pages: OwnPage[]; chosen?: OwnPage }) {
   const { t } = useTranslation('business');
   const navigation = useAppNavigation();
+  // The page that the panel opened on comes first, where it can be seen.
+  const [firstId] = useState(chosen?.id);
   return (
     <ChipBar>
       <Row gap="xs" role="radiogroup" aria-label={t('panel.pages')}>
-        {pages.map(({ kind, id, name }) => (
+        {sortBy(pages, [({ id }) => id !== firstId]).map(({ kind, id, name }) => (
           <Chip
             key={id}
             role="radio"

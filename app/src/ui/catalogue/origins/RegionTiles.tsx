@@ -22,7 +22,9 @@ export function RegionTiles({ regions }: { regions: OriginSummary[] }) {
             <Landscape id={region.id} terrain={region.terrain} />
           </View>
           <Stack padding="sm">
-            <Text variant="label">{text.name(region)}</Text>
+            <Text variant="label" maxFontSizeMultiplier={1.4}>
+              {text.name(region)}
+            </Text>
             <Row gap="xxs">
               <Text flex tone="secondary">
                 {text.altitude(region)}

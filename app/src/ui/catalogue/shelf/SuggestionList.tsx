@@ -12,7 +12,8 @@ import {
   Stack,
   Text,
 } from '../../design';
-import { dotted, useAppNavigation, useLanguage, useLive, useTimeText } from '../../runtime';
+import { useAppNavigation, useLanguage, useLive, useTimeText } from '../../runtime';
+import { BrandThumb } from '../artwork/Thumbnail';
 import { useScanAction } from '../ScanButton';
 
 function SuggestionCard({ suggestion }: { suggestion: CoffeeSuggestion }) {
@@ -27,10 +28,14 @@ function SuggestionCard({ suggestion }: { suggestion: CoffeeSuggestion }) {
         <Badge {...REVIEW_LOOKS[status]} label={t(`suggest.status.${status}`)} />
         <Text tone="secondary">{time.day(createdAt, 'shortDay')}</Text>
       </Row>
-      <Stack>
-        <Text variant="subheading">{name}</Text>
-        <Text tone="secondary">{dotted(brandName, printGtin(gtin))}</Text>
-      </Stack>
+      <Row gap="sm">
+        <BrandThumb name={brandName} />
+        <Stack flex>
+          <Text variant="subheading">{name}</Text>
+          <Text tone="secondary">{brandName}</Text>
+          <Text tone="secondary">{printGtin(gtin)}</Text>
+        </Stack>
+      </Row>
       {reason ? <Text>{t('suggest.reason', { reason: reasonIn(language, reason) })}</Text> : null}
       {status === 'approved' && (
         <Button

@@ -11,6 +11,8 @@ import { Card } from './Card';
 interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Under the words, where it takes no width from a long name. */
+  badge?: ReactNode;
   /** The current setting, before the chevron. */
   value?: string;
   icon?: IconName;
@@ -25,6 +27,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  badge,
   value,
   icon,
   leading,
@@ -42,6 +45,7 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? <Text tone="secondary">{subtitle}</Text> : null}
+        {badge ? <View style={styles.badge}>{badge}</View> : null}
       </Stack>
       {value ? (
         <Text tone="secondary" align="right" style={styles.value}>
@@ -88,6 +92,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingVertical: space.xs,
   },
+  badge: { paddingTop: space.xxs },
   value: { maxWidth: '45%' },
   group: { paddingHorizontal: space.md, paddingVertical: space.xxs },
   divided: { borderTopWidth: StyleSheet.hairlineWidth },

@@ -62,6 +62,7 @@ export function Button({
         variant={compact ? 'label' : 'subheading'}
         color={ink}
         align="center"
+        maxFontSizeMultiplier={compact ? 1.4 : 1.8}
         style={styles.label}
       >
         {label}

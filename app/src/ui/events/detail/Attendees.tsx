@@ -7,7 +7,6 @@ import {
   Button,
   ConfirmSheet,
   IconButton,
-  Row,
   Section,
   SectionPending,
   Stack,
@@ -33,18 +32,16 @@ function AttendeeRow({ attendee, onMenu }: { attendee: Attendee; onMenu: () => v
       member={attendee}
       score={score}
       detail={isHost ? t('detail.host') : undefined}
+      badge={arrival && <ArrivalBadge arrival={arrival} />}
       trailing={
-        <Row>
-          {arrival && <ArrivalBadge arrival={arrival} />}
-          {score !== null && (
-            <IconButton
-              variant="plain"
-              icon="more-horizontal"
-              label={t('detail.personMenu', { name })}
-              onPress={onMenu}
-            />
-          )}
-        </Row>
+        score !== null && (
+          <IconButton
+            variant="plain"
+            icon="more-horizontal"
+            label={t('detail.personMenu', { name })}
+            onPress={onMenu}
+          />
+        )
       }
     />
   );

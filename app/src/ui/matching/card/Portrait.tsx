@@ -20,6 +20,7 @@ interface PortraitProps {
 export function Portrait({ card, ground, minHeight, score }: PortraitProps) {
   const { title, facts } = useCardText(card);
   const photoUrl = usePhotoUrl(card.photoId, 'full');
+  const isLong = title.length > LONG_TITLE;
   return (
     <View style={styles.grow}>
       <View style={[styles.picture, { minHeight }]}>
@@ -38,7 +39,7 @@ export function Portrait({ card, ground, minHeight, score }: PortraitProps) {
       <Row gap="sm" align="flex-start" style={styles.caption}>
         <Stack flex>
           <Text
-            variant={title.length > LONG_TITLE ? 'heading' : 'title'}
+            variant={isLong ? 'heading' : 'title'}
             role="heading"
             aria-level={2}
             maxFontSizeMultiplier={1.5}
@@ -47,7 +48,7 @@ export function Portrait({ card, ground, minHeight, score }: PortraitProps) {
           </Text>
           <Text tone="secondary">{facts}</Text>
         </Stack>
-        <View style={styles.score}>{score}</View>
+        <View style={isLong ? styles.scoreAbove : styles.score}>{score}</View>
       </Row>
     </View>
   );
@@ -59,4 +60,5 @@ const styles = StyleSheet.create({
   scrim: { top: '62%', bottom: -1 },
   caption: { paddingHorizontal: space.md },
   score: { marginTop: -space.lg },
+  scoreAbove: { position: 'absolute', right: space.md, bottom: '100%' },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { matchingApi, newestMatches, unansweredInvites } from '../../../core/matching';
 import { selectMemberId } from '../../../core/runtime';
 import { MemberAvatar } from '../../account';
-import { Badge, Button, IconButton, ListRow } from '../../design';
+import { Badge, Button, IconButton, ListRow, useIsNarrow } from '../../design';
 import {
   dotted,
   useAppNavigation,
@@ -27,6 +27,7 @@ function NextStep({ member }: { member: MemberSummary }) {
   const { t } = useTranslation('matching');
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
+  const isNarrow = useIsNarrow();
   const now = useNow();
   const { invite, isInviting } = useInvite();
   const match = useMatchWith(member.id);
@@ -43,7 +44,7 @@ function NextStep({ member }: { member: MemberSummary }) {
     <Button
       label={t('invite.short')}
       aria-label={t('invite.named', { name: member.displayName })}
-      icon="cup"
+      icon={isNarrow ? undefined : 'cup'}
       variant="tonal"
       compact
       busy={isInviting}
@@ -57,12 +58,13 @@ interface MemberRowProps {
   member: MemberSummary;
   score?: number | null;
   detail?: string;
+  badge?: ReactNode;
   /** Replaces the Invite button. */
   trailing?: ReactNode;
 }
 
 /** A member in a list. It opens their full card; the viewer's own row is plain. */
-export function MemberRow({ member, score, detail, trailing }: MemberRowProps) {
+export function MemberRow({ member, score, detail, badge, trailing }: MemberRowProps) {
   const { t } = useTranslation('design');
   const navigation = useAppNavigation();
   const isOther = useAppSelector(selectMemberId) !== member.id;
@@ -72,6 +74,7 @@ export function MemberRow({ member, score, detail, trailing }: MemberRowProps) {
       leading={<MemberAvatar member={member} />}
       title={member.displayName}
       subtitle={dotted(match, detail)}
+      badge={badge}
       onPress={isOther ? () => navigation.push('Member', { memberId: member.id }) : undefined}
       trailing={
         trailing === undefined ? isOther && <NextStep key={member.id} member={member} /> : trailing

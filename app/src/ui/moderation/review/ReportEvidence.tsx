@@ -15,7 +15,7 @@ function Author({ author }: { author: ReportedMember }) {
       leading={<MemberAvatar member={author} />}
       title={author.displayName}
       subtitle={count === 0 ? t('report.cleanRecord') : t('report.sanctions', { count })}
-      trailing={
+      badge={
         author.status === 'suspended' && <Badge tone="danger" label={t('report.isSuspended')} />
       }
     />

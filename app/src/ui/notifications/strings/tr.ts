@@ -32,7 +32,7 @@ export const tr: typeof en = {
     reminder: { label: 'Hatırlatmalar', hint: 'Katıldığın etkinlik yaklaştığında' },
     eventChange: {
       label: 'Plan değişiklikleri',
-      hint: 'Saat ve yer değişiklikleri, iptaller, küçük buluşmalara kimin geldiği',
+      hint: 'Plan değiştiğinde, iptal olduğunda ya da masana biri geldiğinde',
     },
     seatOpen: { label: 'Boşalan yerler', hint: 'Beklediğin etkinlikte yer açıldığında' },
     review: { label: 'Önerilerin', hint: 'Önerdiğin kahve ya da eklediğin mekân incelendiğinde' },

@@ -1,8 +1,11 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { radius, size, space, Stack, Surface, surfaces, Tappable } from '../../design';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { radius, size, space, Stack, Surface, surfaces, Tappable, useTopEdge } from '../../design';
+
+/** A longer preview scrolls, so that the controls above the map stay clear. */
+const ROOM_ABOVE = 196;
 
 interface PreviewSheetProps {
   label: string;
@@ -21,12 +24,14 @@ export function PreviewSheet({
   onClose,
 }: PreviewSheetProps) {
   const { t } = useTranslation('design');
+  const maxHeight = useWindowDimensions().height - useTopEdge() - ROOM_ABOVE;
   return (
     <BottomSheet
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
       enablePanDownToClose
+      maxDynamicContentSize={maxHeight}
       onClose={onClose}
       handleComponent={null}
       backgroundComponent={null}
@@ -36,7 +41,7 @@ export function PreviewSheet({
           <View
             role="region"
             aria-label={label}
-            onLayout={(event) => onHeight(event.nativeEvent.layout.height)}
+            onLayout={(event) => onHeight(Math.min(event.nativeEvent.layout.height, maxHeight))}
           >
             <Tappable aria-label={t('close')} onPress={onClose} style={styles.grip}>
               <View style={styles.handle} />

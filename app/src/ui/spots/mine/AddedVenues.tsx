@@ -1,7 +1,8 @@
 import { reasonIn, type VenueSubmission } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
-import { Badge, ListRow, REVIEW_LOOKS, RowGroup, Section } from '../../design';
+import { Badge, ListRow, REVIEW_LOOKS, RowGroup, Section, size } from '../../design';
 import { useAppNavigation, useLanguage, useTimeText } from '../../runtime';
+import { VenueThumb } from '../artwork/VenueThumb';
 
 export function AddedVenues({ submissions }: { submissions: VenueSubmission[] }) {
   const { t } = useTranslation('spots');
@@ -16,7 +17,8 @@ export function AddedVenues({ submissions }: { submissions: VenueSubmission[] })
             key={id}
             title={name}
             subtitle={reason ? reasonIn(language, reason) : day(createdAt, 'date')}
-            trailing={<Badge {...REVIEW_LOOKS[status]} label={t(`mine.status.${status}`)} />}
+            leading={<VenueThumb name={name} size={size.target} />}
+            badge={<Badge {...REVIEW_LOOKS[status]} label={t(`mine.status.${status}`)} />}
             onPress={
               status === 'approved'
                 ? () => navigation.navigate('Venue', { venueId: id })

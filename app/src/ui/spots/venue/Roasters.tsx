@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { catalogueApi } from '../../../core/catalogue';
-import { ListRow, RowGroup, Section, SectionPending } from '../../design';
+import { BrandThumb } from '../../catalogue';
+import { ListRow, RowGroup, Section, SectionPending, size } from '../../design';
 import { useAppNavigation } from '../../runtime';
 
 export function Roasters({ ids }: { ids: string[] }) {
@@ -15,7 +16,7 @@ export function Roasters({ ids }: { ids: string[] }) {
           {roasters.data.map(({ id, name }) => (
             <ListRow
               key={id}
-              icon="bean"
+              leading={<BrandThumb name={name} size={size.target} />}
               title={name}
               onPress={() => navigation.navigate('Brand', { brandId: id })}
             />
