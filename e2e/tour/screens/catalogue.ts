@@ -1,5 +1,14 @@
 import { UNKNOWN_CODE } from '../../../dev/seed/sampleCoffees';
-import { filming, losingCalls, scrolling, seeing, switching, thenRestart, toTheEnd, typing } from '../steps';
+import {
+  filming,
+  losingCalls,
+  scrolling,
+  seeing,
+  switching,
+  thenRestart,
+  toTheEnd,
+  typing,
+} from '../steps';
 import { NO_FORM, NO_LIST, NO_READS, type Plan } from '../stops';
 
 export const catalogue: Plan = ({ catalogue: words }, world) => {
@@ -15,7 +24,7 @@ export const catalogue: Plan = ({ catalogue: words }, world) => {
       invalid: typed('18151535'),
       unknown: [filming(UNKNOWN_CODE), '/scan', seeing(answer.samePrefix)],
       'unknown when typed': [...typed(UNKNOWN_CODE), seeing(answer.samePrefix)],
-      loading: [filming(UNKNOWN_CODE), '/scan'],
+      loading: [filming(UNKNOWN_CODE), '/scan', thenRestart],
       failed: [filming(UNKNOWN_CODE), '/scan', thenRestart],
       unreachable: [filming(UNKNOWN_CODE), '/scan', seeing(answer.kept), thenRestart],
       unsaved: 'A code that cannot be looked up is kept, as `failed` shows.',
@@ -26,6 +35,7 @@ export const catalogue: Plan = ({ catalogue: words }, world) => {
       middle: [scrolling(600)],
       end: [toTheEnd],
       long: ['@long', `/coffees/${world.longCoffee}`],
+      'failed in part': ['@premium', losingCalls, `/coffees/${world.coffee}`],
       fit: [words.fit.percent],
       menu: [words.more],
       empty: [`/coffees/${world.bareCoffee}`],
@@ -47,7 +57,14 @@ export const catalogue: Plan = ({ catalogue: words }, world) => {
       ...NO_LIST,
       ...NO_READS,
     },
-    Shelf: { way: ['/shelf'], long: ['@long'], menu: [shelf.options], empty: ['@kars'], 'empty likes': ['@kars', shelf.view.liked], ...NO_FORM },
+    Shelf: {
+      way: ['/shelf'],
+      long: ['@long'],
+      menu: [shelf.options],
+      empty: ['@kars'],
+      'empty likes': ['@kars', shelf.view.liked],
+      ...NO_FORM,
+    },
     'Shelf suggestions': { way: ['@long', '/shelf?view=suggestions'], empty: ['@kars'] },
     Origins: { way: ['/origins'], empty: ['@kars'], ...NO_FORM },
     'Origins coffees': { way: ['/origins', origins.list.coffees] },

@@ -3,7 +3,11 @@ import { NO_FORM, NO_READS, type Plan } from '../stops';
 
 export const spots: Plan = ({ spots: words, design }, world) => {
   const { add, tips, picker } = words;
-  const filled = (name: string) => [picker.pinCentre, typing(add.name, name), design.method.espresso];
+  const filled = (name: string) => [
+    picker.pinCentre,
+    typing(add.name, name),
+    design.method.espresso,
+  ];
   const longVenue = ['@long', `/venues/${world.longVenue}`];
   return {
     Spots: {
@@ -26,6 +30,7 @@ export const spots: Plan = ({ spots: words, design }, world) => {
       middle: [scrolling(700)],
       end: [toTheEnd],
       long: longVenue,
+      'failed in part': ['@premium', losingCalls, `/venues/${world.venue}`],
       menu: [words.venue.menu],
       tip: [tips.write],
       'tip menu': [...longVenue, tips.menu.replace('{{name}}', 'Ayşegül')],
@@ -42,7 +47,12 @@ export const spots: Plan = ({ spots: words, design }, world) => {
       empty: ['@kars', add.findAddress],
       invalid: [add.submit],
       unsaved: [...filled('Liman Kahve'), losingCalls, add.submit],
-      duplicate: ['@long', ...filled('Tarihî Kapalıçarşı Nitelikli Kahve Kavurma ve Demleme'), add.submit, seeing(add.duplicateTitle)],
+      duplicate: [
+        '@long',
+        ...filled('Tarihî Kapalıçarşı Nitelikli Kahve Kavurma ve Demleme'),
+        add.submit,
+        seeing(add.duplicateTitle),
+      ],
       ...NO_READS,
     },
     MyRecommendations: { way: ['@long', '/recommendations'], empty: ['@kars'], ...NO_FORM },

@@ -1,7 +1,17 @@
 import { printGtin, type Barcode } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
 import { catalogueApi } from '../../../core/catalogue';
-import { Button, IconButton, ListRow, Notice, Row, Stack, Text, useOffline } from '../../design';
+import {
+  Button,
+  IconButton,
+  ListRow,
+  ListSkeleton,
+  Notice,
+  Row,
+  Stack,
+  Text,
+  useOffline,
+} from '../../design';
 import { useAppNavigation } from '../../runtime';
 import { BrandThumb } from '../artwork/Thumbnail';
 import { BarcodeHintNotice } from '../BarcodeHintNotice';
@@ -61,6 +71,7 @@ export function Answer({ attempt: { barcode, result }, onRetry, onDismiss }: Ans
         </Stack>
         <IconButton variant="plain" icon="x" label={t('design:close')} onPress={onDismiss} />
       </Row>
+      {!result && <ListSkeleton rows={1} />}
       {result?.kind === 'found' && <CoffeeRow coffee={result.coffee} />}
       {result?.kind === 'unknown' && <Unknown gtin={gtin} />}
       {result?.kind === 'kept' && (

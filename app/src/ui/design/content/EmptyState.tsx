@@ -15,7 +15,7 @@ interface EmptyStateProps {
   action?: Action;
   /** Further steps, as tonal or text buttons. */
   children?: ReactNode;
-  /** It stands under something else, and has less room. */
+  /** It stands under the screen's main action, and has less room. */
   compact?: boolean;
 }
 
@@ -36,7 +36,7 @@ export function EmptyState({ scene, title, message, action, children, compact }:
         ) : null}
       </Stack>
       <Stack gap="xs" style={styles.column}>
-        {action && <Button {...action} />}
+        {action && <Button {...action} variant={compact ? 'tonal' : 'filled'} />}
         {children}
       </Stack>
     </Stack>

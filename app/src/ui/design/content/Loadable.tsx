@@ -9,10 +9,11 @@ interface PendingProps {
   failed?: boolean;
   onRetry: () => unknown;
   skeleton?: ReactNode;
+  compact?: boolean;
 }
 
 /** What stands in for data that has not come: a skeleton, or the reason and a retry. */
-export function Pending({ failed, onRetry, skeleton = <DetailSkeleton /> }: PendingProps) {
+export function Pending({ failed, onRetry, compact, skeleton = <DetailSkeleton /> }: PendingProps) {
   const { t } = useTranslation('design');
   const offline = useOffline();
   if (!offline && !failed) return skeleton;
@@ -20,6 +21,7 @@ export function Pending({ failed, onRetry, skeleton = <DetailSkeleton /> }: Pend
   const reason = offline ? 'offline' : 'failure';
   return (
     <EmptyState
+      compact={compact}
       scene={offline ? 'offline' : 'error'}
       title={t(`${reason}.title`)}
       message={t(`${reason}.message`)}

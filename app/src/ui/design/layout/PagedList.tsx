@@ -28,6 +28,8 @@ interface PagedListProps<Item> {
   onEndReached?: () => unknown;
   loadingMore?: boolean;
   header?: ReactNode;
+  /** The header holds the screen's main action. */
+  headerLeads?: boolean;
   footer?: ReactNode;
   skeleton?: ReactNode;
   gap?: Space;
@@ -45,6 +47,7 @@ export function PagedList<Item>({
   onEndReached,
   loadingMore,
   header,
+  headerLeads,
   footer,
   skeleton = <ListSkeleton />,
   gap = 'sm',
@@ -80,7 +83,18 @@ export function PagedList<Item>({
           </Stack>
         }
         ListEmptyComponent={
-          <>{items ? empty : <Pending failed={failed} onRetry={onRefresh} skeleton={skeleton} />}</>
+          <>
+            {items ? (
+              empty
+            ) : (
+              <Pending
+                failed={failed}
+                onRetry={onRefresh}
+                skeleton={skeleton}
+                compact={headerLeads}
+              />
+            )}
+          </>
         }
         ListFooterComponent={
           <>

@@ -7,6 +7,7 @@ import {
   Chip,
   radius,
   Row,
+  Skeleton,
   space,
   Stack,
   Text,
@@ -55,19 +56,16 @@ function Preview({ event }: { event: EventSummary }) {
 
 /** What the pins alone cannot say: that they are loading, missing or not all there. */
 function MapStatus({ list, isEmpty }: Pick<EventsModel, 'list'> & { isEmpty: boolean }) {
-  const { t } = useTranslation(['events', 'design']);
+  const { t } = useTranslation('events');
   if (useOffline()) return null;
   if (list.failed)
+    return <Chip icon="refresh-cw" label={t('list.failedOnMap')} onPress={list.onRefresh} />;
+  if (!list.items)
     return (
-      <Button
-        compact
-        variant="tonal"
-        icon="refresh-cw"
-        label={t('design:retry')}
-        onPress={list.onRefresh}
-      />
+      <Skeleton>
+        <Chip label={t('list.loadingOnMap')} />
+      </Skeleton>
     );
-  if (!list.items) return <Chip label={t('design:loading')} />;
   if (!list.onEndReached) return isEmpty ? <Chip label={t('list.noneOnMap')} /> : null;
   return (
     <Button

@@ -58,6 +58,7 @@ export function EventsScreen() {
           {...events.list}
           empty={<NoEvents />}
           footer={offerPlace === 'footer' && <AlertOffer />}
+          headerLeads
           header={
             <>
               <CoffeeNowCard hosted={own[0]?.event} />

@@ -2,11 +2,33 @@ import { partnerIn } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
 import { liveMatch } from '../../../core/matching';
 import { useOwnProfile } from '../../account';
-import { Badge, Button, EmptyState, Pending, Screen, Spinner, Stack, Text } from '../../design';
+import {
+  Badge,
+  Bone,
+  Button,
+  EmptyState,
+  Pending,
+  Screen,
+  Skeleton,
+  Stack,
+  Text,
+} from '../../design';
 import { useSilencedPushes } from '../../notifications';
 import { useAppNavigation, useLive, type ScreenProps } from '../../runtime';
 import { TasteChips } from '../card/TasteChips';
 import { Cheers } from './Cheers';
+
+function MomentSkeleton() {
+  return (
+    <Skeleton flex>
+      <Stack flex gap="md" align="center" justify="center">
+        <Bone width={244} height={244} />
+        <Bone width="70%" height={32} />
+        <Bone width="50%" />
+      </Stack>
+    </Skeleton>
+  );
+}
 
 export function MatchMomentScreen({ route: { params } }: ScreenProps<'MatchMoment'>) {
   const { t } = useTranslation(['matching', 'design']);
@@ -21,7 +43,7 @@ export function MatchMomentScreen({ route: { params } }: ScreenProps<'MatchMomen
     return (
       <Screen modal>
         {match === undefined && error?.kind !== 'refusal' ? (
-          <Pending failed={isError} onRetry={refetch} skeleton={<Spinner />} />
+          <Pending failed={isError} onRetry={refetch} skeleton={<MomentSkeleton />} />
         ) : (
           <EmptyState
             scene="paused"

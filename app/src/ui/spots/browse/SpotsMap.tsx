@@ -12,6 +12,7 @@ import {
   radius,
   Row,
   size,
+  Skeleton,
   space,
   Stack,
   Surface,
@@ -58,6 +59,10 @@ export function SpotsMap({ spots, focus }: { spots: Spots; focus?: MapCamera }) 
   const navigation = useAppNavigation();
   const addFirst = { icon: 'plus', onPress: () => navigation.navigate('AddVenue') } as const;
   const top = useTopEdge();
+  const chip = note && !map.selected && (
+    <Chip label={t(note)} {...(note === 'map.none' && addFirst)} />
+  );
+  const status = note === 'map.loading' ? <Skeleton>{chip}</Skeleton> : chip;
   return (
     <Stack flex>
       {useIsFocused() && <StatusBar style="dark" />}
@@ -68,11 +73,7 @@ export function SpotsMap({ spots, focus }: { spots: Spots; focus?: MapCamera }) 
           <FilterChips spots={spots} />
         </Surface>
         <Row justify="center" style={styles.row}>
-          {retry ? (
-            <Chip icon="refresh-cw" label={t('map.failed')} onPress={retry} />
-          ) : (
-            note && !map.selected && <Chip label={t(note)} {...(note === 'map.none' && addFirst)} />
-          )}
+          {retry ? <Chip icon="refresh-cw" label={t('map.failed')} onPress={retry} /> : status}
         </Row>
       </View>
       <PinMap
