@@ -1,12 +1,14 @@
-import type { Attendee, EventSummary } from '@bahane/domain';
+import { isGoing, isShownToStrangers, type Attendee, type EventSummary } from '@bahane/domain';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { eventsApi } from '../../../core/events';
+import { useOwnProfile } from '../../account';
 import {
   Button,
   ConfirmSheet,
   IconButton,
+  Notice,
   Section,
   SectionPending,
   Stack,
@@ -85,6 +87,8 @@ export function Attendees({ event, isCurrent, canRemove }: AttendeesProps) {
   const [removing, setRemoving] = useState<Attendee>();
   const isComplete = isCurrent && !list.hasNextPage && !list.isFetching;
   const unseen = attendees && isComplete ? event.seatsTaken - attendees.length : 0;
+  const isShown = isShownToStrangers(useOwnProfile());
+  const isUnnamed = !isShown && isGoing(event) && event.visibility === 'public';
   const removal = {
     label: t('hosting.remove'),
     icon: 'user-minus',
@@ -112,6 +116,7 @@ export function Attendees({ event, isCurrent, canRemove }: AttendeesProps) {
         )}
         {unseen > 0 && <Text tone="secondary">{t('detail.unseen', { count: unseen })}</Text>}
       </Stack>
+      {isUnnamed && <Notice icon="eye-off" message={t('detail.unnamed')} />}
       <SafetyMenu
         open={Boolean(chosen)}
         onClose={() => setChosen(undefined)}

@@ -96,6 +96,7 @@ export const en = {
     host: 'Host',
     going: 'Who’s coming',
     showMore: 'Show more',
+    unnamed: 'While your profile is paused or hidden, others see your seat but not your name.',
     unseen_one: 'And {{count}} more member',
     unseen_other: 'And {{count}} more members',
     calendar: 'Add to calendar',
