@@ -26,7 +26,7 @@ export const catalogue: Plan = ({ catalogue: words }, world) => {
       'unknown when typed': [...typed(UNKNOWN_CODE), seeing(answer.samePrefix)],
       loading: [filming(UNKNOWN_CODE), '/scan', thenRestart],
       failed: [filming(UNKNOWN_CODE), '/scan', thenRestart],
-      unreachable: [filming(UNKNOWN_CODE), '/scan', seeing(answer.kept), thenRestart],
+      unreachable: [...typed(UNKNOWN_CODE), seeing(answer.kept), thenRestart],
       unsaved: 'A code that cannot be looked up is kept, as `failed` shows.',
       ...NO_LIST,
     },
