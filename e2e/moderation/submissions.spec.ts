@@ -1,5 +1,7 @@
 import { setRole } from '@bahane/functions/src/moderation';
 import { emailOf } from '../../dev/seed/account';
+import { addCatalogue } from '../../dev/seed/catalogue';
+import { PLAIN_COFFEE } from '../../dev/seed/sampleCoffees';
 import { receivePushes } from '../notifications/pushes';
 import { expect, shot, test } from '../support';
 import { button, checkbox, heading, radio, textbox } from './controls';
@@ -54,6 +56,7 @@ test('a suggested coffee, once approved, is a scan hit', async ({ stage, phone }
   const [author, moderator] = await Promise.all([
     stage.addMember(),
     stage.addMember({ role: 'admin', language: 'tr' }),
+    addCatalogue(stage, [{ ...PLAIN_COFFEE, brand: 'Yokuş Kahve' }]),
   ]);
   const A = await phone(author, { path: '/scan', permissions: { camera: 'denied' } });
   const scan = async () => {
@@ -76,9 +79,10 @@ test('a suggested coffee, once approved, is a scan hit', async ({ stage, phone }
   await expect(M.getByText('Burayı boş bırakma.')).toBeVisible();
   await shot(M, 'admin-reject');
   await button(M, 'Kapat').click();
-  await button(M, 'Onayla').click();
+  await button(M, 'Birleştir').click();
+  await button(M, 'Kaydet ve onayla').click();
   await radio(M, 'Kahveler · 1').click();
-  await button(M, /^Sidama Bensa.*Barkodu kontrol et/).click();
+  await button(M, /^Sidama Bensa.*Yokuş Kahve.*Barkodu kontrol et/).click();
   await shot(M, 'admin-coffee');
   await button(M, 'Onayla').click();
   await expect(M.getByText('Bir kahveyi hak ettin.')).toBeVisible();

@@ -5,7 +5,7 @@ import { expect, setSwitches } from '../support';
 import { viewportFor } from '../support/phone';
 import { expectAccessible, savePicture } from '../support/shot';
 import { layoutFaults, scaleText } from './layout';
-import { take, thenRestart } from './steps';
+import { take, thenRestart, toTheEnd } from './steps';
 import type { Stop, Words } from './stops';
 
 const VIEWS = [
@@ -52,10 +52,11 @@ export async function walk(page: Page, stops: Stop[], words: Words, folder: stri
     await page.evaluate(scaleText, textScale);
   }
 
-  async function look({ screen, state }: Stop) {
+  async function look({ screen, state, steps }: Stop) {
     const name = `${folder}/${kebabCase(screen)}/${state === 'way' ? 'usual' : kebabCase(state)}`;
     for (const view of VIEWS) {
       await show(view);
+      if (steps.includes(toTheEnd)) await toTheEnd(page);
       await savePicture(page, name, view.name);
       const faults = await page.evaluate(layoutFaults, view.longestWholeWord);
       expect.soft(faults, `${name}-${view.name}`).toEqual([]);

@@ -20,6 +20,7 @@ export const business: Plan = ({ business: words, spots, catalogue }, world) => 
       'long end': ['@long', toTheEnd],
       menu: [panel.menu],
       release: [panel.menu, release.page.action],
+      withdrawal: ['@long', release.claim.action],
       locked: ['@free'],
       empty: ['@founder'],
       ...NO_FORM,

@@ -45,6 +45,7 @@ export const catalogue: Plan = ({ catalogue: words }, world) => {
     Brand: {
       way: [`/brands/${world.brand}`],
       long: ['@long', `/brands/${world.longBrand}`],
+      menu: [words.more],
       empty: 'Its list of coffees is the one that Origin shows empty.',
       ...NO_FORM,
     },

@@ -24,6 +24,13 @@ export const chat: Plan = ({ chat: words }, world) => {
     },
     ChatPhoto: {
       way: ['@premium', `/chats/${world.photoChat}`, `${words.you}: ${words.preview.photo}`],
+      menu: [
+        '@free',
+        `/chats/${world.photoChat}`,
+        words.photo.reveal,
+        (page) => page.getByLabel(`Kerem: ${words.preview.photo}`, { exact: true }).click(),
+        words.photo.menu,
+      ],
       ...NO_LIST,
       ...NO_FORM,
       ...withoutOutages('It opens only from a photo that has loaded.'),

@@ -34,6 +34,7 @@ export const events: Plan = ({ events: words, spots }, world) => {
       'hosted end': [...hosted, toTheEnd],
       'hosted menu': [...hosted, detail.menu],
       cancel: [...hosted, detail.menu, hosting.cancel],
+      'guest menu': [...hosted, detail.personMenu],
       removal: [...hosted, detail.personMenu, hosting.remove],
       invitation: ['@business', hosting.invite],
       unsaved: [seeing(detail.host), losingCalls, detail.join],

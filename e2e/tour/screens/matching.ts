@@ -20,7 +20,13 @@ export const matching: Plan = ({ matching: words, safety }, world) => {
       'invalid report': [...report, safety.report.send],
       'unsaved report': [...report, safety.reason.spam, losingCalls, safety.report.send],
       empty: ['@kars'],
-      'empty by filters': ['@kars', filters.title, filters.baristasOnly, filters.apply, thenRestart],
+      'empty by filters': [
+        '@kars',
+        filters.title,
+        filters.baristasOnly,
+        filters.apply,
+        thenRestart,
+      ],
       'empty at the limit': ['@spent'],
       'empty while paused': ['@paused'],
     },
@@ -36,6 +42,7 @@ export const matching: Plan = ({ matching: words, safety }, world) => {
     Member: {
       way: ['/members/business'],
       end: [toTheEnd],
+      menu: [card.more],
       long: ['@long', `/members/${world.longMember}`],
       'at the limit': ['@spent'],
       gone: ['/members/gone'],

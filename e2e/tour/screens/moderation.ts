@@ -1,5 +1,5 @@
 import { losingCalls, seeing } from '../steps';
-import { NO_FORM, NO_LIST, NO_READS, type Plan } from '../stops';
+import { NO_FORM, NO_LIST, NO_READS, withoutOutages, type Plan } from '../stops';
 
 export const moderation: Plan = ({ moderation: words }, world) => {
   const { queue, report, review, deletion } = words;
@@ -43,13 +43,17 @@ export const moderation: Plan = ({ moderation: words }, world) => {
     },
     AuditLog: { way: ['@admin', '/admin/log'], empty: ['@founder'], ...NO_FORM },
     Suspended: {
-      way: ['@suspended'],
+      way: ['@suspended', seeing(words.sanction.moderatorsNote)],
       'only warned': ['@warned', '/discover', seeing(words.sanction.warningTitle)],
       ...NO_LIST,
       ...NO_FORM,
-      ...NO_READS,
+      ...withoutOutages('It waits for nothing: the moderator’s note joins it when it comes.'),
     },
-    ExportData: { way: ['/settings/export'], unsaved: [losingCalls, words.export.action], ...ONE_BUTTON },
+    ExportData: {
+      way: ['/settings/export'],
+      unsaved: [losingCalls, words.export.action],
+      ...ONE_BUTTON,
+    },
     DeleteAccount: {
       way: ['/settings/delete'],
       subscribed: ['@business'],

@@ -1,7 +1,7 @@
 import { losingCalls, scrolling, seeing, toTheEnd, typing } from '../steps';
 import { NO_FORM, NO_READS, type Plan } from '../stops';
 
-export const spots: Plan = ({ spots: words, design }, world) => {
+export const spots: Plan = ({ spots: words, design, ads }, world) => {
   const { add, tips, picker } = words;
   const filled = (name: string) => [
     picker.pinCentre,
@@ -21,6 +21,7 @@ export const spots: Plan = ({ spots: words, design }, world) => {
     'Spots list': {
       way: ['/spots', words.showList],
       long: ['@long'],
+      'ad menu': [ads.menu],
       search: [typing(words.search, 'ka')],
       empty: ['@kars'],
       'empty by filters': ['@kars', words.filter.openNow],

@@ -30,7 +30,7 @@ export function BlockedMembersScreen() {
         header={members?.length ? <Text tone="secondary">{t('blocked.intro')}</Text> : null}
         empty={
           <EmptyState
-            scene="people"
+            scene="done"
             title={t('blocked.emptyTitle')}
             message={t('blocked.emptyMessage')}
           />

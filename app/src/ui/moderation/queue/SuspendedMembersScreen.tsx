@@ -40,7 +40,7 @@ export function SuspendedMembersScreen() {
         keyOf={({ id }) => id}
         empty={
           <EmptyState
-            scene="people"
+            scene="done"
             title={t('suspendedMembers.emptyTitle')}
             message={t('suspendedMembers.emptyMessage')}
           />

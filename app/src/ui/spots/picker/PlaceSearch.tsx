@@ -3,7 +3,7 @@ import { intersection } from 'es-toolkit/array/intersection';
 import { partition } from 'es-toolkit/array/partition';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListSkeleton, Pending, SearchField, Section, Stack, Text } from '../../design';
+import { EmptyState, ListSkeleton, Pending, SearchField, Section, Stack } from '../../design';
 import { PlaceRow } from '../../places';
 import { useNearbyVenues } from '../useVenues';
 import { useVenueSearch } from '../useVenueSearch';
@@ -52,7 +52,11 @@ export function PlaceSearch({ methods = [], onVenue, onPlace, children }: PlaceS
       {group(t(text ? 'picker.found' : 'picker.nearby'), others)}
       {!items && <Pending failed={failed} onRetry={onRefresh} skeleton={<ListSkeleton />} />}
       {items?.length === 0 && places.length === 0 && (
-        <Text tone="secondary">{t('picker.none')}</Text>
+        <EmptyState
+          scene="location"
+          title={t(text ? 'empty.filteredTitle' : 'empty.title')}
+          message={t('picker.none')}
+        />
       )}
     </>
   );

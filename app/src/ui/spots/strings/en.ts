@@ -92,7 +92,7 @@ export const en = {
     suggested: 'Suggested cafes',
     nearby: 'Nearby',
     found: 'Cafes',
-    none: 'No cafe found. You can drop a pin instead.',
+    none: 'Search for a district, or drop a pin on the map.',
   },
   add: {
     title: 'Add a cafe',

@@ -94,7 +94,7 @@ export const tr: typeof en = {
     suggested: 'Önerdiğimiz mekânlar',
     nearby: 'Yakınındakiler',
     found: 'Mekânlar',
-    none: 'Mekân bulamadık. İstersen haritada işaretle.',
+    none: 'İlçe adıyla ara ya da yeri haritada işaretle.',
   },
   add: {
     title: 'Mekân ekle',
