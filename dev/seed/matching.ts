@@ -10,7 +10,7 @@ import { readActiveMatch } from '@bahane/functions/src/matching';
 import { openMatch } from '@bahane/functions/src/matching/makeMatch';
 import { lockPair } from '@bahane/functions/src/matching/pair';
 import { commitIfUnchanged } from '@bahane/functions/src/runtime';
-import { chunk, orderBy } from 'es-toolkit';
+import { chunk, orderBy, uniqBy } from 'es-toolkit';
 import { emailOf } from './account';
 import { addCrowd } from './crowd/addCrowd';
 import { inventCrowd } from './crowd/inventCrowd';
@@ -78,7 +78,12 @@ export async function seedMatching(
       ...member,
       score: scoreCompatibility(persona, member, stage.now()).total,
     }));
-    await addHistory(stage, persona, orderBy(scored, ['score'], ['desc']).slice(KEPT_FOR_THE_DECK));
+    const others = orderBy(scored, ['score'], ['desc']).slice(KEPT_FOR_THE_DECK);
+    await addHistory(
+      stage,
+      persona,
+      uniqBy(others, ({ displayName }) => displayName),
+    );
   }
   await addMatch(stage, PERSONAS.free, PERSONAS.premium);
 }

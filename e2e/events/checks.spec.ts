@@ -59,7 +59,7 @@ test('check 12: offline, saved events stay under a banner and Join is disabled',
   await setSwitches(page, { offline: true });
   await page.reload();
 
-  await expect(page.getByText('You’re offline. Showing what was saved.')).toBeVisible();
+  await expect(page.getByText('You’re offline.')).toBeVisible();
   await expect(card).toBeVisible();
   await page.getByRole('checkbox', { name: 'Now' }).click();
   await page.getByRole('button', { name: 'Clear filters' }).click();

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { escapeRegExp } from 'es-toolkit';
 import { film } from '../catalogue/camera';
-import { setSwitches } from '../support';
+import { expect, setSwitches } from '../support';
 
 /** `@visitor`, `/link`, the name of a control to tap, or anything else. */
 export type Step = string | ((page: Page) => Promise<unknown>);
@@ -43,8 +43,14 @@ export function take(page: Page, step: Step) {
   return step.startsWith('/') ? page.evaluate(followLink, step) : tap(page, step);
 }
 
-export const typing = (label: string, text: string) => (page: Page) =>
-  page.getByLabel(label, { exact: true }).and(page.locator('input, textarea')).fill(text);
+export const typing = (label: string, text: string) => async (page: Page) => {
+  const input = page.getByLabel(label, { exact: true }).and(page.locator('input, textarea'));
+  await input.waitFor();
+  // Typing into a sheet that is still on its way up would scroll the whole app.
+  if ((await page.getByRole('dialog').count()) > 0)
+    await expect(input).toBeInViewport({ ratio: 1 });
+  await input.fill(text);
+};
 
 export const seeing = (text: string) => (page: Page) =>
   page.getByText(worded(text)).filter({ visible: true }).first().waitFor();

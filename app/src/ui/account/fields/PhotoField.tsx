@@ -1,9 +1,26 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Brewer, Button, Row, showToast, Stack, Text } from '../../design';
-import { usePhotoUrl, usePorts } from '../../runtime';
+import { StyleSheet, View } from 'react-native';
+import type { OnboardingAnswers } from '../../../core/account';
+import { selectMemberId } from '../../../core/runtime';
+import { Avatar, Button, radius, Row, showToast, Stack, TasteBackdrop, Text } from '../../design';
+import { useAppSelector, usePhotoUrl, usePorts } from '../../runtime';
 import { useAnswer } from './profileForm';
 
 const PHOTO_SIZE = 88;
+
+/** What the member's card shows while it has no photo. */
+function TastePicture() {
+  const [methods, tasteNotes] = useWatch<OnboardingAnswers, ['methods', 'tasteNotes']>({
+    name: ['methods', 'tasteNotes'],
+  });
+  const seed = useAppSelector(selectMemberId);
+  return (
+    <View style={styles.picture}>
+      <TasteBackdrop methods={methods} tasteNotes={tasteNotes} seed={seed} />
+    </View>
+  );
+}
 
 export function PhotoField({ storedPhotoId }: { storedPhotoId?: string | null }) {
   const { t } = useTranslation('account');
@@ -23,11 +40,7 @@ export function PhotoField({ storedPhotoId }: { storedPhotoId?: string | null })
 
   return (
     <Row gap="md">
-      {url ? (
-        <Avatar name="" photoUrl={url} size={PHOTO_SIZE} />
-      ) : (
-        <Brewer method="pourOver" size={PHOTO_SIZE} />
-      )}
+      {url ? <Avatar name="" photoUrl={url} size={PHOTO_SIZE} /> : <TastePicture />}
       <Stack flex gap="xxs" align="flex-start">
         <Button
           compact
@@ -45,3 +58,7 @@ export function PhotoField({ storedPhotoId }: { storedPhotoId?: string | null })
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  picture: { width: PHOTO_SIZE, height: PHOTO_SIZE, borderRadius: radius.pill, overflow: 'hidden' },
+});

@@ -13,7 +13,7 @@ export const en = {
   percent: '{{value}}%',
   score: '{{value}}% match',
   offline: {
-    banner: 'You’re offline. Showing what was saved.',
+    banner: 'You’re offline.',
     title: 'No connection',
     message: 'This isn’t saved on your phone yet. Connect to see it.',
     section: 'This will load when you’re back online.',

@@ -15,7 +15,7 @@ export const tr: typeof en = {
   percent: '%{{value}}',
   score: '%{{value}} uyum',
   offline: {
-    banner: 'Çevrimdışısın. Kayıtlı bilgileri görüyorsun.',
+    banner: 'Çevrimdışısın.',
     title: 'Bağlantı yok',
     message: 'Burası henüz telefonunda kayıtlı değil. Görmek için internete bağlan.',
     section: 'Bağlantın gelince burası da yüklenecek.',

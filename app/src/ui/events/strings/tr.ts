@@ -98,7 +98,7 @@ export const tr: typeof en = {
     host: 'Ev sahibi',
     going: 'Kimler geliyor?',
     showMore: 'Daha fazla göster',
-    unnamed: 'Profilin molada ya da gizliyken diğerleri yerini dolu görür ama adını görmez.',
+    unnamed: 'Profilin molada ya da gizliyken yerin ayrılır ama adın listede görünmez.',
     unseen_one: 'Ve {{count}} kişi daha',
     unseen_other: 'Ve {{count}} kişi daha',
     calendar: 'Takvime ekle',

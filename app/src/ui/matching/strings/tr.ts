@@ -57,8 +57,7 @@ export const tr: typeof en = {
     named: 'Davet et: {{name}}',
     done: 'Davet edildi',
     sent: '{{name}} kahveye davet edildi.',
-    sentBefore:
-      '{{name}} davetini ilk denemende almış. Notta sonradan yaptığın değişiklik gitmedi.',
+    sentBefore: '{{name}} davetini zaten almış; notun ilk hâliyle gitti.',
     waiting: 'Davetini gönderdin. {{name}} kabul ederse sohbetiniz açılır.',
     addNote: 'Not ekle',
     noteTitle: '{{name}} için bir not yaz',

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ownVenueSubmissions, spotsApi } from '../../../core/spots';
-import { EmptyState, PagedList, Screen, Section, Stack } from '../../design';
+import { EmptyState, Notice, PagedList, Screen, Section, Stack } from '../../design';
 import { pagingOf, useAppNavigation, useLive } from '../../runtime';
 import { VenueCard } from '../VenueRow';
 import { AddedVenues } from './AddedVenues';
@@ -27,17 +27,21 @@ export function MyRecommendationsScreen() {
           submissions.length > 0 && (
             <Stack gap="lg">
               <AddedVenues submissions={submissions} />
-              {items?.length ? <Section title={t('mine.recommended')} /> : null}
+              <Section title={t('mine.recommended')} />
             </Stack>
           )
         }
         empty={
-          <EmptyState
-            scene="location"
-            title={t('mine.emptyTitle')}
-            message={t('mine.emptyMessage')}
-            action={explore}
-          />
+          submissions.length > 0 ? (
+            <Notice icon="heart" message={t('mine.emptyMessage')} action={explore} />
+          ) : (
+            <EmptyState
+              scene="location"
+              title={t('mine.emptyTitle')}
+              message={t('mine.emptyMessage')}
+              action={explore}
+            />
+          )
         }
       />
     </Screen>
