@@ -85,7 +85,7 @@ test('a reported tip earns a warning, and a block hides it until it is lifted', 
   await button(R, 'Report tip').click();
   await radio(R, 'Spam or scam').click();
   await setSwitches(R, { offline: true });
-  await button(R, 'Send report').click();
+  await expect(button(R, 'Send report')).toBeDisabled();
   await expect(dialog(R, 'Report tip').getByText(/You’re offline/)).toBeVisible();
   await setSwitches(R, { offline: false });
   await button(R, 'Send report').click();

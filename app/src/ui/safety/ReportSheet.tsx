@@ -1,16 +1,29 @@
 import { REPORT_DETAIL_LENGTH, reportReasonsFor } from '@bahane/domain';
 import { useTranslation } from 'react-i18next';
-import { Checkbox, FormFooter, FormTextField, Notice, Sheet, SingleChoice, Text } from '../design';
+import {
+  Checkbox,
+  FormFooter,
+  FormTextField,
+  Notice,
+  Sheet,
+  SingleChoice,
+  Text,
+  useOffline,
+} from '../design';
 import { useProblemText } from '../runtime';
 import { useReportForm, type ReportFormOptions } from './useReportForm';
 
 /** The form outlives the sheet, so a stray swipe loses nothing that was typed. */
 export function ReportSheet({ open, ...options }: ReportFormOptions & { open: boolean }) {
-  const { t } = useTranslation('safety');
+  const { t } = useTranslation(['safety', 'runtime']);
   const problemText = useProblemText();
   const form = useReportForm(options);
   const { subject, author, onClose } = options;
   const { field: reason, fieldState } = form.reason;
+  // The sheet covers the banner that would say so.
+  const problem = useOffline()
+    ? t('runtime:failure.offline')
+    : form.error && problemText(form.error);
 
   return (
     <Sheet
@@ -19,7 +32,7 @@ export function ReportSheet({ open, ...options }: ReportFormOptions & { open: bo
       footer={
         <FormFooter
           label={t('report.send')}
-          problem={form.error && problemText(form.error)}
+          problem={problem}
           busy={form.isSending}
           onPress={form.send}
         />
