@@ -27,7 +27,7 @@ test('a claim is approved, the badge appears, and it goes when the tier lapses',
   await shot(owner, 'business-find');
   await button(owner, /Kuytu Demleme/).click();
   await button(owner, 'Send claim').click();
-  await expect(owner.getByRole('alert')).toBeVisible();
+  await expect(owner.getByText('Fill this in.')).toBeVisible();
   await textbox(owner, 'How can we tell it’s yours?').fill(EVIDENCE);
   await shot(owner, 'business-claim');
   await button(owner, 'Send claim').click();
@@ -109,7 +109,7 @@ test('a busy cafe’s panel shows its trend and its customers, offline too', asy
   const page = await phone(selin, { path: '/business' });
   await expect(page.getByRole('tab', { name: /Ziyaret.*arttı/ })).toBeVisible();
   await shot(page, 'business-panel');
-  await page.getByText(/Günde bir kez sayılır\./).scrollIntoViewIfNeeded();
+  await page.getByText(/Günde bir kez güncellenir\./).scrollIntoViewIfNeeded();
   await shot(page, 'business-insights');
   await setSwitches(page, { offline: true });
   await page.reload();
