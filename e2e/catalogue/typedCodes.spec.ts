@@ -29,6 +29,7 @@ test('check 9: without the camera a code is typed, offline too', async ({ scenar
   await shot(page, 'coffee-without-notes');
 
   await button('Back').click();
+  await expect(page.getByLabel('Barcode number')).toBeEmpty();
   await setSwitches(page, { offline: true });
   await type(`0${PLAIN_COFFEE.barcode}`);
   await expect(heading(PLAIN_COFFEE.name)).toBeVisible();

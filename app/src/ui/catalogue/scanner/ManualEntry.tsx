@@ -19,8 +19,8 @@ interface ManualEntryProps {
 export function ManualEntry({ access, onRetryCamera, onBack }: ManualEntryProps) {
   const { t } = useTranslation(['catalogue', 'design']);
   const { device } = usePorts();
-  const { attempt, lookUp, dismiss } = useLookUp();
   const [text, setText] = useState('');
+  const { attempt, lookUp, dismiss } = useLookUp(() => setText(''));
   const [fault, setFault] = useState<BarcodeFault>();
 
   function edit(typed: string) {

@@ -11,7 +11,7 @@ export interface Attempt {
 }
 
 /** Takes a code to its coffee's page, or keeps the answer for the screen to show. */
-export function useLookUp() {
+export function useLookUp(onFound?: () => void) {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const haptics = useHaptics();
@@ -27,7 +27,9 @@ export function useLookUp() {
     setAttempt({ barcode, result });
     if (!navigation.isFocused()) return;
     haptics.play(result.kind === 'found' ? 'success' : 'warning');
-    if (result.kind === 'found') navigation.navigate('Coffee', { coffeeId: result.coffee.id });
+    if (result.kind !== 'found') return;
+    onFound?.();
+    navigation.navigate('Coffee', { coffeeId: result.coffee.id });
   }
 
   function dismiss() {
