@@ -61,8 +61,8 @@ async function open(standing, name, parameters) {
   const first = ['member', 'admin'].includes(standing)
     ? TabsScreen
     : screensFor(standing)[0].component;
-  const { navigation } = (await waitFor(() => screen.UNSAFE_getByType(first))).props;
-  await act(async () => navigation.navigate(name, parameters));
+  const { navigation, route } = (await waitFor(() => screen.UNSAFE_getByType(first))).props;
+  if (route.name !== name) await act(async () => navigation.navigate(name, parameters));
 }
 
 async function expectLoaded(component) {

@@ -13,9 +13,9 @@ const settingsSchema = z.object({
   BAHANE_FIREBASE_API_KEY: z.string().min(1),
   BAHANE_MAPBOX_TOKEN: z.string().startsWith('pk.'),
   BAHANE_SENTRY_DSN: z.string().url(),
-  BAHANE_DOWNLOAD_URL: z.string().url(),
   BAHANE_PUBLISHER: z.string().min(1),
   BAHANE_CONTACT_EMAIL: z.string().email(),
+  BAHANE_DOWNLOAD_URL: z.string().url(),
 });
 
 export function productionPorts(configuration: unknown): Ports {
