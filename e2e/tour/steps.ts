@@ -9,7 +9,7 @@ export type Step = string | ((page: Page) => Promise<unknown>);
 const ROLES = ['button', 'tab', 'switch', 'checkbox', 'radio'] as const;
 
 /** One of the app's strings, whatever fills its gaps. */
-export const worded = (text: string, whole = false) => {
+const worded = (text: string, whole = false) => {
   const pattern = text
     .split(/{{\w+}}/)
     .map(escapeRegExp)

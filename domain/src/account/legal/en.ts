@@ -6,7 +6,7 @@ export const en: LegalTexts = ({ name, email }) => ({
     sections: [
       [
         'The service',
-        `Bahane is run by ${name}. It helps coffee people in Turkey find each other, talk and meet. By creating a profile you accept these terms.`,
+        `Bahane is run by ${name} and helps coffee people in Turkey find each other, talk and meet. By creating a profile you accept these terms.`,
       ],
       [
         'Your account',

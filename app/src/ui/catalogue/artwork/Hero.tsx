@@ -12,11 +12,12 @@ const HEIGHT = 264;
 export function Hero({
   id,
   terrain,
+  height = HEIGHT,
   children,
-}: Pick<OriginSummary, 'id' | 'terrain'> & { children?: ReactNode }) {
+}: Pick<OriginSummary, 'id' | 'terrain'> & { height?: number; children?: ReactNode }) {
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[styles.hero, { height: HEIGHT + top }]}>
+    <View style={[styles.hero, { height: height + top }]}>
       <Landscape id={id} terrain={terrain} />
       <View aria-hidden style={styles.ground}>
         <Svg width="100%" height="100%" viewBox="0 0 400 24" preserveAspectRatio="none">

@@ -1,19 +1,21 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
-import { art, colors, Sparkle } from '../../design';
+import { art, colors, Sparkle, useIsShort } from '../../design';
 import { Bag, plainBagOf } from './Bag';
 import { Bars } from './DigitsGuide';
 import { Hero } from './Hero';
 
 const ANY_COFFEE = { ...plainBagOf('?'), notes: ['cherry', 'jasmine'] };
+const TALLEST_BAG = 280;
 const CORNERS =
   'M4 14V8Q4-8 20-8h8M152-8h8q16 0 16 16v6M176 72v6q0 16-16 16h-8M28 94h-8Q4 94 4 78v-6';
 
 /** A bag with its barcode in the scanner's frame. */
 export function ScanHero() {
+  const height = useWindowDimensions().height * (useIsShort() ? 0.42 : 0.5);
   return (
-    <Hero id="scan" terrain="volcano">
-      <Bag coffee={ANY_COFFEE} height={194} />
+    <Hero id="scan" terrain="volcano" height={height}>
+      <Bag coffee={ANY_COFFEE} height={Math.min(height * 0.72, TALLEST_BAG)} />
       <View aria-hidden style={styles.code}>
         <Svg width={150} height={120} viewBox="0 -40 180 144">
           <Rect

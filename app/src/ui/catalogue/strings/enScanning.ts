@@ -53,7 +53,7 @@ export const enScanning = {
     shop: 'This looks like a shop’s own code. Elsewhere it may mean another product.',
   },
   form: {
-    preview: 'As members will see it',
+    preview: 'What members see',
     previewHint: 'The tasting notes colour the bag, and the origin draws its hills.',
     name: 'Coffee’s name',
     roaster: 'Roaster or brand',

@@ -48,7 +48,7 @@ export function ListRow({
         {badge ? <View style={styles.badge}>{badge}</View> : null}
       </Stack>
       {value ? (
-        <Text tone="secondary" align="right" style={styles.value}>
+        <Text tone="secondary" align="right" maxFontSizeMultiplier={1.4} style={styles.value}>
           {value}
         </Text>
       ) : null}

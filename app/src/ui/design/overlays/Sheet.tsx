@@ -28,7 +28,7 @@ interface SheetProps extends Closable, DialogProps {
 }
 
 function OpenSheet({ surface = 'raised', tall, ...dialog }: SheetProps) {
-  const { modal, onDismiss } = usePresentation(dialog.onClose);
+  const { modal, ...reports } = usePresentation(dialog.onClose);
   const { top } = useSafeAreaInsets();
   // The content is drawn in a portal, outside its screen, so the screen's contexts are carried over.
   const navigation = use(NavigationContext);
@@ -38,7 +38,7 @@ function OpenSheet({ surface = 'raised', tall, ...dialog }: SheetProps) {
     <BottomSheetModal
       {...unannounced}
       ref={modal}
-      onDismiss={onDismiss}
+      {...reports}
       stackBehavior="push"
       topInset={top + space.lg}
       enableDynamicSizing={!tall}

@@ -1,6 +1,6 @@
 import type { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect, useRef } from 'react';
+import { use, useEffect, useLayoutEffect, useRef } from 'react';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 
 /** Presents a modal sheet for as long as it is mounted, and reports each way of leaving it. */
@@ -13,6 +13,15 @@ export function usePresentation(onClose: () => void) {
   useEffect(() => {
     Keyboard.dismiss();
     modal.current?.present();
+  }, []);
+
+  // The library leaves a sheet on screen if it is unmounted before it has opened.
+  const hasOpened = useRef(false);
+  useLayoutEffect(() => {
+    const sheet = modal.current;
+    return () => {
+      if (!hasOpened.current) sheet?.dismiss();
+    };
   }, []);
 
   useEffect(() => {
@@ -33,5 +42,8 @@ export function usePresentation(onClose: () => void) {
     return () => listener.remove();
   }, []);
 
-  return { modal, onDismiss: () => close.current?.() };
+  const onChange = () => {
+    hasOpened.current = true;
+  };
+  return { modal, onChange, onDismiss: () => close.current?.() };
 }

@@ -12,6 +12,7 @@ import {
   Skeleton,
   Stack,
   Text,
+  useIsShort,
 } from '../../design';
 import { useSilencedPushes } from '../../notifications';
 import { useAppNavigation, useLive, type ScreenProps } from '../../runtime';
@@ -34,6 +35,7 @@ export function MatchMomentScreen({ route: { params } }: ScreenProps<'MatchMomen
   const { t } = useTranslation(['matching', 'design']);
   const navigation = useAppNavigation();
   const profile = useOwnProfile();
+  const isShort = useIsShort();
   const { data: match, error, isError, refetch } = useLive(liveMatch, params.matchId);
   const partner = match?.status === 'active' && partnerIn(match, profile.id);
   const leave = () => navigation.goBack();
@@ -71,7 +73,7 @@ export function MatchMomentScreen({ route: { params } }: ScreenProps<'MatchMomen
         <Cheers left={profile} right={partner} />
         <Badge tone="gold" label={t('design:score', { value: total })} />
         <Stack gap="xs">
-          <Text variant="display" role="heading" align="center">
+          <Text variant={isShort ? 'title' : 'display'} role="heading" align="center">
             {t('moment.title')}
           </Text>
           <Text variant="reading" tone="secondary" align="center">
