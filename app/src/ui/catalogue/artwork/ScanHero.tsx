@@ -14,7 +14,7 @@ const CORNERS =
 export function ScanHero() {
   const height = useWindowDimensions().height * (useIsShort() ? 0.42 : 0.5);
   return (
-    <Hero id="scan" terrain="volcano" height={height}>
+    <Hero id="scan" terrain="forest" height={height}>
       <Bag coffee={ANY_COFFEE} height={Math.min(height * 0.72, TALLEST_BAG)} />
       <View aria-hidden style={styles.code}>
         <Svg width={150} height={120} viewBox="0 -40 180 144">

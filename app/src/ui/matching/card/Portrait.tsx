@@ -7,6 +7,8 @@ import { usePhotoUrl } from '../../runtime';
 import { useCardText } from './useCardText';
 
 const LONG_TITLE = 18;
+/** A long name sends the score up into the picture, which grows to keep it clear of the buttons. */
+const ROOM_FOR_SCORE = 56;
 
 interface PortraitProps {
   card: MemberCard;
@@ -23,7 +25,7 @@ export function Portrait({ card, ground, minHeight, score }: PortraitProps) {
   const isLong = title.length > LONG_TITLE;
   return (
     <View style={styles.grow}>
-      <View style={[styles.picture, { minHeight }]}>
+      <View style={[styles.picture, { minHeight: minHeight + (isLong ? ROOM_FOR_SCORE : 0) }]}>
         <TasteBackdrop methods={card.methods} tasteNotes={card.tasteNotes} seed={card.id} />
         {photoUrl && (
           <Image
