@@ -41,10 +41,18 @@ export function ListRow({
       {leading}
       {icon && <Icon name={icon} tone={danger ? 'danger' : 'secondary'} />}
       <Stack flex>
-        <Text variant={leading ? 'subheading' : 'reading'} tone={danger ? 'danger' : 'primary'}>
+        <Text
+          variant={leading ? 'subheading' : 'reading'}
+          maxFontSizeMultiplier={trailing ? 1.5 : 1.8}
+          tone={danger ? 'danger' : 'primary'}
+        >
           {title}
         </Text>
-        {subtitle ? <Text tone="secondary">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text tone="secondary" maxFontSizeMultiplier={trailing ? 1.5 : 2}>
+            {subtitle}
+          </Text>
+        ) : null}
         {badge ? <View style={styles.badge}>{badge}</View> : null}
       </Stack>
       {value ? (
