@@ -62,7 +62,8 @@ async function open(standing, name, parameters) {
     ? TabsScreen
     : screensFor(standing)[0].component;
   const { navigation, route } = (await waitFor(() => screen.UNSAFE_getByType(first))).props;
-  if (route.name !== name) await act(async () => navigation.navigate(name, parameters));
+  const isOpen = route.name === name && name !== 'Tabs';
+  if (!isOpen) await act(async () => navigation.navigate(name, parameters));
 }
 
 async function expectLoaded(component) {
