@@ -36,11 +36,8 @@ export async function pictureOfLabel(text: string) {
 
 /** Chromium plays the film from the next time that its camera starts. */
 export async function film(label?: string) {
- const view = label ? sharp(await pictureOfLabel(label)) : emptyView();
- const brightness = await view
-    .extractChannel('green')
-    .raw()
-    .toBuffer();
+  const view = label ? sharp(await pictureOfLabel(label)) : emptyView();
+  const brightness = await view.extractChannel('green').raw().toBuffer();
   const header = `YUV4MPEG2 W${FRAME.width} H${FRAME.height} F5:1 Ip A1:1 C420jpeg\nFRAME\n`;
   await mkdir(dirname(VIDEO), { recursive: true });
   await writeFile(VIDEO, Buffer.concat([Buffer.from(header), brightness, NO_COLOUR]));

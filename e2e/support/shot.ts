@@ -83,7 +83,10 @@ export async function shot(page: Page, name: string) {
 /** Lays the pictures of the journey that just ended side by side, on sheets of one view. */
 export async function saveContactSheets(journey: string) {
   for (const [view, all] of Object.entries(groupBy(pictures.splice(0), ({ view }) => view))) {
-    const sheets = chunk(all.map(({ image }) => image), PHONES_PER_SHEET);
+    const sheets = chunk(
+      all.map(({ image }) => image),
+      PHONES_PER_SHEET,
+    );
     for (const [index, images] of sheets.entries()) {
       if (images.length < 2) continue;
       const across = Math.min(PHONES_PER_ROW, images.length);

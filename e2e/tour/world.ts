@@ -13,7 +13,10 @@ export const FIRST_MEMBERS = {
 } as const;
 
 const WORLDS = {
-  lively: async (stage: Stage) => ({ ...(await addIstanbul(stage)), ...(await addLongNames(stage)) }),
+  lively: async (stage: Stage) => ({
+    ...(await addIstanbul(stage)),
+    ...(await addLongNames(stage)),
+  }),
   async bare(stage: Stage) {
     await stage.wipe();
     for (const [id, spec] of Object.entries(FIRST_MEMBERS)) await stage.addMember({ id, ...spec });
