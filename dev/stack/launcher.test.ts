@@ -21,6 +21,12 @@ it('names a busy port and a way round it', async () => {
   );
 });
 
+it('picks no port that the system could hand to another program', async () => {
+  const ports = (await Promise.all([freePorts(), freePorts()])).flatMap(Object.values);
+  expect(new Set(ports).size).toBe(ports.length);
+  expect(Math.max(...ports)).toBeLessThan(32_768);
+});
+
 describe('a service', () => {
   const start = (script, more = {}) =>
     startService({

@@ -1,3 +1,5 @@
+import { randomInt } from 'node:crypto';
+import { retry } from 'es-toolkit';
 import getPort from 'get-port';
 import { SetupError } from './command';
 
@@ -24,9 +26,6 @@ async function assignPorts(next: () => Promise<number>) {
 
 export type Ports = Awaited<ReturnType<typeof assignPorts>>;
 
-/** Ports that the system picks, so that any number of stacks can run side by side. */
-export const freePorts = () => assignPorts(() => getPort({ host: LOOPBACK }));
-
 /** Consecutive ports, so that addresses stay the same from one start to the next. */
 export function portsFrom(first: number) {
   let next = first;
@@ -38,3 +37,12 @@ export function portsFrom(first: number) {
     );
   });
 }
+
+const BLOCKS = { first: 10_000, size: 20, count: 1000 };
+
+/**
+ * A free block, so that stacks run side by side. It lies below the ports that the system hands out,
+ * one of which another program could be given while the emulators are still starting.
+ */
+export const freePorts = () =>
+  retry(() => portsFrom(BLOCKS.first + BLOCKS.size * randomInt(BLOCKS.count)), { retries: 20 });
