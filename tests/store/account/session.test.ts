@@ -4,12 +4,14 @@ import {
   selectOnboarding,
   selectOwnProfile,
 } from '@bahane/app/src/core/account';
+import { ownEntitlement } from '@bahane/app/src/core/membership';
 import { api, liveQuery, running } from '@bahane/app/src/core/runtime';
 import { signOut } from '@bahane/app/src/core/signOut';
 import { HOUR } from '@bahane/domain';
 import { changeProfile } from '@bahane/functions/src/account';
 import { serverClock } from '@bahane/app/src/core/runtime/serverClock';
 import { expect, test } from 'vitest';
+import { setTier } from '../../../dev/seed/account';
 import { openPhone } from '../../support/phone';
 import { NOON, useStage } from '../../support/stage';
 
@@ -41,6 +43,34 @@ test('offline after a restart, what was saved stays, though every refresh fails'
   expect(refresh.error).toEqual({ kind: 'failure', code: 'offline' });
   expect(selectSecret(phone.state())).toBe('saved reply');
   expect(selectOwnProfile(phone.state()).displayName).toBe('Zehra');
+});
+
+test.each([
+  [
+    'the tier changed',
+    async ({ member, phone }) => {
+      await setTier(stage.backend, member.id, 'premium');
+      await phone.until((state) => ownEntitlement.select(state).data);
+    },
+  ],
+  [
+    'the connection came back',
+    async ({ phone }) => {
+      await phone.setOnline(false);
+      await phone.setOnline(true);
+    },
+  ],
+])('a reply that was on its way when %s is asked for again', async (_, happen) => {
+  const { member, phone } = await signedInPhone();
+  await phone.until((state) => ownEntitlement.select(state).data === null);
+  const asked = new Promise((resolve) => (answer = () => new Promise(resolve)));
+  phone.dispatch(secret.initiate());
+  const reply = await asked;
+
+  await happen({ member, phone });
+  answer = async () => 'current';
+  reply('outdated');
+  await expect.poll(() => selectSecret(phone.state())).toBe('current');
 });
 
 test('the SDK’s empty offline answer is never passed on as the server’s', async () => {

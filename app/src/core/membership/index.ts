@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { wheneverMemberArrives } from '../account';
-import { api, listen, type CoreContext, type State } from '../runtime';
+import { listen, refreshReplies, type CoreContext, type State } from '../runtime';
 import { membershipApi } from './endpoints';
 import { ownEntitlement } from './ownEntitlement';
 
@@ -18,13 +18,8 @@ export const membershipCore: CoreContext = {
   start(dispatch, _getState, { billing }) {
     const sync = membershipApi.endpoints.syncPurchase.initiate(undefined, { track: false });
     dispatch(wheneverMemberArrives(sync));
-    // What the server shows depends on the tier, so every open screen refreshes, as on reconnecting.
-    dispatch(
-      listen({
-        predicate: entitlementChanged,
-        effect: () => void dispatch(api.internalActions.onOnline()),
-      }),
-    );
+    // What the server shows depends on the tier.
+    dispatch(listen({ predicate: entitlementChanged, effect: () => dispatch(refreshReplies) }));
     return [dispatch(ownEntitlement.watch()), billing.watch(() => void dispatch(sync))];
   },
 };

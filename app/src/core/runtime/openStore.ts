@@ -12,24 +12,30 @@ import { keepLastingReplies } from './lastingReplies';
 import { reopenFailedListeners } from './liveQuery';
 import { liveSlice } from './liveSlice';
 import type { Ports, Stop } from './ports';
+import { refreshReplies } from './refreshReplies';
 import { cameToFront, reconnected, sessionSlice } from './session';
 
 const { changed } = sessionSlice.actions;
-const { onFocus, onOnline } = api.internalActions;
+const { onFocus } = api.internalActions;
 
 const followDevice: UseCase<Stop[]> = (dispatch, getState, { device }) => {
-  const follow =
-    (flag: 'isOnline' | 'isInFront', onReturn: UnknownAction[]) => (value: boolean) => {
-      if (getState().session[flag] === value) return;
-      dispatch(changed({ [flag]: value }));
-      if (!value) return;
-      dispatch(reopenFailedListeners);
-      for (const action of onReturn) dispatch(action);
-    };
-  return [
-    device.watchConnection(follow('isOnline', [reconnected(), onOnline()])),
-    device.watchForeground(follow('isInFront', [cameToFront(), onFocus()])),
-  ];
+  const follow = (flag: 'isOnline' | 'isInFront', onReturn: () => void) => (value: boolean) => {
+    if (getState().session[flag] === value) return;
+    dispatch(changed({ [flag]: value }));
+    if (!value) return;
+    dispatch(reopenFailedListeners);
+    onReturn();
+  };
+  const onConnection = follow('isOnline', () => {
+    // First, so that it does not repeat the requests that the news sets off.
+    dispatch(refreshReplies);
+    dispatch(reconnected());
+  });
+  const onForeground = follow('isInFront', () => {
+    dispatch(cameToFront());
+    dispatch(onFocus());
+  });
+  return [device.watchConnection(onConnection), device.watchForeground(onForeground)];
 };
 
 /**

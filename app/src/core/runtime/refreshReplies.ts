@@ -1,0 +1,11 @@
+import { api } from './api';
+import type { UseCase } from './context';
+
+/** Asks again for every reply that a screen shows, after something that may have outdated them. */
+export const refreshReplies: UseCase = (dispatch) => {
+  // RTK Query passes over a request that is on its way, though it left before the change.
+  for (const request of dispatch(api.util.getRunningQueriesThunk())) {
+    void request.then(() => request.refetch());
+  }
+  dispatch(api.internalActions.onOnline());
+};
