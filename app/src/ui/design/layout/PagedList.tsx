@@ -8,9 +8,8 @@ import { ListSkeleton, Spinner } from '../content/Skeleton';
 import { useOffline } from '../foundation/environment';
 import { Stack } from '../foundation/Stack';
 import { space, type Space } from '../tokens';
-import { BackToTop } from './BackToTop';
-import { useBottomClearance, useInsideTabs } from './clearance';
-import { TabBarShade } from './TabBarShade';
+import { useBottomClearance } from './clearance';
+import { UnderTabBar } from './UnderTabBar';
 import { useRefreshControl } from './useRefreshControl';
 
 interface PagedListProps<Item> {
@@ -55,7 +54,6 @@ export function PagedList<Item>({
   const { t } = useTranslation('design');
   const list = useRef<FlashListRef<Item>>(null);
   const offline = useOffline();
-  const insideTabs = useInsideTabs();
   const paddingBottom = useBottomClearance();
   const refreshControl = useRefreshControl(onRefresh);
   const stale = failed && items !== undefined && !offline;
@@ -114,8 +112,7 @@ export function PagedList<Item>({
         showsVerticalScrollIndicator={false}
         contentContainerStyle={{ ...styles.content, paddingBottom }}
       />
-      <TabBarShade />
-      {insideTabs && <BackToTop target={list} />}
+      <UnderTabBar scroller={list} />
     </>
   );
 }

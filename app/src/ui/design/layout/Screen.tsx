@@ -4,13 +4,12 @@ import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native
 import { useOffline } from '../foundation/environment';
 import { Stack } from '../foundation/Stack';
 import { colors, space } from '../tokens';
-import { BackToTop } from './BackToTop';
-import { useBottomClearance, useInsideTabs, useTopEdge } from './clearance';
+import { useBottomClearance, useTopEdge } from './clearance';
 import { Header, type HeaderProps } from './Header';
 import { HeroHeader } from './HeroHeader';
 import { OfflineBanner } from './OfflineBanner';
 import { RevealContext, useRevealing } from './reveal';
-import { TabBarShade } from './TabBarShade';
+import { UnderTabBar } from './UnderTabBar';
 import { useRefreshControl } from './useRefreshControl';
 
 interface ScreenProps extends HeaderProps {
@@ -36,7 +35,6 @@ export function Screen({
   ...header
 }: ScreenProps) {
   const top = useTopEdge();
-  const insideTabs = useInsideTabs();
   const clearance = useBottomClearance();
   const refreshControl = useRefreshControl(onRefresh);
   const underStatusBar = !useOffline() && Boolean(hero);
@@ -83,8 +81,7 @@ export function Screen({
         ) : (
           <Stack flex>{children}</Stack>
         )}
-        {scroll && <TabBarShade />}
-        {scroll && insideTabs && <BackToTop target={scrollView} />}
+        {scroll && <UnderTabBar scroller={scrollView} />}
         {footer ? (
           <View style={[styles.footer, { paddingBottom: clearance }]}>{footer}</View>
         ) : null}
