@@ -1,7 +1,4 @@
-import { NOTICE_GROUP_OF } from '@bahane/domain';
-import { watchPushes } from '../notifications';
 import type { CoreContext } from '../runtime';
-import { eventsApi } from './endpoints';
 import { keepEventsFresh } from './keepEventsFresh';
 import { eventDraftSlice, eventFilterSlice } from './slices';
 
@@ -19,9 +16,5 @@ export {
 export const eventsCore: CoreContext = {
   slices: [eventFilterSlice],
   savedSlices: [eventDraftSlice],
-  start(dispatch) {
-    dispatch(keepEventsFresh);
-    const refresh = () => dispatch(eventsApi.util.invalidateTags(['Events']));
-    return [dispatch(watchPushes(({ kind }) => NOTICE_GROUP_OF[kind] === 'meetups' && refresh()))];
-  },
+  start: keepEventsFresh,
 };

@@ -1,18 +1,15 @@
-import type { EventDetail } from '@bahane/domain';
+import { NOTICE_GROUP_OF, type EventDetail } from '@bahane/domain';
 import { viewpointMoved } from '../account';
-import { listen, type UseCase } from '../runtime';
+import { watchPushes } from '../notifications';
+import { listen, type Stop, type UseCase } from '../runtime';
 import { eventsApi } from './endpoints';
 
 const { endpoints, util } = eventsApi;
 
-export const keepEventsFresh: UseCase = (dispatch) => {
+export const keepEventsFresh: UseCase<Stop[]> = (dispatch) => {
+  const refresh = () => void dispatch(util.invalidateTags(['Events']));
   // What a member sees depends on where they are, which is in no cache key.
-  dispatch(
-    listen({
-      predicate: viewpointMoved,
-      effect: () => void dispatch(util.invalidateTags(['Events'])),
-    }),
-  );
+  dispatch(listen({ predicate: viewpointMoved, effect: refresh }));
 
   // A command's result shows on the event's page at once, a round trip before the refresh.
   const show = (eventId: string, news: Partial<EventDetail>) =>
@@ -36,4 +33,6 @@ export const keepEventsFresh: UseCase = (dispatch) => {
         show(arg.originalArgs.eventId, { ownArrival: arg.originalArgs.arrival }),
     }),
   );
+
+  return [dispatch(watchPushes(({ kind }) => NOTICE_GROUP_OF[kind] === 'meetups' && refresh()))];
 };
