@@ -12,7 +12,7 @@ export function PaywallScreen({ route: { params } }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation(['membership', 'account']);
   const navigation = useAppNavigation();
   // A link can name any reason.
-  const reason = params?.reason && params.reason in TIER_FOR_REASON ? params.reason : undefined;
+  const reason = Object.hasOwn(TIER_FOR_REASON, params?.reason ?? '') ? params?.reason : undefined;
   const paywall = usePaywall(reason);
   const hasRoom = !useIsNarrow();
 
