@@ -26,7 +26,7 @@ export const forMembers = {
   },
   export: {
     title: 'Your data, to take away',
-    message: 'One JSON file with what Bahane holds about you.',
+    message: 'One JSON file with what Bahane holds about you. Photos you sent stay in their chats.',
     profile: 'Your profile, photo, membership and settings',
     people: 'Your invites, matches and the messages you sent',
     coffee: 'Your events, shelf, recommendations and suggestions',

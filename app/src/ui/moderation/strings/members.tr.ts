@@ -28,7 +28,8 @@ export const forMembers: typeof en = {
   },
   export: {
     title: 'Verilerini paket yapalım',
-    message: 'Bahane’de seninle ilgili ne varsa tek bir JSON dosyasında.',
+    message:
+      'Bahane’deki bilgilerin tek bir JSON dosyasında. Gönderdiğin fotoğraflar sohbetlerde kalır.',
     profile: 'Profilin, fotoğrafın, üyeliğin ve ayarların',
     people: 'Davetlerin, eşleşmelerin ve gönderdiğin mesajlar',
     coffee: 'Etkinliklerin, rafın, önerdiğin mekân ve kahveler',
