@@ -11,8 +11,9 @@ import { captureException } from '@sentry/react-native';
 import { act, configure, render, screen, waitFor } from '@testing-library/react-native';
 import { uniqBy } from 'es-toolkit';
 import { deleteApp, getApps } from 'firebase/app';
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { emulatedFirebase, testLogin } from '../../dev/standIns/emulatedFirebase';
-import { LISTENER_PATIENCE } from '../support/patience';
+import { LISTENER_PATIENCE, SECOND_CHANCES } from '../support/patience.mts';
 
 const ACCOUNTS = {
   guest: null,
@@ -32,6 +33,7 @@ const PARAMETERS = {
 
 const OWN_PARAMETERS = { Claim: { kind: 'venue', id: PARAMETERS.venueId } };
 
+const firebase = emulatedFirebase(keychainPersistence, { name: 'emulated' });
 const ports = {
   ...productionPorts({
     BAHANE_FIREBASE_PROJECT_ID: 'demo-bahane',
@@ -42,11 +44,15 @@ const ports = {
     BAHANE_PUBLISHER: 'Bahane',
     BAHANE_CONTACT_EMAIL: 'merhaba@bahane.test',
   }),
-  ...emulatedFirebase(keychainPersistence, { name: 'emulated' }).ports,
+  ...firebase.ports,
 };
 const App = createApp(ports);
 
 configure({ asyncUtilTimeout: LISTENER_PATIENCE });
+jest.retryTimes(SECOND_CHANCES, { logErrorsBeforeRetry: true });
+// Each test gets a stream of its own, so that a garbled one spoils no other.
+beforeEach(() => enableNetwork(firebase.connection.firestore));
+afterEach(() => disableNetwork(firebase.connection.firestore));
 // Replies from a real backend arrive when they will, not inside act().
 beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 afterEach(() => captureException.mockClear());

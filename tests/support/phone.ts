@@ -1,15 +1,29 @@
 import { randomUUID } from 'node:crypto';
 import { followSessions } from '@bahane/app/src/core/followSessions';
 import { Failure, serverClock } from '@bahane/app/src/core/runtime';
+import { mapValues } from 'es-toolkit';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { expect, onTestFinished, vi } from 'vitest';
 import { emulatedFirebase, testLogin } from '../../dev/standIns/emulatedFirebase';
 import { fakeHardware } from './fakeHardware';
-import { LISTENER_PATIENCE } from './patience';
+import { LISTENER_PATIENCE } from './patience.mts';
 
 const PATIENCE = { timeout: LISTENER_PATIENCE, interval: 10 };
+
+/** Keeps the listeners that the server has not answered yet. */
+function trackListeners(documents) {
+  const unanswered = new Set();
+  const tracked = (watch) => (target, listener) => {
+    unanswered.add(listener);
+    const answering = (tell) => (news) => (unanswered.delete(listener), tell(news));
+    const stop = watch(target, mapValues(listener, answering));
+    return answering(stop);
+  };
+  const { watch, watchList } = documents;
+  return { unanswered, documents: { ...documents, ...mapValues({ watch, watchList }, tracked) } };
+}
 
 /**
  * A member's phone without its screens: the real store and Firestore adapters on the emulators.
@@ -21,6 +35,7 @@ export async function openPhone(stage, member, { position = null, ...overrides }
     name: randomUUID(),
   });
   const { auth, firestore } = firebase.connection;
+  const { documents, unanswered } = trackListeners(firebase.ports.documents);
   const hardware = fakeHardware({ position });
   const crashes = [];
   const calls = [];
@@ -35,6 +50,7 @@ export async function openPhone(stage, member, { position = null, ...overrides }
   const ports = {
     ...firebase.ports,
     ...hardware.ports,
+    documents,
     server: { ...firebase.ports.server, call },
     clock: serverClock(stage),
     crashes: { report: (error) => crashes.push(error) },
@@ -56,6 +72,8 @@ export async function openPhone(stage, member, { position = null, ...overrides }
     await deleteApp(auth.app);
     expect(crashes).toEqual([]);
   });
+  // The test's first write must not meet a listener that is still opening: see patience.mts.
+  await vi.waitUntil(() => unanswered.size === 0, PATIENCE);
 
   const until = (select) => vi.waitUntil(() => select(session.store.getState()), PATIENCE);
   return {
