@@ -1,6 +1,6 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { without } from 'es-toolkit/array/without';
-import { cameToFront, reconnected, type Problem } from '../runtime';
+import { api, cameToFront, reconnected, type Problem } from '../runtime';
 import { deckSlice } from './deckSlice';
 
 /** The deck's traffic with the server. Unlike the cards, it does not outlive this run of the app. */
@@ -58,6 +58,7 @@ export const dealingSlice = createSlice({
       .addCase(dealt, (dealing, { payload }) => {
         dealing.cursor = payload.cursor;
       })
+      .addCase(api.util.resetApiState, distrustCards)
       .addMatcher(isAnyOf(skipped, removed), (dealing, { payload: memberId }) => {
         dealing.gone.push(memberId);
       })

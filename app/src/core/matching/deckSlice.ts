@@ -11,6 +11,7 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { omitBy } from 'es-toolkit/object/omitBy';
 import { partition } from 'es-toolkit/array/partition';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { api } from '../runtime';
 
 /** True for a skip and false for one that was undone, by member. */
 type SkipOutbox = Partial<Record<string, boolean>>;
@@ -44,6 +45,11 @@ function keepAtMost(deck: DeckState, size: number) {
   const returned = deck.cards.splice(size).length;
   if (returned > 0) deck.end = null;
   if (deck.reserve !== null) deck.reserve += returned;
+}
+
+function returnHand(deck: DeckState) {
+  keepAtMost(deck, 0);
+  Object.assign(deck, { end: null, lastSkipped: null });
 }
 
 function hold(deck: DeckState, cards: MemberCard[]) {
@@ -91,10 +97,11 @@ export const deckSlice = createSlice({
     },
     filtersChosen(deck, { payload: filters }: PayloadAction<DeckFilters>) {
       if (isEqual(deck.filters, filters)) return;
-      keepAtMost(deck, 0);
-      Object.assign(deck, { filters, end: null, lastSkipped: null });
+      returnHand(deck);
+      deck.filters = filters;
     },
   },
+  extraReducers: (builder) => builder.addCase(api.util.resetApiState, returnHand),
 });
 
 export const {

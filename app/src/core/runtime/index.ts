@@ -6,7 +6,7 @@ export { liveQuery, reopenFailedListeners, type LiveQuery } from './liveQuery';
 export { openStore } from './openStore';
 export type * from './ports';
 export { Failure, problemOf, triage, type Problem } from './problem';
-export { refreshReplies } from './refreshReplies';
+export { forgetReplies, refreshReplies } from './replies';
 export { serverClock } from './serverClock';
 export {
   cameToFront,

@@ -18,7 +18,7 @@ function subscriptionsOf(getState: () => State) {
   return subscriptions;
 }
 
-const { received, problemChanged } = liveSlice.actions;
+const { received, problemChanged, keptOnly } = liveSlice.actions;
 const NOTHING_YET = {};
 
 export interface LiveQuery<Data, Arg> {
@@ -102,4 +102,8 @@ export const reopenFailedListeners: UseCase = (dispatch, getState) => {
     dispatch(problemChanged({ key }));
     subscription.reopen();
   }
+};
+
+export const forgetUnwatched: UseCase = (dispatch, getState) => {
+  dispatch(keptOnly([...subscriptionsOf(getState).keys()]));
 };

@@ -1,4 +1,5 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { pick } from 'es-toolkit/object/pick';
 import type { Problem } from './problem';
 import { reuseUnchanged } from './reuseUnchanged';
 
@@ -22,5 +23,6 @@ export const liveSlice = createSlice({
     problemChanged(state, { payload }: PayloadAction<{ key: string; problem?: Problem }>) {
       (state[payload.key] ??= {}).problem = payload.problem;
     },
+    keptOnly: (state, { payload: keys }: PayloadAction<string[]>) => pick(original(state), keys),
   },
 });

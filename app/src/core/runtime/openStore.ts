@@ -12,7 +12,7 @@ import { keepLastingReplies } from './lastingReplies';
 import { reopenFailedListeners } from './liveQuery';
 import { liveSlice } from './liveSlice';
 import type { Ports, Stop } from './ports';
-import { refreshReplies } from './refreshReplies';
+import { refreshReplies } from './replies';
 import { cameToFront, reconnected, sessionSlice } from './session';
 
 const { changed } = sessionSlice.actions;

@@ -3,8 +3,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import type { ComponentType } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { forgetReplies } from '../../core/runtime';
 import { colors, CrashScreen, DesignProvider } from '../design';
-import { SlotsContext, useIsOnline, usePorts, type Standing } from '../runtime';
+import { SlotsContext, useAppDispatch, useIsOnline, usePorts, type Standing } from '../runtime';
 import { linksFor } from './links';
 import { OpeningScreen } from './OpeningScreen';
 import { screensFor } from './screens';
@@ -22,6 +23,7 @@ const isInside = (standing: string): standing is 'member' | 'admin' =>
 
 export function Root() {
   const { haptics, crashes } = usePorts();
+  const dispatch = useAppDispatch();
   const standing = useStanding();
   const isOnline = useIsOnline();
   useProfileLanguage();
@@ -38,7 +40,11 @@ export function Root() {
       <StatusBar style="light" />
       <DesignProvider haptics={haptics} offline={!isOnline}>
         <SplashEnd />
-        <ErrorBoundary onError={(error) => crashes.report(error)} FallbackComponent={CrashScreen}>
+        <ErrorBoundary
+          onError={(error) => crashes.report(error)}
+          onReset={() => dispatch(forgetReplies)}
+          FallbackComponent={CrashScreen}
+        >
           <SlotsContext value={SLOTS}>
             {standing === 'unknown' ? <OpeningScreen /> : <Screens standing={standing} />}
           </SlotsContext>

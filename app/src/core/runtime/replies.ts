@@ -1,5 +1,6 @@
 import { api } from './api';
 import type { UseCase } from './context';
+import { forgetUnwatched } from './liveQuery';
 
 /** Asks again for every reply that a screen shows, after something that may have outdated them. */
 export const refreshReplies: UseCase = (dispatch) => {
@@ -8,4 +9,13 @@ export const refreshReplies: UseCase = (dispatch) => {
     void request.then(() => request.refetch());
   }
   dispatch(api.internalActions.onOnline());
+};
+
+/**
+ * For after a crash. A screen that cannot draw its saved reply never gets to ask for a new one.
+ * Drafts and unsent messages stay.
+ */
+export const forgetReplies: UseCase = (dispatch) => {
+  dispatch(api.util.resetApiState());
+  dispatch(forgetUnwatched);
 };
