@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { MemberAvatar, useOwnProfile } from '../../account';
 import {
   colors,
+  Gradient,
   radius,
   Row,
   ScoreRing,
@@ -62,31 +63,43 @@ function ExplainedScore({ card, covered }: Omit<DeckCardProps, 'invitedYou'>) {
 export const DeckCard = memo(function DeckCard({ card, invitedYou, covered }: DeckCardProps) {
   const { commonGround } = useCardText(card);
   return (
-    <ScrollView bounces={false} style={styles.card} contentContainerStyle={styles.grow}>
-      {/* Taking the touch first leaves upright drags to the scroll view; the swiper takes sideways ones. */}
-      <View style={styles.grow} onStartShouldSetResponder={() => true}>
-        <Portrait
-          card={card}
-          ground={colors.panel}
-          minHeight={148}
-          score={<ExplainedScore card={card} covered={covered} />}
-        />
-        <Stack gap="sm" style={styles.details}>
-          <TasteChips taste={card} shared={card.score.shared} />
-          <Text tone="secondary">{commonGround}</Text>
-        </Stack>
-        <View style={styles.flags}>
-          <CardFlags card={card} invitedYou={invitedYou} />
+    <View style={styles.card}>
+      <ScrollView bounces={false} contentContainerStyle={styles.grow}>
+        {/* Taking the touch first leaves upright drags to the scroll view; the swiper takes sideways ones. */}
+        <View style={styles.grow} onStartShouldSetResponder={() => true}>
+          <Portrait
+            card={card}
+            ground={colors.panel}
+            minHeight={148}
+            score={<ExplainedScore card={card} covered={covered} />}
+          />
+          <Stack gap="sm" style={styles.details}>
+            <TasteChips taste={card} shared={card.score.shared} />
+            <Text tone="secondary">{commonGround}</Text>
+          </Stack>
+          <View style={styles.flags}>
+            <CardFlags card={card} invitedYou={invitedYou} />
+          </View>
         </View>
-      </View>
-    </ScrollView>
+      </ScrollView>
+      <Gradient to={colors.panel} style={styles.fade} />
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { flex: 1, borderRadius: radius.lg, backgroundColor: colors.panel, userSelect: 'none' },
+  // The foot stays blank, since it shows from under the card in front.
+  card: {
+    flex: 1,
+    paddingBottom: space.xs,
+    overflow: 'hidden',
+    borderRadius: radius.lg,
+    backgroundColor: colors.panel,
+    userSelect: 'none',
+  },
   grow: { flexGrow: 1 },
-  details: { padding: space.md, paddingTop: space.sm },
+  details: { paddingHorizontal: space.md, paddingTop: space.sm, paddingBottom: space.xs },
+  fade: { top: 'auto', bottom: space.xs - 1, height: space.sm },
   // Clear of the buttons in the other corner.
   flags: { position: 'absolute', top: space.md, left: space.sm, right: size.target + space.md },
 });
