@@ -6,6 +6,8 @@ import { CoffeeRow } from './rows';
 import { useScanAction } from './ScanButton';
 import { useOriginText } from './useOriginText';
 
+const NOTES_IN_A_ROW = 3;
+
 /** The coffees of a brand or an origin, as one section of its page. */
 export function CoffeesSection({
   title,
@@ -34,7 +36,7 @@ export function CoffeesSection({
             coffee={coffee}
             subtitle={dotted(
               'brandId' in list ? text.countries(coffee) : coffee.brand?.name,
-              coffee.notes.join(', '),
+              coffee.notes.slice(0, NOTES_IN_A_ROW).join(', '),
             )}
           />
         ))}
