@@ -1,13 +1,14 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useHaptics } from '../foundation/environment';
 import { Icon, type IconName } from '../foundation/Icon';
 import { Row } from '../foundation/Stack';
 import { useSurface } from '../foundation/Surface';
 import { Tappable } from '../foundation/Tappable';
 import { Text } from '../foundation/Text';
+import { useRevealed } from '../layout/reveal';
 import { colors, radius, size, space, surfaces, withAlpha } from '../tokens';
+import { CentreChipContext } from './ChipBar';
 
 export interface ChipProps {
   label: string;
@@ -54,11 +55,13 @@ export function Chip(chip: ChipProps) {
   const { t } = useTranslation('design');
   const haptics = useHaptics();
   const { label, selected, onPress, locked, disabled } = chip;
+  const view = useRevealed(chip.role === 'radio' && Boolean(selected), CentreChipContext);
   if (!onPress) return <Pill {...chip} />;
 
   const role = chip.role ?? (selected === undefined ? 'button' : 'checkbox');
   return (
     <Tappable
+      ref={view}
       role={role}
       aria-label={locked ? t('locked', { label }) : label}
       aria-checked={role === 'button' ? undefined : selected}
@@ -71,21 +74,6 @@ export function Chip(chip: ChipProps) {
     >
       <Pill {...chip} />
     </Tappable>
-  );
-}
-
-/** One line of chips that scrolls sideways, from edge to edge of the screen. */
-export function ChipBar({ children }: { children: ReactNode }) {
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.bar}
-      contentContainerStyle={styles.barContent}
-    >
-      {children}
-    </ScrollView>
   );
 }
 
@@ -108,6 +96,4 @@ const styles = StyleSheet.create({
   },
   roomy: { minHeight: 36, paddingHorizontal: space.sm },
   label: { flexShrink: 1, fontWeight: '500' },
-  bar: { flexGrow: 0, flexShrink: 0 },
-  barContent: { gap: space.xs, paddingHorizontal: space.md, alignItems: 'center' },
 });

@@ -1,12 +1,15 @@
+import type { Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 
 interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  ref?: Ref<View>;
   onPress?: () => unknown;
   style?: StyleProp<ViewStyle>;
 }

@@ -5,10 +5,10 @@ import { space } from '../tokens';
 
 export const RevealContext = createContext<((view: View) => void) | null>(null);
 
-/** Scrolls the view that takes this ref into sight on its Screen, whenever `when` turns true. */
-export function useRevealed(when: boolean) {
+/** Scrolls the view that takes this ref into sight, by default on its Screen, whenever `when` turns true. */
+export function useRevealed(when: boolean, scroller = RevealContext) {
   const view = useRef<View>(null);
-  const reveal = use(RevealContext);
+  const reveal = use(scroller);
   useEffect(() => {
     if (when && view.current) reveal?.(view.current);
   }, [when, reveal]);

@@ -32,7 +32,7 @@ export function Dialog({ title, onClose, children, footer }: DialogProps) {
       >
         <Stack gap="md" style={[styles.content, { paddingBottom }]}>
           <Row gap="sm">
-            <Text variant="heading" role="heading" aria-level={2} flex>
+            <Text variant="heading" role="heading" aria-level={2} flex style={styles.title}>
               {title}
             </Text>
             <IconButton icon="x" label={t('close')} onPress={onClose} />
@@ -54,5 +54,7 @@ export function Dialog({ title, onClose, children, footer }: DialogProps) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.md },
+  // A title of several lines keeps clear of the handle.
+  title: { paddingVertical: space.xs },
   footer: { position: 'absolute', left: 0, right: 0, bottom: 0, paddingTop: space.sm },
 });
