@@ -16,7 +16,7 @@ export function MeetupBar({ match }: { match: Match }) {
 
   return (
     <Row gap="sm" style={styles.bar}>
-      <Text flex variant="caption" tone="secondary" numberOfLines={2}>
+      <Text flex variant="caption" tone="secondary" numberOfLines={2} maxFontSizeMultiplier={1.3}>
         {shared.length > 0 ? t('inCommon', { shared: shared.join(', ') }) : t('nothingInCommon')}
       </Text>
       <Button
