@@ -1,5 +1,6 @@
 import { cameraDenied } from '../../dev/scenarios/catalogue';
-import { GUJI, PLAIN_COFFEE } from '../../dev/seed/sampleCoffees';
+import { GUJI, PLAIN_COFFEE, UNKNOWN_CODE } from '../../dev/seed/sampleCoffees';
+import { backendOrigins } from '../offline/tabs';
 import { expect, setSwitches, shot, test } from '../support';
 
 test('check 9: without the camera a code is typed, offline too', async ({ scenario }) => {
@@ -43,4 +44,30 @@ test('check 9: without the camera a code is typed, offline too', async ({ scenar
 
   await setSwitches(page, { offline: false });
   await expect(heading(GUJI.name)).toBeVisible();
+});
+
+test('a kept code does not pass for the whole shelf while the rest loads', async ({
+  stage,
+  phone,
+}) => {
+  const page = await phone(await stage.addMember(), {
+    path: '/scan',
+    permissions: { camera: 'denied' },
+  });
+  await page.getByLabel('Barcode number').fill(UNKNOWN_CODE);
+  await page.getByLabel('Barcode number').press('Enter');
+  await page.waitForFunction(
+    (code) =>
+      sessionStorage.getItem('bahane.cache.keptScans')?.includes(code) &&
+      sessionStorage.getItem('bahane.cache.live')?.includes('ownProfile'),
+    UNKNOWN_CODE,
+  );
+
+  await page.route(
+    ({ origin }) => backendOrigins().includes(origin),
+    () => undefined,
+  );
+  await page.goto('/shelf');
+  await expect(page.getByText(UNKNOWN_CODE.slice(-6))).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
 });

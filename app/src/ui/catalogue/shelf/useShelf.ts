@@ -51,6 +51,8 @@ export function useShelf(view: ShelfView) {
     remove,
     paging: {
       ...pagingOf(query),
+      // The phone's own scans must not pass for the whole shelf.
+      loadingMore: query.isFetchingNextPage || (query.isLoading && lines.length > 0),
       onRefresh: () =>
         Promise.all([query.refetch(), dispatch(resolveKeptScans({ unknownToo: true }))]),
     },
