@@ -1,4 +1,6 @@
 import { readFile } from 'node:fs/promises';
+import { eventPath, eventsOperations } from '@bahane/domain';
+import { addEvent } from '../../dev/seed/events';
 import { addMatch } from '../../dev/seed/matching';
 import { addVenue } from '../../dev/seed/spots';
 import { expect, shot, test } from '../support';
@@ -69,6 +71,23 @@ test('a host fixes the form, finds the draft again, publishes, shares, edits and
   await press('Back');
   await expect(page.getByRole('button', { name: /Roasters’ market.*Cancelled/ })).toBeVisible();
   await shot(page, 'my-events');
+});
+
+test('a host removes a guest whose profile is hidden', async ({ stage, phone }) => {
+  const host = await stage.addMember();
+  const guest = await stage.addMember({ displayName: 'Zümrüt', hidden: true });
+  const { id: eventId } = await addEvent(stage, host, { capacity: 4 });
+  await stage.call(guest, eventsOperations.joinEvent, { eventId });
+  const page = await phone(host, { path: eventPath(eventId) });
+
+  await page.getByText('Their profile isn’t shown').scrollIntoViewIfNeeded();
+  await expect(page.getByText(/Zümrüt|more member/)).toBeHidden();
+  await shot(page, 'event-unseen-guest');
+  await page.getByRole('button', { name: 'Remove from the event' }).click();
+  await page.getByRole('button', { name: 'Remove', exact: true }).click();
+
+  await expect(page.getByText('A coffee lover')).toHaveCount(0);
+  await expect(page.getByText('1 of 4 seats taken')).toBeVisible();
 });
 
 test('Plan meetup invites the match, suggests a cafe for a shared method and posts a card', async ({

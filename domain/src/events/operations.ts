@@ -6,7 +6,7 @@ import { coffeeNowFields } from './coffeeNow';
 import { ARRIVALS } from './event';
 import { eventFields, invitedMatchesSchema } from './fields';
 import { eventFilterSchema } from './filter';
-import type { Attendee, EventDetail, EventSummary, HostedEvent } from './summary';
+import type { AttendeePage, EventDetail, EventSummary, HostedEvent } from './summary';
 
 export const EVENTS_PER_PAGE = 20;
 export const ATTENDEES_PER_PAGE = 12;
@@ -71,7 +71,7 @@ export const eventsOperations = defineOperations({
   listAttendees: {
     access: 'member',
     input: oneEvent.extend({ offset: z.number().int().min(0).default(0) }),
-    output: returns<{ attendees: Attendee[]; nextOffset: number | null }>(),
+    output: returns<AttendeePage>(),
   },
   /** The text of an .ics file. */
   getEventCalendar: { access: 'member', input: oneEvent, output: returns<string>() },
@@ -117,6 +117,7 @@ export const eventsOperations = defineOperations({
     refusals: ['event-over'],
     rate: perHour(30),
   },
+  /** `memberId` may be the guest's alias. */
   removeAttendee: {
     access: 'member',
     input: oneEvent.extend({ memberId: idSchema }),

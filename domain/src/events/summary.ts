@@ -44,6 +44,13 @@ export interface Attendee extends EventPerson {
   arrival: Arrival | null;
 }
 
+export interface AttendeePage {
+  attendees: Attendee[];
+  /** Told only to the host: a name for each guest who is left out, which serves to remove them. */
+  aliases: string[];
+  nextOffset: number | null;
+}
+
 export interface HostedEvent {
   event: EventSummary;
   /** Null when the host is blocked, paused or hidden. */

@@ -2,7 +2,7 @@ import { ATTENDEES_PER_PAGE, eventsOperations, holdsSeat, isEventDay } from '@ba
 import { readProfiles } from '../account';
 import { operation } from '../runtime';
 import { attendanceOf } from './collections';
-import { personAt, readVisibleEvent } from './viewer';
+import { aliasAt, personAt, readVisibleEvent } from './viewer';
 
 export const listAttendees = operation(
   eventsOperations.listAttendees,
@@ -27,6 +27,9 @@ export const listAttendees = operation(
         };
       }),
     );
-    return { attendees, nextOffset: event.attendeeIds.length > end ? end : null };
+    const unseenIds = ids.filter((id) => !people.some((person) => person.id === id));
+    const isHost = event.hostId === caller.id;
+    const aliases = isHost ? unseenIds.map((id) => aliasAt(backend, event, id)) : [];
+    return { attendees, aliases, nextOffset: event.attendeeIds.length > end ? end : null };
   },
 );

@@ -12,7 +12,7 @@ import {
 } from '@bahane/domain';
 import { filterAsync } from 'es-toolkit';
 import { readTier } from '../membership';
-import type { Backend } from '../runtime';
+import { fingerprint, type Backend } from '../runtime';
 import { blockedIdsOf } from '../safety';
 import { events } from './collections';
 
@@ -70,3 +70,7 @@ export function personAt(
   const score = attendee.id === viewer.id ? null : scoreCompatibility(viewer, attendee, now).total;
   return { ...summaryOf(attendee), score };
 }
+
+/** Stands for a guest at one event, and tells nothing of who they are or where else they go. */
+export const aliasAt = (backend: Backend, event: CoffeeEvent, memberId: string): string =>
+  fingerprint(backend, 'guest', event.id, memberId);

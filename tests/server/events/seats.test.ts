@@ -8,7 +8,7 @@ import { addEvent, eventFieldsOf } from '../../../dev/seed/events';
 import { outcomeOf } from '../../support/stage';
 import { useEventStage } from './eventStage';
 
-const { stage, addMember, addCrowd, join, leave, cancel, open, attendees } = useEventStage();
+const { stage, addMember, addCrowd, join, leave, cancel, open, attendees, block } = useEventStage();
 
 async function expectSeatsToAddUp() {
   const records = await readAll(attendances(stage.db));
@@ -135,6 +135,38 @@ test('a removed attendee is told, and cannot come back', async () => {
 
   expect(guest.pushes()).toMatchObject([{ body: 'The host took you off the guest list.' }]);
   expect(await join(guest, event)).toBe('not-found');
+  await expectSeatsToAddUp();
+});
+
+test('a host removes a hidden or blocked guest without learning who they are', async () => {
+  const [host, hidden, blocked, visitor] = await Promise.all([
+    addMember(),
+    addMember({ hidden: true }),
+    addMember(),
+    addMember(),
+  ]);
+  const [event, another] = [
+    await addEvent(stage, host, { capacity: 20 }),
+    await addEvent(stage, host),
+  ];
+  await join(hidden, event);
+  await join(blocked, event);
+  await join(hidden, another);
+  await block(host, blocked);
+  const page = (member, { id }) => stage.call(member, operations.listAttendees, { eventId: id });
+  const remove = (memberId, { id }) =>
+    stage.call(host, operations.removeAttendee, { eventId: id, memberId });
+
+  const told = await page(host, event);
+  expect(told.aliases).toHaveLength(2);
+  expect(JSON.stringify(told)).not.toMatch(new RegExp(`${hidden.id}|${blocked.id}`));
+  expect((await page(visitor, event)).aliases).toEqual([]);
+  expect(await remove(told.aliases[0], another)).toMatchObject({ seatsTaken: 2 });
+
+  await remove(told.aliases[0], event);
+  expect(await remove(told.aliases[0], event)).toMatchObject({ seatsTaken: 2 });
+  expect(await join(hidden, event)).toBe('not-found');
+  expect(await remove(told.aliases[1], event)).toMatchObject({ seatsTaken: 1 });
   await expectSeatsToAddUp();
 });
 

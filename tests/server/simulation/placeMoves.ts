@@ -42,9 +42,10 @@ async function manageOwnEvent(me, town) {
   const own = await me.call(events.listMyEvents, { period: 'upcoming', hostedOnly: true });
   const { id: eventId, title } = me.dice.oneOf(own?.events ?? []) ?? {};
   if (!eventId) return;
-  const guest = (await me.call(events.listAttendees, { eventId }))?.attendees.at(-1);
+  const guests = await me.call(events.listAttendees, { eventId });
+  const memberId = guests?.aliases[0] ?? guests?.attendees.at(-1)?.id ?? me.id;
   const operation = me.dice.oneOf([events.editEvent, events.removeAttendee, events.cancelEvent]);
-  await me.call(operation, { ...planOf(me, town), eventId, title, memberId: guest?.id ?? me.id });
+  await me.call(operation, { ...planOf(me, town), eventId, title, memberId });
 }
 
 const atAnEvent = (operation, more?) => (me, town) => {

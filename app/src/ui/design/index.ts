@@ -4,7 +4,7 @@ export { Scene } from './artwork/Scene';
 export { At, Bean, Cup, Ink, Saucer, Sparkle, Steam } from './artwork/shapes';
 export { TasteBackdrop } from './artwork/TasteBackdrop';
 export { WelcomeHero } from './artwork/WelcomeHero';
-export { Avatar } from './content/Avatar';
+export { Avatar, BlankAvatar } from './content/Avatar';
 export { Badge, CountBadge, REVIEW_LOOKS } from './content/Badge';
 export { Card } from './content/Card';
 export { EmptyState } from './content/EmptyState';

@@ -1,9 +1,11 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from '../foundation/Icon';
 import { pickFor } from '../foundation/pickFor';
 import { Text } from '../foundation/Text';
 import { colors, noteColors, radius } from '../tokens';
 
+const ROW_SIZE = 44;
 const fills = [...Object.values(noteColors), colors.success];
 
 interface AvatarProps {
@@ -13,7 +15,7 @@ interface AvatarProps {
 }
 
 /** A member's photo over their initial, which shows while it loads or when there is none. */
-export function Avatar({ name, photoUrl, size = 44 }: AvatarProps) {
+export function Avatar({ name, photoUrl, size = ROW_SIZE }: AvatarProps) {
   const [initial] = Array.from(name.trim());
   const fill = pickFor(name, fills);
   return (
@@ -35,6 +37,16 @@ export function Avatar({ name, photoUrl, size = 44 }: AvatarProps) {
           style={StyleSheet.absoluteFill}
         />
       ) : null}
+    </View>
+  );
+}
+
+/** For a member who is gone, or is not shown. */
+export function BlankAvatar({ size = ROW_SIZE }: Pick<AvatarProps, 'size'>) {
+  const circle = { width: size, height: size, backgroundColor: colors.control };
+  return (
+    <View style={[styles.avatar, circle]}>
+      <Icon name="user" size={size / 2} tone="secondary" />
     </View>
   );
 }

@@ -1,23 +1,16 @@
 import { isGoing, isShownToStrangers, type Attendee, type EventSummary } from '@bahane/domain';
+import { uniq } from 'es-toolkit/array/uniq';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { eventsApi } from '../../../core/events';
 import { useOwnProfile } from '../../account';
-import {
-  Button,
-  ConfirmSheet,
-  IconButton,
-  Notice,
-  Section,
-  SectionPending,
-  Stack,
-  Text,
-} from '../../design';
-import { MemberRow } from '../../matching';
+import { Button, ConfirmSheet, Notice, Section, SectionPending, Stack, Text } from '../../design';
 import { useAttempt } from '../../runtime';
 import { SafetyMenu, useUnblocked } from '../../safety';
-import { ArrivalBadge } from '../ArrivalBadge';
+import { AttendeeRow, UnseenGuestRow } from './attendeeRows';
+
+type Guest = Pick<Attendee, 'id' | 'displayName'>;
 
 interface AttendeesProps {
   event: EventSummary;
@@ -26,49 +19,26 @@ interface AttendeesProps {
   canRemove: boolean;
 }
 
-function AttendeeRow({ attendee, onMenu }: { attendee: Attendee; onMenu: () => void }) {
-  const { t } = useTranslation('events');
-  const { arrival, score, isHost, displayName: name } = attendee;
-  return (
-    <MemberRow
-      member={attendee}
-      score={score}
-      detail={isHost ? t('detail.host') : undefined}
-      badge={arrival && <ArrivalBadge arrival={arrival} />}
-      trailing={
-        score !== null && (
-          <IconButton
-            variant="plain"
-            icon="more-horizontal"
-            label={t('detail.personMenu', { name })}
-            onPress={onMenu}
-          />
-        )
-      }
-    />
-  );
-}
-
 function RemoveSheet({
   eventId,
-  attendee,
+  guest,
   onClose,
 }: {
   eventId: string;
-  attendee: Attendee;
+  guest: Guest;
   onClose: () => void;
 }) {
   const { t } = useTranslation('events');
   const attempt = useAttempt();
   const [remove, { isLoading }] = eventsApi.useRemoveAttendeeMutation();
   const confirm = async () => {
-    if (await attempt(remove({ eventId, memberId: attendee.id }))) onClose();
+    if (await attempt(remove({ eventId, memberId: guest.id }))) onClose();
   };
   return (
     <ConfirmSheet
       open
       danger
-      title={attendee.displayName}
+      title={guest.displayName}
       message={t('hosting.removeMessage')}
       confirmLabel={t('hosting.removeConfirm')}
       busy={isLoading}
@@ -81,12 +51,14 @@ function RemoveSheet({
 export function Attendees({ event, isCurrent, canRemove }: AttendeesProps) {
   const { t } = useTranslation('events');
   const list = eventsApi.useAttendeesInfiniteQuery(event.id);
-  const fetched = list.currentData?.pages.flatMap((page) => page.attendees);
+  const pages = list.currentData?.pages;
+  const fetched = pages?.flatMap((page) => page.attendees);
+  const aliases = canRemove && pages ? uniq(pages.flatMap((page) => page.aliases)) : [];
   const attendees = useUnblocked(fetched && uniqBy(fetched, ({ id }) => id), ({ id }) => id);
   const [chosen, setChosen] = useState<Attendee>();
-  const [removing, setRemoving] = useState<Attendee>();
+  const [removing, setRemoving] = useState<Guest>();
   const isComplete = isCurrent && !list.hasNextPage && !list.isFetching;
-  const unseen = attendees && isComplete ? event.seatsTaken - attendees.length : 0;
+  const unseen = attendees && isComplete ? event.seatsTaken - attendees.length - aliases.length : 0;
   const isShown = isShownToStrangers(useOwnProfile());
   const isUnnamed = !isShown && isGoing(event) && event.visibility === 'public';
   const removal = {
@@ -103,6 +75,12 @@ export function Attendees({ event, isCurrent, canRemove }: AttendeesProps) {
       <Stack>
         {attendees?.map((attendee) => (
           <AttendeeRow key={attendee.id} attendee={attendee} onMenu={() => setChosen(attendee)} />
+        ))}
+        {aliases.map((id) => (
+          <UnseenGuestRow
+            key={id}
+            onRemove={() => setRemoving({ id, displayName: t('hosting.unseenGuest') })}
+          />
         ))}
         {!attendees && <SectionPending query={list} />}
         {list.hasNextPage && (
@@ -124,11 +102,7 @@ export function Attendees({ event, isCurrent, canRemove }: AttendeesProps) {
         actions={canRemove ? [removal] : []}
       />
       {removing && (
-        <RemoveSheet
-          eventId={event.id}
-          attendee={removing}
-          onClose={() => setRemoving(undefined)}
-        />
+        <RemoveSheet eventId={event.id} guest={removing} onClose={() => setRemoving(undefined)} />
       )}
     </Section>
   );

@@ -135,6 +135,8 @@ export const en = {
     cancelTitle: 'Cancel this event?',
     cancelMessage: 'Everyone who joined will be told. This can’t be undone.',
     keep: 'Keep it',
+    unseenGuest: 'A coffee lover',
+    unseenGuestHint: 'Their profile isn’t shown',
     remove: 'Remove from the event',
     removeMessage: 'They lose their seat and can’t join this event again.',
     removeConfirm: 'Remove',

@@ -137,6 +137,8 @@ export const tr: typeof en = {
     cancelTitle: 'Etkinlik iptal edilsin mi?',
     cancelMessage: 'Katılan herkese haber vereceğiz. Bunu geri alamazsın.',
     keep: 'Kalsın',
+    unseenGuest: 'Bir kahvesever',
+    unseenGuestHint: 'Profili görünmüyor',
     remove: 'Etkinlikten çıkar',
     removeMessage: 'Yerini kaybeder ve bu etkinliğe yeniden katılamaz.',
     removeConfirm: 'Çıkar',
