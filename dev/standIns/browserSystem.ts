@@ -5,10 +5,11 @@ import { setSwitches } from './switches';
 export const browserSystem: Pick<Device, 'share' | 'shareFile' | 'openSettings'> = {
   share: (text) => navigator.clipboard.writeText(text),
 
-  shareFile({ name, mimeType, text }) {
-    const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  async shareFile({ name, mimeType, write }) {
+    const parts: string[] = [];
+    await write((text) => parts.push(text));
+    const href = URL.createObjectURL(new Blob(parts, { type: mimeType }));
     Object.assign(document.createElement('a'), { href, download: name }).click();
-    return Promise.resolve();
   },
 
   openSettings() {

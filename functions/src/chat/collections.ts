@@ -26,6 +26,9 @@ export const messagesFrom = (db: Firestore, senderId: string) =>
     StoredMessage
   >;
 
+export const photosFrom = (db: Firestore, senderId: string) =>
+  chatPhotos(db).where('senderId', '==', senderId);
+
 /** A message's place in the chat, without what it said. */
 export const withoutContent = ({
   senderId,

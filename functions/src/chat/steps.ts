@@ -1,3 +1,4 @@
+import { EXPORT_PHOTOS_PER_PAGE } from '@bahane/domain';
 import { matches } from '../matching';
 import { deleteAll, exportRows, pagesOf, readAll, type Steps } from '../runtime';
 import {
@@ -7,6 +8,7 @@ import {
   messages,
   messagesFrom,
   messageThrottles,
+  photosFrom,
   withoutContent,
 } from './collections';
 import { reportedMessage } from './reportedMessage';
@@ -33,13 +35,18 @@ export const steps: Steps = {
       }
       await batch.commit();
     }
-    await deleteAll(chatPhotos(db).where('senderId', '==', memberId));
+    await deleteAll(photosFrom(db, memberId));
     await deleteAll(chatDigests(db, memberId));
     await messageThrottles(db).doc(memberId).delete();
   },
 
   exportData: ({ db }, memberId) => ({
     messages: exportRows(messagesFrom(db, memberId), messageOf),
+    chatPhotos: exportRows(
+      photosFrom(db, memberId),
+      ({ webp }, message) => ({ message, webpBase64: webp.toString('base64') }),
+      EXPORT_PHOTOS_PER_PAGE,
+    ),
   }),
 
   reportTargets: { message: reportedMessage },

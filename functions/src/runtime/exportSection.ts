@@ -21,16 +21,17 @@ export const exportDoc = <Doc extends object>(
 /** For whatever grows with a member's history. `describe` leaves a row out by returning null. */
 export function exportRows<Doc extends object>(
   query: Query<Doc, Doc>,
-  describe: (doc: Doc) => unknown = identity,
+  describe: (doc: Doc, id: string) => unknown = identity,
+  pageSize = EXPORT_PAGE_SIZE,
 ): ExportSection {
-  const ordered = query.orderBy(FieldPath.documentId()).limit(EXPORT_PAGE_SIZE);
+  const ordered = query.orderBy(FieldPath.documentId()).limit(pageSize);
   return async (after) => {
     const [, rest] = attempt(() =>
       after ? ordered.startAfter(query.firestore.doc(after)) : ordered,
     );
     if (!rest) throw new Refusal('invalid-input', { field: 'after' });
     const { docs } = await rest.get();
-    const rows = await Promise.all(docs.map((doc) => describe(doc.data())));
-    return { content: rows.filter(Boolean), next: docs[EXPORT_PAGE_SIZE - 1]?.ref.path };
+    const rows = await Promise.all(docs.map((doc) => describe(doc.data(), doc.id)));
+    return { content: rows.filter(Boolean), next: docs[pageSize - 1]?.ref.path };
   };
 }

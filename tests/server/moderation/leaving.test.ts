@@ -3,11 +3,11 @@ import {
   accountOperations,
   catalogueOperations,
   chatOperations,
-  collectExport,
   DAY,
   ERASURE_DELAY,
   eventsOperations,
   EXPORT_PAGE_SIZE,
+  EXPORT_PHOTOS_PER_PAGE,
   exportFileOf,
   matchingOperations,
   membershipOperations,
@@ -35,7 +35,6 @@ const stage = useStage();
 const { call } = stage;
 const { profileOf, queue, report, resolve, submitVenue, suggestCoffee } = communityOn(stage);
 const { deleteAccount, exportData } = moderationOperations;
-const exportOf = (member) => collectExport((after) => call(member, exportData, { after }));
 const tracesOf = ({ id, displayName, photoId, phone }) => [
   id,
   displayName,
@@ -43,6 +42,13 @@ const tracesOf = ({ id, displayName, photoId, phone }) => [
   photoId,
   phone.token,
 ];
+
+async function exportOf(member) {
+  const parts = [];
+  const file = exportFileOf((after) => call(member, exportData, { after }), stage.now());
+  await file.write((text) => parts.push(text));
+  return JSON.parse(parts.join(''));
+}
 
 /** A member who has left a mark in every context. */
 async function addLeaver() {
@@ -120,7 +126,7 @@ test('a member exports all that is theirs, vanishes at once on deletion, and is 
   const world = await addLeaver();
   const { leaver, friend, blocker, venueId, coffeeId, festival } = world;
 
-  const { text } = exportFileOf(await exportOf(leaver));
+  const text = JSON.stringify(await exportOf(leaver));
   const own = [
     emailOf(leaver.id),
     'Kahve?',
@@ -204,10 +210,30 @@ test('a history longer than a reply is exported whole and in order', async () =>
   }));
   await addMessages(stage, await addMatch(stage, ada, bora), lines);
   expect((await call(ada, exportData, {})).sections.messages).toHaveLength(EXPORT_PAGE_SIZE);
-  expect(await exportOf(ada)).toMatchObject({ messages: lines, matches: [{ status: 'active' }] });
+  expect(await exportOf(ada)).toMatchObject({
+    messages: lines.map((line) => ({ ...line, sentAt: new Date(line.sentAt).toISOString() })),
+    matches: [{ status: 'active' }],
+    chatPhotos: [],
+  });
 
   const after = [{ heading: 'matches', path: `profiles/${bora.id}` }];
   expect(await outcomeOf(call(ada, exportData, { after }))).toBe('invalid-input');
+});
+
+test('an export holds every photo that the member sent, and none that they received', async () => {
+  const [ada, bora] = await Promise.all(range(2).map(() => stage.addMember({ tier: 'premium' })));
+  const { id: matchId } = await addMatch(stage, ada, bora);
+  const photo = await inventPhoto();
+  const ids = range(2 * EXPORT_PHOTOS_PER_PAGE).map(String);
+  for (const id of ids) await call(ada, chatOperations.sendPhoto, { matchId, id, photo });
+  await call(bora, chatOperations.sendPhoto, { matchId, id: 'theirs', photo });
+
+  const webpBase64 = await call(bora, chatOperations.getChatPhoto, { matchId, id: ids[0] });
+  expect((await exportOf(ada)).chatPhotos).toEqual(
+    ids.map((id) => ({ message: `${matchId}_${id}`, webpBase64 })),
+  );
+  const { sections } = await call(ada, exportData, {});
+  expect(sections.chatPhotos).toHaveLength(EXPORT_PHOTOS_PER_PAGE);
 });
 
 test('no two contexts export under the same heading', async () => {

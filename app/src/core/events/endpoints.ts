@@ -112,7 +112,11 @@ export const eventsApi = api
       addToCalendar: build.mutation(
         running(async (eventId: string, { server, device }) => {
           const text = await server.call(operations.getEventCalendar, { eventId });
-          await device.shareFile({ name: 'bahane.ics', mimeType: 'text/calendar', text });
+          await device.shareFile({
+            name: 'bahane.ics',
+            mimeType: 'text/calendar',
+            write: (append) => append(text),
+          });
         }),
       ),
     }),

@@ -1,5 +1,4 @@
 import {
-  collectExport,
   exportFileOf,
   moderationOperations as operations,
   type ConductRecord,
@@ -15,10 +14,11 @@ export const ownStandingApi = api.injectEndpoints({
   endpoints: (build) => ({
     acknowledgeSanction: build.mutation(calling(operations.acknowledgeSanction)),
     shareOwnData: build.mutation(
-      running(async (_: undefined, { server, device }) => {
-        const data = await collectExport((after) => server.call(operations.exportData, { after }));
-        await device.shareFile(exportFileOf(data));
-      }),
+      running((_: undefined, { server, device, clock }) =>
+        device.shareFile(
+          exportFileOf((after) => server.call(operations.exportData, { after }), clock.now()),
+        ),
+      ),
     ),
     deleteAccount: build.mutation(
       running(async (_: undefined, { server, identity }) => {

@@ -44,6 +44,12 @@ export interface DeviceStorage {
   clear(): void;
 }
 
+interface TextFile {
+  name: string;
+  mimeType: string;
+  write: (append: (text: string) => void) => void | Promise<void>;
+}
+
 export interface Device {
   /** Reports the current state, then each change. */
   watchConnection(onChange: (isOnline: boolean) => void): Stop;
@@ -53,7 +59,7 @@ export interface Device {
   copy(text: string): Promise<unknown>;
   share(text: string): Promise<void>;
   /** Hands a text file to the share sheet, from where it can be saved or opened. */
-  shareFile(file: { name: string; mimeType: string; text: string }): Promise<void>;
+  shareFile(file: TextFile): Promise<void>;
   /** Opens this app's page in the system's settings, where a refused permission can be given. */
   openSettings(): Promise<void>;
 }

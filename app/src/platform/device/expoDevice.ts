@@ -24,10 +24,10 @@ export function expoDevice(): Device {
     async share(message) {
       await Share.share({ message });
     },
-    async shareFile({ name, mimeType, text }) {
+    async shareFile({ name, mimeType, write }) {
       const file = new File(Paths.cache, name);
       file.create({ overwrite: true });
-      file.write(text);
+      await write((text) => file.write(text, { append: true }));
       await shareAsync(file.uri, { mimeType });
     },
     openSettings: () => Linking.openSettings(),

@@ -26,9 +26,9 @@ export const forMembers = {
   },
   export: {
     title: 'Your data, to take away',
-    message: 'One JSON file with what Bahane holds about you. Photos you sent stay in their chats.',
+    message: 'One JSON file with what Bahane holds about you.',
     profile: 'Your profile, photo, membership and settings',
-    people: 'Your invites, matches and the messages you sent',
+    people: 'Your invites, matches and the messages and photos you sent',
     coffee: 'Your events, shelf, recommendations and suggestions',
     safety: 'Your blocks, reports and any warnings',
     caution: 'The file is private and not encrypted. Take care where you send it.',

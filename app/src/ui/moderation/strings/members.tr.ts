@@ -28,10 +28,9 @@ export const forMembers: typeof en = {
   },
   export: {
     title: 'Verilerini paket yapalım',
-    message:
-      'Bahane’deki bilgilerin tek bir JSON dosyasında. Gönderdiğin fotoğraflar sohbetlerde kalır.',
+    message: 'Bahane’de seninle ilgili ne varsa tek bir JSON dosyasında.',
     profile: 'Profilin, fotoğrafın, üyeliğin ve ayarların',
-    people: 'Davetlerin, eşleşmelerin ve gönderdiğin mesajlar',
+    people: 'Davetlerin, eşleşmelerin, gönderdiğin mesaj ve fotoğraflar',
     coffee: 'Etkinliklerin, rafın, önerdiğin mekân ve kahveler',
     safety: 'Engellediklerin, şikâyetlerin ve varsa aldığın uyarılar',
     caution: 'Dosya sana özel ve şifreli değil. Nereye gönderdiğine dikkat et.',
