@@ -107,6 +107,7 @@ export async function addLongNames(stage: Stage) {
     matchIds: [match.id],
   });
   await call(friend, eventsOperations.joinEvent, { eventId });
+  await call(await add({ hidden: true }), eventsOperations.joinEvent, { eventId });
   await call(friend, eventsOperations.markArrival, { eventId, arrival: 'cantCome' });
   const table = await call(stranger, eventsOperations.hostCoffeeNow, {
     ...plan,

@@ -36,6 +36,7 @@ export const events: Plan = ({ events: words, spots }, world) => {
       cancel: [...hosted, detail.menu, hosting.cancel],
       'guest menu': [...hosted, detail.personMenu],
       removal: [...hosted, detail.personMenu, hosting.remove],
+      'unseen guest': [...hosted, hosting.remove],
       invitation: ['@business', hosting.invite],
       unsaved: [seeing(detail.host), losingCalls, detail.join],
       gone: ['/events/gone'],
